@@ -1,0 +1,28 @@
+export const requestErrors = {
+  invalid_request: [422, 'Invalid request: {{reason}}', 'Requisição inválida: {{reason}}'],
+  unauthenticated: [401, 'Sign in again to continue', 'Entre novamente para continuar'],
+  admin_only: [403, 'Only an administrator can do this', 'Só um administrador pode fazer isso'],
+  not_found: [404, 'This item no longer exists', 'Este item não existe mais'],
+  already_imported: [409, 'Already imported', 'Já importado'],
+  batch_too_large: [
+    422,
+    'Select up to 50 documents at a time',
+    'Selecione até 50 documentos por vez',
+  ],
+  rate_limited: [
+    429,
+    'Too many attempts. Try again in a few minutes',
+    'Tentativas demais. Tente de novo em alguns minutos',
+  ],
+  internal: [500, 'Something went wrong. Try again', 'Algo deu errado. Tente de novo'],
+  unreachable: [
+    503,
+    'The server cannot be reached. Check your connection',
+    'Sem acesso ao servidor. Verifique sua conexão',
+  ],
+  storage_failed: [
+    507,
+    'Not saved: this device is out of space',
+    'Não foi salvo: este aparelho está sem espaço',
+  ],
+};

@@ -1,0 +1,3 @@
+export const sharingErrors = {
+  pdf_unavailable: [409, 'Available after authorization', 'Disponível após a autorização'],
+};

@@ -1,0 +1,12 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  fileBytes: 25 * MB,
+  pdfPages: 200,
+  imagePixels: 50_000_000,
+  xmlBytes: 10 * MB,
+  xmlDepth: 64,
+  zipEntries: 5000,
+  zipBytes: 250 * MB,
+  batch: 50,
+};

@@ -1,0 +1,41 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
+
+export default defineConfig(
+  { ignores: ['app/dist', 'app/public', 'app/android', 'app/ios', 'app/.expo', '.cache', 'data'] },
+  js.configs.recommended,
+  { files: ['app/**/*.{js,jsx}'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  {
+    files: [
+      '{server,sandbox,scripts,bench,e2e,testing}/**',
+      '*.js',
+      'app/*.js',
+      'app/plugins/**',
+      '**/*.test.js',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['{e2e,bench}/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['**/*.test.{js,jsx}', '**/testing/**', 'e2e/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['core/**'],
+    ignores: ['**/*.test.js'],
+    languageOptions: { globals: { setTimeout: 'readonly' } },
+    rules: forbid('node:*', 'react*', '**/server/**', '**/app/**'),
+  },
+  { files: ['sandbox/src/**'], ignores: ['**/*.test.js'], rules: forbid('**/server/**') },
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+);
