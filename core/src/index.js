@@ -1,3 +1,4 @@
+export { readBarcodes } from './barcode/readBarcodes.js';
 export * from './documents/index.js';
 export * from './errors/index.js';
 export * from './formats.js';

@@ -1,0 +1,95 @@
+import { decodeProfile } from './decode.js';
+import { createTiles, findPatches, measureTileRow, patchCovers, TILE_STEPS } from './locate.js';
+import { straighten } from './straighten.js';
+
+/** The picture is searched every pixel, then more coarsely for barcodes that were seen up close. */
+const STEPS = [1, 2, 4, 8];
+const PATCHES_PER_STEP = 8;
+const WORK_BETWEEN_PAUSES_MS = 25;
+
+/** Runs of slices to average and decode, as [first, last]. Wide ones beat noise, thin ones creases. */
+// prettier-ignore
+const BANDS = [
+  [2, 3], [4, 5], [1, 3], [4, 6], [1, 2], [5, 6], [0, 3], [4, 7], [0, 1], [6, 7],
+  [3, 3], [4, 4], [2, 2], [5, 5], [1, 1], [6, 6], [0, 0], [7, 7],
+];
+
+function averageBand(sliceAt, [first, last]) {
+  const profile = sliceAt(first).slice();
+  for (let slice = first + 1; slice <= last; slice++) {
+    const shades = sliceAt(slice);
+    for (let i = 0; i < profile.length; i++) profile[i] += shades[i];
+  }
+  return profile;
+}
+
+/**
+ * The checksum lets one misreading in 103 through, so a text counts only when two bands that share
+ * no row of the picture both give it.
+ */
+function* readPatch(picture, patch, progress) {
+  const sliceAt = straighten(picture, patch);
+  if (!sliceAt) return [];
+  const sightings = [];
+  const agreed = new Set();
+  for (const band of BANDS) {
+    yield progress;
+    for (const text of decodeProfile(averageBand(sliceAt, band))) {
+      const isApart = ([first, last]) => first > band[1] || last < band[0];
+      if (sightings.some(other => other.text === text && isApart(other.band))) agreed.add(text);
+      sightings.push({ text, band });
+    }
+    if (agreed.size && sightings.every(({ text }) => agreed.has(text))) break;
+  }
+  return [...agreed];
+}
+
+/** Adds what it reads to `texts`, and yields the share done wherever it can be paused. */
+function* search(picture, texts) {
+  const read = [];
+  const steps = STEPS.filter(
+    step => Math.max(picture.width, picture.height) > 5 * TILE_STEPS * step,
+  );
+  for (const [round, step] of steps.entries()) {
+    // Each round takes about half as long as the one before.
+    const progressAt = share => 1 - (2 - share) / 2 ** (round + 1);
+    const tiles = createTiles(picture, step);
+    for (let row = 0; row < tiles.rows; row++) {
+      measureTileRow(picture, tiles, row);
+      if (row % 8 === 7) yield progressAt(row / tiles.rows / 2);
+    }
+    const patches = findPatches(tiles).slice(0, PATCHES_PER_STEP);
+    for (const [index, patch] of patches.entries()) {
+      if (read.some(other => patchCovers(other, patch))) continue;
+      const found = yield* readPatch(picture, patch, progressAt(0.5 + index / patches.length / 2));
+      if (found.length) read.push(patch);
+      found.forEach(text => texts.add(text));
+    }
+  }
+}
+
+const isWhole = ({ data, width, height }) =>
+  Number.isInteger(width) &&
+  Number.isInteger(height) &&
+  height > 0 &&
+  data?.length >= width * height;
+
+/**
+ * The texts of the Code 128 barcodes in a picture of one grey byte a pixel, each once.
+ * It pauses often, so that a screen stays alive, and tells `onProgress` the share done, from 0 to 1.
+ * Once `signal` aborts, it gives what it has read so far.
+ */
+export async function readBarcodes(picture, { onProgress, signal } = {}) {
+  const texts = new Set();
+  let resumed = Date.now();
+  for (const progress of isWhole(picture) ? search(picture, texts) : []) {
+    if (Date.now() - resumed >= WORK_BETWEEN_PAUSES_MS) {
+      onProgress?.(progress);
+      await new Promise(resolve => setTimeout(resolve, 0));
+      resumed = Date.now();
+    }
+    if (signal?.aborted) return [...texts];
+  }
+  onProgress?.(1);
+  return [...texts];
+}
