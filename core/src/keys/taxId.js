@@ -1,4 +1,5 @@
-import { isValidCnpj, isValidCpf } from '@brazilian-utils/brazilian-utils';
+import { isValidCnpj } from '@brazilian-utils/brazilian-utils/is-valid-cnpj';
+import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 
 /** A CNPJ as typed, reduced to its 14 characters. It may hold letters (NT Conjunta 2025.001). */
 export const cleanCnpj = text => text.toUpperCase().replace(/[\s./-]/g, '');

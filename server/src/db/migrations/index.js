@@ -1,0 +1,16 @@
+import { createAccountTables } from './firstRelease/accounts.js';
+import { createAuthorityTables } from './firstRelease/authority.js';
+import { createDocumentTables } from './firstRelease/documents.js';
+import { createFileTables } from './firstRelease/files.js';
+
+/** A released migration never changes: add the next one below it. */
+export const migrations = {
+  '001-first-release': {
+    async up(db) {
+      await createAccountTables(db);
+      await createDocumentTables(db);
+      await createFileTables(db);
+      await createAuthorityTables(db);
+    },
+  },
+};

@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+import { isPrintable } from '#core';
+
+/** Which PDF the document gets: its full form, the pages that were imported, or a summary. */
+export function pdfKindOf(row) {
+  if (!isPrintable(row)) return null;
+  if (row.xmlFileId) return 'full';
+  return row.pdfFileId ? 'imported' : 'summary';
+}
+
+/** Changes exactly when the PDF would, so that devices know to replace their copy. */
+export function pdfVersionOf(row) {
+  const kind = pdfKindOf(row);
+  if (!kind) return null;
+  const printed = [row.verdict, row.protocol, row.xmlFileId, row.xmlCheck, row.pdfFileId];
+  if (kind === 'summary') {
+    printed.push(row.verdictAt, row.issuerName, row.issueDate, row.totalCents, row.manifestation);
+  }
+  return createHash('sha1').update(JSON.stringify(printed)).digest('hex').slice(0, 12);
+}
+
+function presentRow(row, events) {
+  const { authorityDigest, xmlFileId, pdfFileId, pdfPages, searchText, ...fields } = row;
+  const pdfKind = pdfKindOf(row);
+  return {
+    ...fields,
+    disputed: Boolean(row.disputed),
+    bookmarked: Boolean(row.bookmarked),
+    consulting: Boolean(row.consulting),
+    details: JSON.parse(row.details),
+    hasXml: Boolean(xmlFileId),
+    pdfKind,
+    pdfVersion: pdfVersionOf(row),
+    pdfUrl: pdfKind && `/documents/${row.id}/pdf`,
+    syncState: 'synced',
+    events,
+  };
+}
+
+/** Rows as the API shows them, each with its timeline. */
+export async function presentDocuments(db, rows) {
+  if (!rows.length) return [];
+  const timelines = new Map(rows.map(row => [row.id, []]));
+  const events = await db
+    .selectFrom('events')
+    .leftJoin('users', 'users.id', 'events.createdBy')
+    .selectAll('events')
+    .select('users.email as createdByEmail')
+    .where('documentId', 'in', [...timelines.keys()])
+    .orderBy('events.createdAt')
+    .execute();
+  for (const event of events) timelines.get(event.documentId).push(event);
+  return rows.map(row => presentRow(row, timelines.get(row.id)));
+}
+
+export const presentDocument = async (db, row) => (await presentDocuments(db, [row]))[0];

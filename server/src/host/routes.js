@@ -1,0 +1,14 @@
+export const hostRoutes = [
+  {
+    method: 'get',
+    path: '/health',
+    access: 'public',
+    summary: 'Whether the server is up, its mode, and the identity of its database',
+    handle: ({ installation: { authority, databaseId, epoch } }) => ({
+      status: 'ok',
+      authority,
+      databaseId,
+      epoch,
+    }),
+  },
+];

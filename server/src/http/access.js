@@ -1,0 +1,41 @@
+import { Refusal } from '#core';
+import { userOfToken } from '../accounts/sessions.js';
+
+/** The company with the user's `role` in it. To anyone else it does not exist. */
+export async function companyForMember(db, userId, companyId) {
+  const company = await db
+    .selectFrom('memberships')
+    .innerJoin('companies', 'companies.id', 'memberships.companyId')
+    .selectAll('companies')
+    .select('memberships.role')
+    .where('memberships.userId', '=', userId)
+    .where('memberships.companyId', '=', companyId)
+    .executeTakeFirst();
+  if (!company) throw new Refusal('not_found');
+  return company;
+}
+
+export async function documentForMember(db, userId, documentId, { evenDeleted = false } = {}) {
+  const document = await db
+    .selectFrom('documents')
+    .selectAll()
+    .where('id', '=', documentId)
+    .executeTakeFirst();
+  if (!document || (document.deletedAt && !evenDeleted)) throw new Refusal('not_found');
+  return { document, company: await companyForMember(db, userId, document.companyId) };
+}
+
+/** Applies a route's rule (public, user, member or admin) and gives who and what it is about. */
+export async function authorize(services, route, request) {
+  if (route.access === 'public') return {};
+  const user = await userOfToken(services, request.get('authorization')?.replace(/^Bearer /i, ''));
+  if (route.access === 'user') return { user };
+
+  const { companyId, documentId } = request.params;
+  const subject = documentId
+    ? await documentForMember(services.db, user.id, documentId, route)
+    : { company: await companyForMember(services.db, user.id, companyId) };
+  if (route.access !== 'member' && subject.company.role !== 'admin')
+    throw new Refusal('admin_only');
+  return { user, ...subject };
+}

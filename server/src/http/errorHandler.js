@@ -1,0 +1,26 @@
+import { Refusal } from '#core';
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.code === 'LIMIT_FILE_SIZE') return new Refusal('file_too_large');
+  // Express and its parsers mark the client's own mistakes with a status below 500.
+  if (error.name === 'MulterError' || error.status < 500) {
+    return new Refusal('invalid_request', { reason: error.message });
+  }
+  return null;
+}
+
+/** An error's message may quote a document, so only its kind and place are logged. */
+export const loggable = error => ({
+  name: error.name,
+  code: error.code,
+  frames: error.stack?.split('\n').filter(line => /^\s+at /.test(line)),
+});
+
+export const errorHandler = log => (error, request, response, _next) => {
+  const refusal = asRefusal(error);
+  if (!refusal) log.error({ route: request.route?.path, error: loggable(error) }, 'request failed');
+  if (response.headersSent) return response.destroy();
+  const reply = refusal ?? new Refusal('internal');
+  response.status(reply.status).json(reply);
+};

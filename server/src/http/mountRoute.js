@@ -1,0 +1,59 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import multer from 'multer';
+import { ERRORS, LIMITS, Refusal } from '#core';
+import { authorize } from './access.js';
+import { onceOnly } from './idempotency.js';
+
+const readJson = promisify(express.json({ limit: '100kb' }));
+const readUpload = promisify(
+  multer({
+    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 4096 },
+    defParamCharset: 'utf8',
+  }).single('file'),
+);
+
+/** A schema's message may be an error code, which then becomes the reply. */
+function validated(schema, input) {
+  if (!schema) return undefined;
+  const { success, data, error } = schema.safeParse(input ?? {});
+  if (success) return data;
+  const [{ message, path }] = error.issues;
+  if (Object.hasOwn(ERRORS, message)) throw new Refusal(message);
+  throw new Refusal('invalid_request', { reason: `${path.join('.') || 'body'}: ${message}` });
+}
+
+/** Serves one entry of routes.js: access rule, then input, then the handler. */
+export function mountRoute(app, route, services) {
+  const transactional = route.transaction ?? route.method !== 'get';
+  const guards = route.guards?.(services) ?? [];
+
+  app[route.method](route.path, ...guards, async (request, response) => {
+    // Before the body is read, so that a stranger's upload costs nothing.
+    const subject = await authorize(services, route, request);
+    await (route.upload ? readUpload : readJson)(request, response);
+    if (route.upload && !request.file) throw new Refusal('file_missing');
+    const call = {
+      ...services,
+      ...subject,
+      request,
+      response,
+      params: request.params,
+      file: request.file,
+      body: validated(route.body, request.body),
+      query: validated(route.query, request.query),
+    };
+
+    response.status(route.status ?? 200).set('Cache-Control', 'no-store');
+    let reply = await (transactional
+      ? services.db
+          .transaction()
+          .execute(db => onceOnly({ ...call, db }, () => route.handle({ ...call, db })))
+      : route.handle(call));
+    if (route.afterCommit) reply = await route.afterCommit(call, reply);
+
+    if (response.headersSent) return;
+    if (reply === undefined) response.status(204).end();
+    else response.json(reply);
+  });
+}

@@ -1,0 +1,37 @@
+import { composeKey } from '#core';
+import { signUpWithCompany } from '../../../testing/apiClient.js';
+import { startTestServer } from '../../../testing/server.js';
+
+let server, account, path;
+beforeAll(async () => {
+  server = await startTestServer();
+  account = await signUpWithCompany(server.url);
+  path = `/companies/${account.company.id}/documents`;
+});
+afterAll(() => server.close());
+
+const capture = number => ({ accessKey: composeKey({ number }), source: 'manual' });
+
+test('a write repeated with its Idempotency-Key gets the first reply, even at the same moment', async () => {
+  const send = () => account.api.post(path, capture(1), { 'Idempotency-Key': 'once' });
+  const replies = await Promise.all([send(), send(), send()]);
+  expect(replies.map(reply => reply.status)).toEqual([201, 201, 201]);
+  expect(new Set(replies.map(reply => reply.body.id)).size).toBe(1);
+  expect(await account.api.post(path, capture(1))).toMatchObject({
+    status: 409,
+    body: { code: 'already_imported', id: replies[0].body.id },
+  });
+});
+
+test('input that breaks a schema is refused with the field named', async () => {
+  const { status, body } = await account.api.post(path, { ...capture(2), source: 'fax' });
+  expect(status).toBe(422);
+  expect(body.message).toMatch(/source/);
+});
+
+test('an unknown address gets an error in the usual shape', async () => {
+  expect(await account.api.get('/nothing')).toMatchObject({
+    status: 404,
+    body: { code: 'not_found' },
+  });
+});
