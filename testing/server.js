@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -29,6 +29,7 @@ export async function scratchInstallation() {
   const database = process.env.TEST_DATABASE_URL && `test_${randomUUID().replaceAll('-', '')}`;
   if (database) {
     await administer(`create database ${database}`);
+    env.ENCRYPTION_KEY = randomBytes(32).toString('hex');
     env.DATABASE_URL = Object.assign(new URL(process.env.TEST_DATABASE_URL), {
       pathname: database,
     }).href;

@@ -1,4 +1,5 @@
 import { generateKeyPair, randomBytes } from 'node:crypto';
+import { isIP } from 'node:net';
 import { promisify } from 'node:util';
 import forge from 'node-forge';
 import { DAY } from './time.js';
@@ -27,16 +28,18 @@ async function selfSigned({ commonName, validUntil, extensions }) {
   return { key, certificate };
 }
 
-/** The key and certificate, as PEM, under which the sandbox answers on loopback. */
-export async function makeServerIdentity() {
-  const altNames = [
-    { type: 7, ip: '127.0.0.1' },
-    { type: 2, value: 'localhost' },
-  ];
+/** A self-signed key and certificate, as PEM, for an HTTPS server at these names or addresses. */
+export async function makeServerIdentity({ commonName, hosts, days }) {
+  const altNames = hosts.map(host =>
+    isIP(host) ? { type: 7, ip: host } : { type: 2, value: host },
+  );
   const { key, certificate } = await selfSigned({
-    commonName: 'Sefaz sandbox',
-    validUntil: Date.now() + 20 * 365 * DAY,
-    extensions: [{ name: 'subjectAltName', altNames }],
+    commonName,
+    validUntil: Date.now() + days * DAY,
+    extensions: [
+      { name: 'subjectAltName', altNames },
+      { name: 'extKeyUsage', serverAuth: true },
+    ],
   });
   return { key: pki.privateKeyToPem(key), cert: pki.certificateToPem(certificate) };
 }

@@ -11,11 +11,13 @@ import { authorize, cancelDocument } from './registry.js';
 
 export { makeTestCertificate } from './certificates.js';
 
+const LOOPBACK = { commonName: 'Sefaz sandbox', hosts: ['127.0.0.1'], days: 3650 };
+
 let identityOfProcess;
 
 /** Starts a local Sefaz on loopback. Without `dataDir` it forgets everything when it closes. */
 export async function startSandbox({ dataDir, clock = Date } = {}) {
-  const identity = await (identityOfProcess ??= makeServerIdentity());
+  const identity = await (identityOfProcess ??= makeServerIdentity(LOOPBACK));
   const memory = openMemory(dataDir);
   const faults = createFaults();
   const calls = [];

@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
-import http from 'node:http';
 import pino from 'pino';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/open.js';
 import { readInstallation } from './host/installation.js';
+import { listen } from './host/listen.js';
 import { openVault } from './host/vault.js';
 import { createApp } from './http/app.js';
 
@@ -28,15 +27,12 @@ export async function startServer(settings, options = {}) {
     const db = await openDatabase(settings, { log, inMemory: options.inMemory });
     closers.push(() => db.destroy());
     const installation = await readInstallation(db, settings);
-    const services = { settings, clock, log, db, installation, vault: openVault(settings) };
+    const vault = await openVault(db, settings);
+    const services = { settings, clock, log, db, installation, vault };
 
-    const listener = http.createServer(wrap(createApp(services)));
-    await once(listener.listen(settings.PORT, settings.HOST), 'listening');
-    closers.push(() => {
-      listener.closeAllConnections();
-      return once(listener.close(), 'close');
-    });
-    return { url: `http://${settings.HOST}:${listener.address().port}`, services, close };
+    const listener = await listen(wrap(createApp(services)), settings);
+    closers.push(listener.close);
+    return { url: listener.url, services, close };
   } catch (error) {
     await close();
     throw error;

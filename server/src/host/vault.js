@@ -1,15 +1,45 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { createKey, fingerprintOf, keySource, readKey } from './encryptionKey.js';
+import { installationOf } from './installation.js';
+import { SetupError } from './setupError.js';
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
+function firstKey(settings) {
+  // Servers that share a PostgreSQL database would each invent a key of their own.
+  if (!settings.DATABASE_URL) return createKey(settings);
+  throw new SetupError(
+    `With PostgreSQL you supply the encryption key, and there is none at ${keySource(settings)}.\n` +
+      'Run "taxdocs create-key" once, and give that file to every server of this database.',
+  );
+}
+
+/** The host's key, once it is known to be the one that this database was sealed with. */
+async function matchingKey(db, settings) {
+  const isEmpty = !(await installationOf(db)).keyFingerprint;
+  const key = readKey(settings) ?? (isEmpty ? firstKey(settings) : null);
+  if (isEmpty) {
+    await db
+      .updateTable('installation')
+      .set({ keyFingerprint: fingerprintOf(key) })
+      .where('keyFingerprint', 'is', null)
+      .execute();
+  }
+  const { keyFingerprint } = await installationOf(db);
+  if (key && fingerprintOf(key) === keyFingerprint) return key;
+  const found = key ? `holds another one (${fingerprintOf(key)})` : 'does not exist';
+  throw new SetupError(
+    `This database needs the encryption key with fingerprint ${keyFingerprint}, but ` +
+      `${keySource(settings)} ${found}.\nPut the original key there, or name it in ` +
+      'ENCRYPTION_KEY_FILE. If it is lost, run "taxdocs replace-key": documents and accounts ' +
+      'stay, and each company uploads its certificate again.',
+  );
+}
+
 /** Encrypts what must not be readable from the database alone. */
-export function openVault(settings) {
-  const file = path.join(settings.DATA_DIR, 'encryption.key');
-  if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
-  const key = Buffer.from(readFileSync(file, 'utf8').trim(), 'hex');
+export async function openVault(db, settings) {
+  const key = await matchingKey(db, settings);
   return {
     seal(plain) {
       const iv = randomBytes(IV_BYTES);

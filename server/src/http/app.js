@@ -1,5 +1,7 @@
+import compression from 'compression';
 import express from 'express';
 import { Refusal } from '#core';
+import { securityHeaders } from '../host/headers.js';
 import { panelRouter } from '../panel.js';
 import { routes } from '../routes.js';
 import { errorHandler } from './errorHandler.js';
@@ -7,8 +9,9 @@ import { mountRoute } from './mountRoute.js';
 
 export function createApp(services) {
   const app = express().disable('x-powered-by').disable('etag');
+  app.set('trust proxy', services.settings.TRUST_PROXY).use(securityHeaders(), compression());
   for (const route of routes) mountRoute(app, route, services);
-  app.use(panelRouter(services));
+  app.use(panelRouter());
   app.use(() => {
     throw new Refusal('not_found');
   });

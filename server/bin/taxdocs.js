@@ -1,0 +1,14 @@
+#!/usr/bin/env node
+import { runCommand } from '../src/host/cli.js';
+import { SetupError } from '../src/host/setupError.js';
+
+// The database, its backups and the keys are for this user alone.
+process.umask(0o077);
+
+try {
+  await runCommand(process.argv.slice(2), process.env);
+} catch (error) {
+  // A failed system call, such as a folder that cannot be written, explains itself.
+  console.error(error instanceof SetupError || error.syscall ? error.message : error);
+  process.exit(1);
+}
