@@ -1,6 +1,7 @@
 export { readBarcodes } from './barcode/readBarcodes.js';
 export * from './documents/index.js';
 export * from './errors/index.js';
+export * from './events/index.js';
 export * from './formats.js';
 export * from './keys/accessKey.js';
 export * from './keys/models.js';

@@ -1,0 +1,4 @@
+export * from './codes.js';
+export * from './justification.js';
+export * from './prerequisites.js';
+export * from './rules.js';
