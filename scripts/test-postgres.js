@@ -1,0 +1,15 @@
+// Runs the server's tests on PostgreSQL: the one in TEST_DATABASE_URL, or a throwaway one.
+import { spawnSync } from 'node:child_process';
+import { startPostgres } from '../testing/postgres.js';
+
+const given = process.env.TEST_DATABASE_URL;
+const postgres = given ? { url: given } : await startPostgres();
+// Ctrl+C ends the tests; this process stays to stop the database.
+process.on('SIGINT', () => {});
+const args = process.argv.length > 2 ? process.argv.slice(2) : ['--roots', 'server'];
+const { status } = spawnSync('npm', ['run', '-s', 'test:node', '--', ...args], {
+  stdio: 'inherit',
+  env: { ...process.env, TEST_DATABASE_URL: postgres.url },
+});
+postgres.stop?.();
+process.exitCode = status ?? 1;
