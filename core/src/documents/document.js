@@ -1,4 +1,3 @@
-import { foldForSearch } from '../formats.js';
 import { keyFields } from '../keys/accessKey.js';
 
 export const STATUSES = ['pending', 'authorized', 'cancelled', 'denied', 'not_found', 'error'];
@@ -27,10 +26,6 @@ export function capturedDocument({ accessKey, source, issueDate = null, totalCen
     lastConsultedAt: null,
   };
 }
-
-/** The text that a folded query is looked for in. The key holds the issuer's CNPJ and the number. */
-export const searchTextOf = ({ accessKey, issuerName }) =>
-  `${accessKey.toLowerCase()} ${foldForSearch(issuerName ?? '')}`;
 
 /** A PDF exists once the authority has authorized the document; a CF-e has no authority to ask. */
 export const isPrintable = ({ model, verdict }) =>
