@@ -2,33 +2,46 @@
 // module's width, the blur and the ink gain on the way, since all three drift along a real print.
 import { FIRST_START, spell, STOP, SYMBOL_MODULES } from './code128.js';
 import { createScanLine, findFalls } from './scanLine.js';
-import { likeness, START_WINDOW, SYMBOL_WINDOW, symbolTemplates } from './templates.js';
+import {
+  likeness,
+  START_WINDOW,
+  STOP_WINDOW,
+  SYMBOL_WINDOW,
+  symbolTemplates,
+} from './templates.js';
 
 const FEWEST_BARS = 12;
 const MOST_SYMBOLS = 90;
 const STARTS_TRIED = 4;
-const START_LIKENESS = 0.75;
+
+/** The least likeness of a start or stop, of any one symbol, and of the last few together. */
+const EDGE_LIKENESS = 0.83;
 const LOST_LIKENESS = 0.72;
-const SURE_LIKENESS = 0.88;
+const FADING_LIKENESS = 0.87;
+
+/** Poor photographs of real symbols average over 0.95; lettering that resembles them, under 0.91. */
+const SURE_LIKENESS = 0.93;
+
+/** Where a symbol is sought, in modules from where it is due, unless the best so far is enough. */
+const SHIFTS = [0, -0.3, 0.3, -0.6, 0.6];
+const ENOUGH_LIKENESS = [1, 0.93, 0.93, 0.88, 0.88];
 
 /** What straying by one module from the expected place costs, in likeness. */
 const STRAY_COST = 0.12;
 
 /** Bars begin every 11/3 modules on average. Blur merges some, so this errs on the wide side. */
-function guessModule(falls) {
-  const spans = falls.slice(6).map((fall, i) => fall - falls[i]);
-  return spans.sort((a, b) => a - b)[Math.floor(spans.length * 0.4)] / (2 * SYMBOL_MODULES);
-}
+const guessModule = (falls, first) => (falls[first + 9] - falls[first]) / (3 * SYMBOL_MODULES);
 
 function findStarts(line, falls) {
   const { starts } = symbolTemplates();
-  const guess = guessModule(falls);
   const found = [];
-  for (let i = 0; i <= falls.length - FEWEST_BARS / 2; i++) {
+  for (let i = 0; i <= falls.length - FEWEST_BARS; i++) {
     const at = falls[i];
-    if (i > 0 && at - falls[i - 1] < 2.6 * guess) continue;
-    let best = { fit: START_LIKENESS };
-    for (let module = guess * 0.55; module < guess * 1.4; module *= 1.05) {
+    const guess = guessModule(falls, i);
+    // Only a bar after a wide space can be the first.
+    if (i > 0 && at - falls[i - 1] < 3.3 * guess) continue;
+    let best = { fit: EDGE_LIKENESS };
+    for (let module = guess * 0.58; module < guess * 1.3; module *= 1.05) {
       const shades = line.sample(START_WINDOW, at, module);
       for (let start = 0; start < starts.length; start++) {
         const fit = likeness(shades, starts[start]);
@@ -50,73 +63,84 @@ function slide(line, template, at, module) {
   return Math.max(-0.3, Math.min(0.3, (step * (after - before)) / (2 * curvature)));
 }
 
-function bestSymbol(line, look, at, module, shifts) {
+function bestSymbol(line, look, at, module) {
   const best = { merit: -Infinity, fit: 0, value: 0, at };
-  for (const shift of shifts) {
-    const shades = line.sample(SYMBOL_WINDOW, at + shift * module, module);
-    const cost = STRAY_COST * shift * shift;
+  for (let i = 0; i < SHIFTS.length && best.fit < ENOUGH_LIKENESS[i]; i++) {
+    const shifted = at + SHIFTS[i] * module;
+    const shades = line.sample(SYMBOL_WINDOW, shifted, module);
+    const cost = STRAY_COST * SHIFTS[i] * SHIFTS[i];
     for (let value = 0; value <= STOP; value = value === FIRST_START - 1 ? STOP : value + 1) {
       const fit = likeness(shades, look[value]);
-      if (fit - cost > best.merit) {
-        Object.assign(best, { merit: fit - cost, fit, value, at: at + shift * module });
-      }
+      if (fit - cost > best.merit)
+        Object.assign(best, { merit: fit - cost, fit, value, at: shifted });
     }
   }
   best.at += slide(line, look[best.value], best.at, module) * module;
   return best;
 }
 
-/** The symbols from `start` up to the stop, without it, or null if the trail is lost. */
+/** Follows the symbols from `start` until the stop, or until they no longer look like symbols. */
 function follow(line, start) {
-  const { looks } = symbolTemplates();
+  const { looks, stop } = symbolTemplates();
   const merits = new Float64Array(looks.length);
-  const symbols = [];
-  let { module } = start;
-  let symbol = { ...start };
-  symbol.at += slide(line, looks[1][start.value], start.at, module) * module;
-  let { at } = symbol;
-  while (symbol.value !== STOP) {
-    symbols.push(symbol);
-    const shades = line.sample(SYMBOL_WINDOW, symbol.at, module);
+  const values = [];
+  let { module, value } = start;
+  let at = start.at + slide(line, looks[1][value], start.at, module) * module;
+  let seenAt = at;
+  let growth = 0;
+  let fits = 0;
+  let recentFit = 0.9;
+  for (;;) {
+    const shades = line.sample(SYMBOL_WINDOW, seenAt, module);
     let look = 0;
     for (let i = 0; i < looks.length; i++) {
-      merits[i] = 0.8 * merits[i] + likeness(shades, looks[i][symbol.value]);
+      merits[i] = 0.8 * merits[i] + likeness(shades, looks[i][value]);
       if (merits[i] > merits[look]) look = i;
     }
-    symbol.fit = likeness(shades, looks[look][symbol.value]);
-    at += SYMBOL_MODULES * module;
-    const lost = symbol.fit < LOST_LIKENESS || at + SYMBOL_MODULES * module > line.length;
-    if (lost || symbols.length > MOST_SYMBOLS) return null;
+    const fit = likeness(shades, looks[look][value]);
+    recentFit += (fit - recentFit) / 3;
+    const lost = fit < LOST_LIKENESS || recentFit < FADING_LIKENESS || values.length > MOST_SYMBOLS;
+    if (lost || value === STOP) {
+      const endFit = lost ? 0 : likeness(line.sample(STOP_WINDOW, seenAt, module), stop);
+      return {
+        values,
+        whole: endFit >= EDGE_LIKENESS,
+        fit: fits / values.length,
+        from: start.at,
+        to: at,
+      };
+    }
+    values.push(value);
+    fits += fit;
 
-    const early = symbols.length < 3;
-    const shifts = early ? [0, -0.25, 0.25, -0.5, 0.5] : [0, -0.25, 0.25];
-    symbol = bestSymbol(line, looks[look], at, module, shifts);
-    const miss = symbol.at - at;
-    at += miss * (early ? 1 : 0.8);
-    module += (miss / SYMBOL_MODULES) * Math.max(0.3, 0.7 / symbols.length);
+    // Perspective widens or narrows the module steadily, so the width and its growth are both tracked.
+    at += SYMBOL_MODULES * (module + growth / 2);
+    module += growth;
+    ({ value, at: seenAt } = bestSymbol(line, looks[look], at, module));
+    const miss = seenAt - at;
+    at += miss * 0.95;
+    module += (miss / SYMBOL_MODULES) * 0.8;
+    if (values.length > 1) growth += (miss / SYMBOL_MODULES) * 0.05;
   }
-  return symbol.fit < LOST_LIKENESS ? null : symbols;
 }
 
-function readOneWay(profile) {
+/**
+ * Reads a row of shades from its beginning to its end. Gives the `texts` of the barcodes that it
+ * crosses, and the most symbols that were followed in one `trail`, even if it broke off.
+ */
+export function decodeProfile(profile) {
   const falls = findFalls(profile);
-  if (falls.length < FEWEST_BARS) return [];
+  if (falls.length < FEWEST_BARS) return { texts: [], trail: 0 };
   const line = createScanLine(profile);
   const reads = [];
+  let trail = 0;
   for (const start of findStarts(line, falls)) {
     if (reads.some(({ from, to }) => start.at >= from && start.at <= to)) continue;
-    const symbols = follow(line, start);
-    const text = symbols && spell(symbols.map(symbol => symbol.value));
-    if (!text) continue;
-    const fit = symbols.reduce((sum, symbol) => sum + symbol.fit, 0) / symbols.length;
-    if (fit >= SURE_LIKENESS)
-      reads.push({ text, from: start.at, to: symbols[symbols.length - 1].at });
+    const { values, whole, fit, from, to } = follow(line, start);
+    if (!(fit >= SURE_LIKENESS)) continue;
+    trail = Math.max(trail, values.length);
+    const text = whole && spell(values);
+    if (text) reads.push({ text, from, to });
   }
-  return reads.sort((a, b) => a.from - b.from).map(read => read.text);
-}
-
-/** The texts of the barcodes that a row of shades crosses, in either direction. */
-export function decodeProfile(profile) {
-  const forwards = readOneWay(profile);
-  return forwards.length ? forwards : readOneWay(profile.slice().reverse());
+  return { texts: reads.sort((a, b) => a.from - b.from).map(read => read.text), trail };
 }

@@ -8,6 +8,7 @@ const LEAST_CONTRAST = 5;
 const LEAST_ALIGNMENT = 0.55;
 const LEAST_DENSITY = 0.3;
 const FEWEST_TILES = 6;
+const LEAST_PROMISE = 5;
 
 /** The cosine of twice the angle by which a tile may differ from its patch: 20 degrees. */
 const SAME_DIRECTION = 0.76;
@@ -166,7 +167,7 @@ export function findPatches(tiles) {
       if (alignment[tile] < seedAlignment || taken[tile]) continue;
       const grown = growPatch(tiles, tile, taken);
       const patch = grown.members.length >= FEWEST_TILES && describePatch(tiles, grown);
-      if (patch) patches.push(patch);
+      if (patch && patch.promise >= LEAST_PROMISE) patches.push(patch);
     }
   }
   return patches.sort((a, b) => b.promise - a.promise);

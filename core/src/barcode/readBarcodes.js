@@ -5,6 +5,14 @@ import { straighten } from './straighten.js';
 /** The picture is searched every pixel, then more coarsely for barcodes that were seen up close. */
 const STEPS = [1, 2, 4, 8];
 const PATCHES_PER_STEP = 8;
+
+/** A patch is given up when its first bands show not even a few symbols in a row. */
+const BANDS_ON_TRUST = 2;
+const PROMISING_TRAIL = 6;
+
+/** Beside a barcode that was read, a patch of less than this share of its promise is only print. */
+const LEAST_SHARE = 0.15;
+
 const WORK_BETWEEN_PAUSES_MS = 25;
 
 /** Runs of slices to average and decode, as [first, last]. Wide ones beat noise, thin ones creases. */
@@ -32,9 +40,20 @@ function* readPatch(picture, patch, progress) {
   if (!sliceAt) return [];
   const sightings = [];
   const agreed = new Set();
-  for (const band of BANDS) {
+  let longestTrail = 0;
+  let upsideDown = false;
+  for (const [tried, band] of BANDS.entries()) {
+    if (tried === BANDS_ON_TRUST && longestTrail < PROMISING_TRAIL) break;
     yield progress;
-    for (const text of decodeProfile(averageBand(sliceAt, band))) {
+    const profile = averageBand(sliceAt, band);
+    let read = decodeProfile(upsideDown ? profile.reverse() : profile);
+    if (!read.texts.length) {
+      const turned = decodeProfile(profile.reverse());
+      if (turned.texts.length) upsideDown = !upsideDown;
+      read = { texts: turned.texts, trail: Math.max(read.trail, turned.trail) };
+    }
+    longestTrail = Math.max(longestTrail, read.trail);
+    for (const text of read.texts) {
       const isApart = ([first, last]) => first > band[1] || last < band[0];
       if (sightings.some(other => other.text === text && isApart(other.band))) agreed.add(text);
       sightings.push({ text, band });
@@ -60,7 +79,9 @@ function* search(picture, texts) {
     }
     const patches = findPatches(tiles).slice(0, PATCHES_PER_STEP);
     for (const [index, patch] of patches.entries()) {
-      if (read.some(other => patchCovers(other, patch))) continue;
+      const isSpent = other =>
+        patchCovers(other, patch) || patch.promise < LEAST_SHARE * other.promise;
+      if (read.some(isSpent)) continue;
       const found = yield* readPatch(picture, patch, progressAt(0.5 + index / patches.length / 2));
       if (found.length) read.push(patch);
       found.forEach(text => texts.add(text));

@@ -1,11 +1,11 @@
-import { evenOut, START_WINDOW } from './templates.js';
+import { evenOut, STOP_WINDOW } from './templates.js';
 
 /** A row of shades across the bars, which can be sampled at any place and scale. */
 export function createScanLine(profile) {
   const { length } = profile;
   const totals = new Float64Array(length + 2);
   for (let i = 0; i < length; i++) totals[i + 1] = totals[i] + profile[i];
-  const shades = new Float64Array(START_WINDOW.cells);
+  const shades = new Float64Array(STOP_WINDOW.cells);
 
   /** The evened-out cells of `window` for a symbol at `at`. The next call overwrites them. */
   function sample(window, at, module) {

@@ -107,7 +107,7 @@ export function straighten(picture, patch) {
   const upright = { lean: 0, fan: 0 };
   const probes = [2, 3, 4, 5].map(slice => cutSlice(picture, patch, frame, upright, slice, 2));
   const slant = measureSlant(probes, frame);
-  if (!(slant.sureness > 0.4)) return null;
+  if (!(slant.sureness > 0.6)) return null;
   const slices = [];
   return slice => (slices[slice] ??= cutSlice(picture, patch, frame, slant, slice, ROWS_PER_SLICE));
 }

@@ -2,19 +2,22 @@
 // symbols alike, so we compare shades of grey with these templates and never measure a bar.
 import { FIRST_START, STOP, SYMBOL_MODULES, SYMBOL_WIDTHS } from './code128.js';
 
-/** A stretch of a scan line, in cells of half a module, that begins `lead` modules before a symbol. */
-function windowOf(lead) {
-  const cells = 2 * (lead + SYMBOL_MODULES) + 1;
+/** A stretch of a scan line, in cells of half a module, from `lead` before a symbol to `tail` after. */
+function windowOf(lead, tail) {
+  const cells = 2 * (lead + SYMBOL_MODULES + tail);
   const middle = (cells - 1) / 2;
   const length = Math.sqrt((cells * (cells * cells - 1)) / 12);
   const ramp = Float64Array.from({ length: cells }, (_, cell) => (cell - middle) / length);
   return { lead, cells, ramp };
 }
 
-export const SYMBOL_WINDOW = windowOf(0.5);
+export const SYMBOL_WINDOW = windowOf(0.5, 0.5);
 
 /** Takes in part of the quiet zone: three modules, since many forms leave less than the ten due. */
-export const START_WINDOW = windowOf(3);
+export const START_WINDOW = windowOf(3, 0.5);
+
+/** Takes in the closing bar, two modules wide, and as much of the quiet zone. */
+export const STOP_WINDOW = windowOf(0.5, 5);
 
 /** Standard deviations of the blur, in modules. */
 const BLURS = [0.3, 0.5, 0.7, 0.9];
@@ -69,8 +72,8 @@ function drawTemplates(values, window, blur, inkGain) {
       return from + width;
     }, 0);
     // Of the neighbours we know only that a space comes before and a bar after. The rest is grey.
-    paint(SYMBOL_MODULES, SYMBOL_MODULES + 1, 0.5);
-    paint(SYMBOL_MODULES, SYMBOL_MODULES + 4, 0.5);
+    paint(SYMBOL_MODULES, SYMBOL_MODULES + (value === STOP ? 2 : 1), 0.5);
+    paint(SYMBOL_MODULES, SYMBOL_MODULES + (value === STOP ? 2 : 4), 0.5);
     if (value < FIRST_START || value === STOP) paint(-4, -1, 0.5);
     return evenOut(shades, window);
   });
@@ -78,12 +81,13 @@ function drawTemplates(values, window, blur, inkGain) {
 
 let templates;
 
-/** `looks` holds every symbol once for each blur and ink gain; `starts` holds the three starts. */
+/** `looks` holds every symbol once for each blur and ink gain. `starts` and `stop` hold quiet zone. */
 export function symbolTemplates() {
   if (!templates) {
     const values = SYMBOL_WIDTHS.map((_, value) => value);
     templates = {
       starts: drawTemplates(values.slice(FIRST_START, STOP), START_WINDOW, 0.55, 0),
+      stop: drawTemplates([STOP], STOP_WINDOW, 0.55, 0)[0],
       looks: INK_GAINS.flatMap(inkGain =>
         BLURS.map(blur => drawTemplates(values, SYMBOL_WINDOW, blur, inkGain)),
       ),
