@@ -15,8 +15,9 @@ export const ERRORS = {
   ...sharingErrors,
 };
 
+/** A refused scan that we can name (`details.lookalike`: a Pix code, say) is told by that name. */
 export function errorMessage(code, details = {}, language = 'en') {
-  const [, english, portuguese] = ERRORS[code] ?? ERRORS.internal;
+  const [, english, portuguese] = ERRORS[details.lookalike ?? code] ?? ERRORS.internal;
   const template = language === 'pt' ? portuguese : english;
   return template.replace(/{{(\w+)}}/g, (_, name) => details[name] ?? '');
 }

@@ -11,4 +11,29 @@ export const scanErrors = {
     'Unsupported document type: {{name}}',
     'Tipo de documento não suportado: {{name}}',
   ],
+  partial_key: [
+    422,
+    'This is half of a CF-e key. Scan the other barcode too, or the QR code',
+    'Esta é metade da chave de um CF-e. Leia também o outro código de barras, ou o QR code',
+  ],
+  several_keys: [
+    422,
+    'This text holds several access keys. Use one at a time',
+    'Este texto tem várias chaves de acesso. Use uma de cada vez',
+  ],
+  pix_code: [
+    422,
+    'This is a Pix payment code. Look for the code beside the access key',
+    'Este é um código de pagamento Pix. Procure o código ao lado da chave de acesso',
+  ],
+  bank_slip: [
+    422,
+    'This is a bank slip or a bill. Look for the “Chave de acesso” on the invoice',
+    'Este é um boleto ou uma conta. Procure a “Chave de acesso” na nota fiscal',
+  ],
+  contingency_barcode: [
+    422,
+    'This is the form’s second barcode. Scan the one above it, beside the access key',
+    'Este é o segundo código de barras da folha. Leia o de cima, ao lado da chave de acesso',
+  ],
 };

@@ -1,1 +1,2 @@
-export { readScan } from './readScan.js';
+export { pickKeys } from './pickKeys.js';
+export { isNoise, readScan } from './readScan.js';
