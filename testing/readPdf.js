@@ -11,8 +11,12 @@ function start() {
   return PDFiumLibrary.init();
 }
 
-async function codesOn(page, dpi) {
-  const picture = await page.render({ scale: dpi / 72, render: 'bitmap' });
+const codesOn = async (page, dpi) =>
+  scanPicture(await page.render({ scale: dpi / 72, render: 'bitmap' }));
+
+/** The `{ barcodes, qrCodes }` in an image file's bytes, or in RGBA pixels. */
+export async function scanPicture(picture) {
+  await (library ??= start());
   const found = await readBarcodes(picture, { formats: ['Code128', 'QRCode'], tryRotate: true });
   const texts = wanted => found.filter(code => code.format === wanted).map(code => code.text);
   return { barcodes: texts('Code128'), qrCodes: texts('QRCode') };
