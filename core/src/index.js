@@ -1,4 +1,5 @@
 export { readBarcodes } from './barcode/readBarcodes.js';
+export * from './bundles/names.js';
 export * from './documents/index.js';
 export * from './errors/index.js';
 export * from './events/index.js';

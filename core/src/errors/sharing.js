@@ -1,3 +1,25 @@
 export const sharingErrors = {
   pdf_unavailable: [409, 'Available after authorization', 'Disponível após a autorização'],
+  xml_unavailable: [
+    404,
+    'The XML of this document has not arrived yet',
+    'O XML deste documento ainda não chegou',
+  ],
+  not_on_device: [
+    503,
+    'Not saved on this device yet. Connect to get it',
+    'Ainda não está salvo neste aparelho. Conecte-se para baixar',
+  ],
+  copy_outdated: [
+    503,
+    'The document changed after this device saved its PDF. Connect to get the current one',
+    'O documento mudou depois que o PDF foi salvo neste aparelho. Conecte-se para baixar o atual',
+  ],
+  pdf_damaged: [422, 'This PDF could not be read', 'Não foi possível ler este PDF'],
+  nothing_to_export: [404, 'No documents in this period', 'Nenhum documento neste período'],
+  export_link_expired: [
+    410,
+    'This download link has expired. Start the export again',
+    'Este link de download expirou. Inicie a exportação de novo',
+  ],
 };
