@@ -2,6 +2,13 @@ import { accountRoutes } from './accounts/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { documentRoutes } from './documents/routes.js';
 import { hostRoutes } from './host/routes.js';
+import { syncRoutes } from './sync/routes.js';
 
 /** The whole API. Each entry carries its access rule and schemas; see http/mountRoute.js. */
-export const routes = [...hostRoutes, ...accountRoutes, ...companyRoutes, ...documentRoutes];
+export const routes = [
+  ...hostRoutes,
+  ...accountRoutes,
+  ...companyRoutes,
+  ...documentRoutes,
+  ...syncRoutes,
+];

@@ -16,9 +16,9 @@ function openDatabase() {
 }
 
 /** Browsers report a write before it is flushed, unless its durability is strict. */
-async function store(mode, use) {
+async function store(mode, work) {
   const database = await (opening ??= openDatabase());
-  return use(database.transaction('values', mode, { durability: 'strict' }).objectStore('values'));
+  return work(database.transaction('values', mode, { durability: 'strict' }).objectStore('values'));
 }
 
 /** The values in the order of their keys, with null for each one that is missing. */

@@ -1,28 +1,65 @@
 import { z } from 'zod';
 import { readScan, Refusal, SOURCES } from '#core';
-import { presentDocument } from './present.js';
+import { listDocuments, listQuery } from './list.js';
+import { deleteDocument, restoreDocument, setBookmarked } from './marks.js';
+import { presentDocument, presentDocuments } from './present.js';
 import { captureDocument } from './records.js';
 
+const captureBody = z.object({
+  accessKey: z.string(),
+  source: z.enum(SOURCES),
+  issueDate: z.iso.date().nullish(),
+  totalCents: z.int().min(0).nullish(),
+});
+
+async function capture(call) {
+  const { db, company, user, body } = call;
+  const { ok, key, code, ...scan } = readScan(body.accessKey);
+  if (!ok) throw new Refusal(code, scan);
+  if (body.issueDate && !body.issueDate.startsWith(scan.issueMonth)) {
+    throw new Refusal('invalid_request', { reason: 'issueDate: not in the month of the key' });
+  }
+  const { document, created } = await captureDocument(call, {
+    companyId: company.id,
+    userId: user.id,
+    accessKey: key,
+    source: body.source,
+    issueDate: body.issueDate ?? scan.issueDate,
+    totalCents: body.totalCents ?? scan.totalCents,
+  });
+  const reply = await presentDocument(db, document);
+  if (!created) throw new Refusal('already_imported', { id: document.id, document: reply });
+  return reply;
+}
+
+/** A route that marks one document and replies with it. */
+const marking = (route, mark) => ({
+  ...route,
+  access: 'member',
+  evenDeleted: true,
+  handle: async call => presentDocument(call.db, await mark(call, call.document)),
+});
+
 export const documentRoutes = [
+  {
+    method: 'get',
+    path: '/companies/:companyId/documents',
+    access: 'member',
+    summary: 'List and search documents, newest capture first',
+    query: listQuery,
+    async handle({ db, company, query }) {
+      const { rows, nextCursor } = await listDocuments(db, company.id, query);
+      return { items: await presentDocuments(db, rows), nextCursor };
+    },
+  },
   {
     method: 'post',
     path: '/companies/:companyId/documents',
     access: 'member',
     summary: 'Capture a document by its access key',
     status: 201,
-    body: z.object({ accessKey: z.string(), source: z.enum(SOURCES) }),
-    async handle(call) {
-      const { ok, key, code, ...details } = readScan(call.body.accessKey);
-      if (!ok) throw new Refusal(code, details);
-      const { document, created } = await captureDocument(call, {
-        companyId: call.company.id,
-        userId: call.user.id,
-        accessKey: key,
-        source: call.body.source,
-      });
-      if (!created) throw new Refusal('already_imported', { id: document.id });
-      return presentDocument(call.db, document);
-    },
+    body: captureBody,
+    handle: capture,
   },
   {
     method: 'get',
@@ -31,4 +68,25 @@ export const documentRoutes = [
     summary: 'One document, with its timeline',
     handle: ({ db, document }) => presentDocument(db, document),
   },
+  marking(
+    {
+      method: 'patch',
+      path: '/documents/:documentId',
+      summary: 'Set or clear the bookmark',
+      body: z.object({ bookmarked: z.boolean() }),
+    },
+    (call, document) => setBookmarked(call, document, call.body.bookmarked),
+  ),
+  marking(
+    {
+      method: 'delete',
+      path: '/documents/:documentId',
+      summary: 'Delete a document; its XML and events are kept',
+    },
+    deleteDocument,
+  ),
+  marking(
+    { method: 'post', path: '/documents/:documentId/restore', summary: 'Undo a deletion' },
+    restoreDocument,
+  ),
 ];

@@ -1,6 +1,13 @@
 import { Refusal } from '#core';
 import { isoTime } from '../clock.js';
 
+/** Long enough for a phone that lost a reply to come back from a holiday. */
+const KEPT_MS = 60 * 24 * 3600 * 1000;
+
+/** Apart from any write's transaction, where it would make unrelated writers wait for each other. */
+export const pruneReplies = ({ db, clock }) =>
+  db.deleteFrom('idempotentReplies').where('createdAt', '<', isoTime(clock, -KEPT_MS)).execute();
+
 /**
  * Runs a write once for each Idempotency-Key. The key is claimed and its reply kept in the write's
  * own transaction, so a repeat either sees the reply or finds that nothing happened.

@@ -1,5 +1,23 @@
 import { ownedBy, primary, required, sortedText, startsAt } from '../columns.js';
 
+const FILTERED = ['model', 'status', 'manifestation', 'bookmarked', 'issueDate', 'issueMonth'];
+
+/**
+ * Every list index is in the list's order and holds all that a filter or search reads, so a query
+ * stops at a full page and never opens a row that it will not return. The ones that lead with a
+ * filter find its rare values at once.
+ */
+async function createListIndexes(db) {
+  for (const leading of [[], ['model'], ['status'], ['manifestation'], ['bookmarked']]) {
+    const columns = ['companyId', ...leading, 'createdAt', 'id', ...FILTERED, 'searchText'];
+    await db.schema
+      .createIndex(['documentList', ...leading].join('_'))
+      .on('documents')
+      .columns([...new Set([...columns, 'deletedAt'])])
+      .execute();
+  }
+}
+
 export async function createDocumentTables(db) {
   await db.schema
     .createTable('documents')
@@ -50,6 +68,7 @@ export async function createDocumentTables(db) {
     .on('documents')
     .columns(['companyId', 'seq'])
     .execute();
+  await createListIndexes(db);
 
   await db.schema
     .createTable('idempotentReplies')
@@ -61,5 +80,10 @@ export async function createDocumentTables(db) {
     .addColumn('body', 'text', required)
     .addColumn('createdAt', 'text', required)
     .addPrimaryKeyConstraint('idempotentReplyKey', ['userId', 'key'])
+    .execute();
+  await db.schema
+    .createIndex('idempotentReplyAge')
+    .on('idempotentReplies')
+    .column('createdAt')
     .execute();
 }
