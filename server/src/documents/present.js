@@ -19,6 +19,8 @@ export function pdfVersionOf(row) {
   return createHash('sha1').update(JSON.stringify(printed)).digest('hex').slice(0, 12);
 }
 
+export const xmlVersionOf = row => row.xmlFileId?.slice(-12) ?? null;
+
 function presentRow(row, events) {
   const { authorityDigest, xmlFileId, pdfFileId, pdfPages, searchText, ...fields } = row;
   const pdfKind = pdfKindOf(row);
@@ -29,6 +31,7 @@ function presentRow(row, events) {
     consulting: Boolean(row.consulting),
     details: JSON.parse(row.details),
     hasXml: Boolean(xmlFileId),
+    xmlVersion: xmlVersionOf(row),
     pdfKind,
     pdfVersion: pdfVersionOf(row),
     pdfUrl: pdfKind && `/documents/${row.id}/pdf`,
