@@ -1,6 +1,7 @@
 import { accountErrors } from './accounts.js';
 import { authorityErrors } from './authority.js';
 import { fileErrors } from './files.js';
+import { printingErrors } from './printing.js';
 import { requestErrors } from './requests.js';
 import { scanErrors } from './scans.js';
 import { sharingErrors } from './sharing.js';
@@ -13,6 +14,7 @@ export const ERRORS = {
   ...fileErrors,
   ...authorityErrors,
   ...sharingErrors,
+  ...printingErrors,
 };
 
 /** A refused scan that we can name (`details.lookalike`: a Pix code, say) is told by that name. */

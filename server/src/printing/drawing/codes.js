@@ -1,0 +1,51 @@
+import { toQR } from 'toqr';
+import { STOP, SYMBOL_WIDTHS } from '#core/barcode/code128.js';
+
+const [TO_SET_C, TO_SET_A, START_C] = [99, 101, 105];
+const BAR_MARGIN = 10;
+const QR_MARGIN = 4;
+
+/** Pairs of digits in set C, and the rest in set A, as NT Conjunta 2025.001 lays down for keys. */
+export function code128Symbols(text) {
+  const symbols = [START_C];
+  let paired = true;
+  for (let i = 0; i < text.length; i += paired ? 2 : 1) {
+    const digits = /^\d*/.exec(text.slice(i))[0].length;
+    // Going back to set C pays only for an even run that is long or ends the text.
+    const worthIt = digits % 2 === 0 && (digits >= 4 || i + digits === text.length);
+    const pair = paired ? digits >= 2 : worthIt;
+    if (pair !== paired) symbols.push(pair ? TO_SET_C : TO_SET_A);
+    paired = pair;
+    symbols.push(paired ? Number(text.slice(i, i + 2)) : text.charCodeAt(i) - 32);
+  }
+  const check = symbols.reduce((sum, symbol, i) => sum + symbol * Math.max(i, 1), 0) % 103;
+  return [...symbols, check, STOP];
+}
+
+/** A Code 128 of digits and capitals, as rectangles on a grid of modules, quiet zones included. */
+export function barPattern(text) {
+  // The stop symbol ends in one more bar.
+  const widths = [...code128Symbols(text).flatMap(each => SYMBOL_WIDTHS[each]), 2];
+  let x = BAR_MARGIN;
+  let shapes = '';
+  widths.forEach((width, i) => {
+    if (i % 2 === 0) shapes += `${x} 0 ${width} 1 re\n`;
+    x += width;
+  });
+  return { columns: x + BAR_MARGIN, rows: 1, shapes };
+}
+
+/** The same for a QR code, at error correction level M. */
+export function qrPattern(text) {
+  const modules = toQR(text);
+  const side = Math.sqrt(modules.length);
+  let shapes = '';
+  for (let y = 0; y < side; y++) {
+    for (let x = 0; x < side; x++) {
+      const start = x;
+      while (x < side && modules[y * side + x]) x++;
+      if (x > start) shapes += `${start + QR_MARGIN} ${y + QR_MARGIN} ${x - start} 1 re\n`;
+    }
+  }
+  return { columns: side + 2 * QR_MARGIN, rows: side + 2 * QR_MARGIN, shapes };
+}

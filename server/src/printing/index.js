@@ -1,0 +1,40 @@
+import { MODEL_NAMES } from '#core';
+import { writePdf } from './drawing/file.js';
+import { couponExtract } from './forms/couponExtract.js';
+import { dacte, dacteOs } from './forms/dacte.js';
+import { danfe } from './forms/danfe.js';
+import { danfeNfce } from './forms/danfeNfce.js';
+import { sampleCodesSheet } from './forms/sampleCodes.js';
+import { summarySheet } from './forms/summary.js';
+import { markedPages } from './imported.js';
+import { readDocument } from './reading/document.js';
+
+/*
+ * Each function gives the bytes of a PDF, and the same input gives the same bytes. `marks` is
+ * `{ authority, cancelled, check, protocol, authorizedAt }`; docs/forms.md says what each prints.
+ */
+
+const FORMS = { 55: danfe, 65: danfeNfce, 57: dacte, 67: dacteOs, 59: couponExtract };
+
+/** The official form of an NF-e, NFC-e, CT-e, CT-e OS or CF-e. */
+export async function printXml(xmlBytes, marks = {}) {
+  const document = readDocument(xmlBytes, marks);
+  const { model, number, issuer } = document;
+  const title = `${MODEL_NAMES[model]} ${number} - ${issuer.name}`;
+  return writePdf(title, FORMS[model](document, marks));
+}
+
+/** One page for a document whose XML is not held. */
+export async function printSummary(document, marks = {}) {
+  const { title, pages } = summarySheet(document, marks);
+  return writePdf(title, pages);
+}
+
+/** The given zero-based pages of an imported PDF, with the marks stamped on. */
+export const printImported = (pdfBytes, pages, marks = {}) => markedPages(pdfBytes, pages, marks);
+
+/** Large codes to try the scanner on, from `[{ title, note, barcode, qr }]`. */
+export async function printSampleCodes(samples) {
+  const { title, pages } = sampleCodesSheet(samples);
+  return writePdf(title, pages);
+}
