@@ -1,0 +1,20 @@
+const path = require('node:path');
+
+const project = platform => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [allowList, ...otherIgnores] = preset.transformIgnorePatterns;
+  const { watchPlugins, ...options } = preset;
+  return {
+    ...options,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [...preset.setupFiles, path.join(__dirname, 'testing/nativeEdge.js')],
+    transformIgnorePatterns: [
+      allowList.replace('(?!(', '(?!(immer|react-redux|@reduxjs|@shopify|react-error-boundary|'),
+      ...otherIgnores,
+    ],
+  };
+};
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+import { Text } from './Text';
+
+/** `tone` is good, waiting, bad or info. */
+export function Chip({ label, tone = 'info' }) {
+  const { fill, text } = useTheme().chips[tone];
+  return (
+    <View style={[styles.chip, { backgroundColor: fill }]}>
+      <Text variant="caption" style={[styles.label, { color: text }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: 999, paddingHorizontal: 10, paddingVertical: 4, maxWidth: '100%' },
+  label: { fontWeight: '700' },
+});

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLayout } from '../theme';
+import { HiddenWhenBlurred } from './HiddenWhenBlurred';
+import { tabScreens } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function Tabs() {
+  const { wide } = useLayout();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={props => <TabBar {...props} />}
+      screenLayout={({ children }) => <HiddenWhenBlurred>{children}</HiddenWhenBlurred>}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      {tabScreens.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
