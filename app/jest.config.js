@@ -1,5 +1,10 @@
 const path = require('node:path');
 
+const babelOptions = platform => ({
+  presets: [require.resolve('expo/internal/babel-preset')],
+  caller: { name: 'metro', bundler: 'metro', platform },
+});
+
 const project = platform => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [allowList, ...otherIgnores] = preset.transformIgnorePatterns;
@@ -7,6 +12,7 @@ const project = platform => {
   return {
     ...options,
     rootDir: __dirname,
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions(platform)] },
     testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, path.join(__dirname, 'testing/nativeEdge.js')],

@@ -13,7 +13,9 @@ export const launchBrowser = ({ camera, args = [] } = {}) =>
       '--disable-quic',
       // No name but loopback resolves, so a stray request cannot leave this computer.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-      ...(camera ? ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${camera}`] : []),
+      ...(camera
+        ? ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${camera}`]
+        : []),
       ...args,
     ],
   });
@@ -29,8 +31,17 @@ function standInForShareSheet() {
  * A fresh device on the panel, signed in when `account` is given. `faults` collects uncaught errors,
  * policy violations and requests to anywhere but loopback. Other options go to Playwright's context.
  */
-export async function openDevice(browser, url, { account, path = '/', shareSheet = true, ...options } = {}) {
-  const context = await browser.newContext({ viewport: PHONE, locale: 'en-US', baseURL: url, ...options });
+export async function openDevice(
+  browser,
+  url,
+  { account, path = '/', shareSheet = true, ...options } = {},
+) {
+  const context = await browser.newContext({
+    viewport: PHONE,
+    locale: 'en-US',
+    baseURL: url,
+    ...options,
+  });
   context.setDefaultTimeout(20_000);
   const faults = [];
   context.on('weberror', error => faults.push(error.error().stack));
@@ -38,7 +49,8 @@ export async function openDevice(browser, url, { account, path = '/', shareSheet
     if (/Content Security Policy/.test(message.text())) faults.push(message.text());
   });
   context.on('request', request => {
-    if (!/^(https?:\/\/127\.0\.0\.1[:/]|blob:|data:|chrome)/.test(request.url())) faults.push(`Left loopback: ${request.url()}`);
+    if (!/^(https?:\/\/127\.0\.0\.1[:/]|blob:|data:|chrome)/.test(request.url()))
+      faults.push(`Left loopback: ${request.url()}`);
   });
   if (shareSheet) await context.addInitScript(standInForShareSheet);
 
@@ -50,17 +62,24 @@ export async function openDevice(browser, url, { account, path = '/', shareSheet
 
 export async function signIn(page, { token, refreshToken, user }) {
   await page.goto('/health');
-  await page.evaluate(tokens => localStorage.setItem('tokens', tokens), JSON.stringify({ token, refreshToken, user }));
+  await page.evaluate(
+    tokens => localStorage.setItem('tokens', tokens),
+    JSON.stringify({ token, refreshToken, user }),
+  );
   await page.goto('/');
 }
 
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
 
 export const tab = (page, name) => page.getByRole('tab', { name });
 
 /** Waits for a text to be on the screen; screens under the top one stay in the page, hidden. */
 export async function shown(page, text) {
-  const found = page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true }).first();
+  const found = page
+    .getByText(text, { exact: typeof text === 'string' })
+    .filter({ visible: true })
+    .first();
   await found.waitFor();
   return found;
 }
@@ -70,7 +89,11 @@ export async function sharedFile(page, index = 0) {
   await page.waitForFunction(at => window.sharedFiles[at], index);
   const { bytes, ...file } = await page.evaluate(async at => {
     const shared = window.sharedFiles[at];
-    return { name: shared.name, type: shared.type, bytes: new Uint8Array(await shared.arrayBuffer()) };
+    return {
+      name: shared.name,
+      type: shared.type,
+      bytes: new Uint8Array(await shared.arrayBuffer()),
+    };
   }, index);
   return { ...file, bytes: Buffer.from(bytes) };
 }

@@ -25,7 +25,10 @@ export function setUpPanel(serverOptions) {
 
   panel.open = async ({ camera, ...options } = {}) => {
     if (camera) cameraBrowsers.push(await launchBrowser({ camera }));
-    const device = await openDevice(camera ? cameraBrowsers.at(-1) : browser, panel.url, { permissions: camera ? ['camera'] : [], ...options });
+    const device = await openDevice(camera ? cameraBrowsers.at(-1) : browser, panel.url, {
+      permissions: camera ? ['camera'] : [],
+      ...options,
+    });
     devices.push(device);
     return device;
   };

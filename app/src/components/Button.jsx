@@ -18,10 +18,19 @@ export function Button({ label, icon, kind = 'main', busy = false, disabled, sty
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, kind === 'link' && styles.link, { backgroundColor, borderColor }, style]}
+      style={[
+        styles.button,
+        kind === 'link' && styles.link,
+        { backgroundColor, borderColor },
+        style,
+      ]}
       {...props}
     >
-      {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
       <Text variant={kind === 'link' ? 'strong' : 'button'} style={[styles.label, { color }]}>
         {label}
       </Text>

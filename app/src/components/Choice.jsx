@@ -17,7 +17,9 @@ export function Choice({ checked, role = 'radio', ...props }) {
       role={role}
       aria-checked={checked}
       style={checked && role === 'radio' && { borderColor: colors.accent }}
-      trailing={<Icon name={mark} size={role === 'switch' ? 30 : 22} tone={checked ? 'accent' : 'muted'} />}
+      trailing={
+        <Icon name={mark} size={role === 'switch' ? 30 : 22} tone={checked ? 'accent' : 'muted'} />
+      }
       {...props}
     />
   );

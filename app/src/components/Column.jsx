@@ -16,5 +16,11 @@ export function Column({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', padding: sizes.gutter, gap: sizes.gap },
+  column: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    padding: sizes.gutter,
+    gap: sizes.gap,
+  },
 });

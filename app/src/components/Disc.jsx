@@ -20,6 +20,13 @@ export function Disc({ icon, text, tone }) {
 }
 
 const styles = StyleSheet.create({
-  disc: { width: sizes.touch, height: sizes.touch, borderRadius: sizes.touch, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: sizes.touch,
+    height: sizes.touch,
+    borderRadius: sizes.touch,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   text: { fontSize: 11, lineHeight: 13, fontWeight: '700', textAlign: 'center', maxWidth: 38 },
 });

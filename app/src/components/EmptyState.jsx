@@ -22,6 +22,11 @@ export function EmptyState({ icon, title, hint, children }) {
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: sizes.gap, paddingVertical: 48, paddingHorizontal: sizes.gutter },
+  state: {
+    alignItems: 'center',
+    gap: sizes.gap,
+    paddingVertical: 48,
+    paddingHorizontal: sizes.gutter,
+  },
   text: { textAlign: 'center', maxWidth: 380 },
 });

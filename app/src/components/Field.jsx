@@ -5,14 +5,32 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A text input with its label above and its error or hint below. */
-export function Field({ label, hideLabel, icon, error, hint, trailing, style, frameStyle, onBlur, ...props }) {
+export function Field({
+  label,
+  hideLabel,
+  icon,
+  error,
+  hint,
+  trailing,
+  style,
+  frameStyle,
+  onBlur,
+  ...props
+}) {
   const colors = useTheme();
   const [focused, setFocused] = useState(false);
   const edge = (error && colors.bad) || (focused && colors.accent);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && <Text variant="strong">{label}</Text>}
-      <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.fieldEdge }, frameStyle, edge && { borderColor: edge }]}>
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor: colors.surface, borderColor: colors.fieldEdge },
+          frameStyle,
+          edge && { borderColor: edge },
+        ]}
+      >
         {icon ? <Icon name={icon} tone="muted" size={15} /> : null}
         <TextInput
           aria-label={label}
@@ -40,8 +58,24 @@ export function Field({ label, hideLabel, icon, error, hint, trailing, style, fr
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  frame: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 16, paddingRight: 4, borderRadius: 22, borderWidth: 1 },
+  frame: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 16,
+    paddingRight: 4,
+    borderRadius: 22,
+    borderWidth: 1,
+  },
   // Under 16, Safari on iPhone zooms the page when a field takes focus.
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', fontSize: 16, paddingVertical: 10, paddingRight: 8 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    fontSize: 16,
+    paddingVertical: 10,
+    paddingRight: 8,
+  },
   multiline: { minHeight: 110, textAlignVertical: 'top' },
 });

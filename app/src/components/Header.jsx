@@ -21,10 +21,27 @@ export function Header({ title, back = true, onBack, children }) {
   const { top, left, right } = useSafeAreaInsets();
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const padding = { paddingTop: top + 10, paddingLeft: left + (back ? 10 : sizes.gutter), paddingRight: right + 10 };
+  const padding = {
+    paddingTop: top + 10,
+    paddingLeft: left + (back ? 10 : sizes.gutter),
+    paddingRight: right + 10,
+  };
   return (
-    <View style={[styles.header, padding, { backgroundColor: colors.surface, boxShadow: colors.shadow }]}>
-      {back && <IconButton icon="angle-left" size={28} label={t('common.back')} onPress={onBack ?? goBack} />}
+    <View
+      style={[
+        styles.header,
+        padding,
+        { backgroundColor: colors.surface, boxShadow: colors.shadow },
+      ]}
+    >
+      {back && (
+        <IconButton
+          icon="angle-left"
+          size={28}
+          label={t('common.back')}
+          onPress={onBack ?? goBack}
+        />
+      )}
       {title ? (
         <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
           {title}
@@ -36,6 +53,13 @@ export function Header({ title, back = true, onBack, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: 10, zIndex: 1 },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingBottom: 10,
+    zIndex: 1,
+  },
   title: { flex: 1 },
 });

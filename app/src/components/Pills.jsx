@@ -16,7 +16,13 @@ export function Pills({ label, options, value, onChange }) {
             ? { backgroundColor: colors.button, borderColor: colors.button }
             : { backgroundColor: colors.surface, borderColor: colors.hairline };
           return (
-            <Touchable key={option.label} role="radio" aria-checked={checked} onPress={() => onChange(option.value)} style={[styles.pill, look]}>
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-checked={checked}
+              onPress={() => onChange(option.value)}
+              style={[styles.pill, look]}
+            >
               <Text variant={checked ? 'strong' : 'body'} tone={checked ? 'onButton' : 'text'}>
                 {option.label}
               </Text>
@@ -31,5 +37,13 @@ export function Pills({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   group: { gap: 8 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  pill: { minHeight: sizes.touch, minWidth: sizes.touch, paddingHorizontal: 14, borderRadius: 22, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  pill: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    paddingHorizontal: 14,
+    borderRadius: 22,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -10,7 +10,11 @@ export function Screen({ title, back, onBack, actions, scroll = true, children }
   // The banner pushes screens down, and the keyboard's position is counted from the window's top.
   const { y } = useSafeAreaFrame();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={y} style={{ flex: 1, backgroundColor: colors.page }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={y}
+      style={{ flex: 1, backgroundColor: colors.page }}
+    >
       {title ? (
         <Header title={title} back={back} onBack={onBack}>
           {actions}

@@ -20,8 +20,20 @@ export function Sheet({ visible, onDismiss, ...panel }) {
       onRequestClose={panel.onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: wide ? 'center' : 'flex-end', backgroundColor: colors.backdrop }}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={panel.onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          justifyContent: wide ? 'center' : 'flex-end',
+          backgroundColor: colors.backdrop,
+        }}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={panel.onClose}
+        />
         <SheetPanel floating={wide} {...panel} />
       </KeyboardAvoidingView>
     </Modal>

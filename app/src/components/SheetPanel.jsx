@@ -11,16 +11,29 @@ export function SheetPanel({ title, leading, onClose, footer, floating, style, c
   const { bottom } = useSafeAreaInsets();
   const { t } = useTranslation();
   return (
-    <View style={[styles.panel, floating ? styles.floating : { paddingBottom: bottom }, { backgroundColor: colors.page, borderColor: colors.hairline }, style]}>
+    <View
+      style={[
+        styles.panel,
+        floating ? styles.floating : { paddingBottom: bottom },
+        { backgroundColor: colors.page, borderColor: colors.hairline },
+        style,
+      ]}
+    >
       {!floating && <View style={[styles.handle, { backgroundColor: colors.discEdge }]} />}
       <View style={styles.head}>
         {leading}
         <Text variant="heading" role="heading" style={styles.title}>
           {title}
         </Text>
-        {onClose ? <IconButton filled icon="close" label={t('common.close')} onPress={onClose} /> : null}
+        {onClose ? (
+          <IconButton filled icon="close" label={t('common.close')} onPress={onClose} />
+        ) : null}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
@@ -29,12 +42,34 @@ export function SheetPanel({ title, leading, onClose, footer, floating, style, c
 }
 
 const styles = StyleSheet.create({
-  panel: { width: '100%', maxWidth: 520, maxHeight: '92%', alignSelf: 'center', paddingTop: 10, borderWidth: 1, borderBottomWidth: 0, borderTopLeftRadius: sizes.sheetRadius, borderTopRightRadius: sizes.sheetRadius },
+  panel: {
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    paddingTop: 10,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: sizes.sheetRadius,
+    borderTopRightRadius: sizes.sheetRadius,
+  },
   floating: { borderRadius: sizes.sheetRadius, borderBottomWidth: 1 },
   handle: { width: 46, height: 5, borderRadius: 3, alignSelf: 'center' },
-  head: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: sizes.gutter, paddingVertical: 6 },
+  head: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 6,
+  },
   title: { flex: 1 },
   scroller: { flexGrow: 0 },
-  content: { gap: sizes.gap, paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: sizes.gutter },
+  content: {
+    gap: sizes.gap,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: 4,
+    paddingBottom: sizes.gutter,
+  },
   footer: { paddingTop: 8 },
 });

@@ -12,7 +12,13 @@ const DEFAULT_TONES = { caption: 'muted', section: 'accent' };
 
 const variants = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 17 },
-  section: { fontSize: 12, lineHeight: 17, fontWeight: '700', letterSpacing: 0.4, textTransform: 'uppercase' },
+  section: {
+    fontSize: 12,
+    lineHeight: 17,
+    fontWeight: '700',
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
   body: { fontSize: 14, lineHeight: 20 },
   strong: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
   key: { fontSize: 14, lineHeight: 22, fontFamily: monospace },

@@ -35,6 +35,14 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '90%', maxWidth: 460, minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 5 },
+  toast: {
+    width: '90%',
+    maxWidth: 460,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 5,
+  },
   message: { flex: 1 },
 });

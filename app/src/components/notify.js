@@ -2,7 +2,12 @@ import Toast from 'react-native-toast-message';
 import { describeError } from '../i18n/describeError';
 
 const show = tone => (message, action) =>
-  Toast.show({ type: 'card', text1: message, props: { tone, action }, visibilityTime: action || tone === 'bad' ? 7000 : 3000 });
+  Toast.show({
+    type: 'card',
+    text1: message,
+    props: { tone, action },
+    visibilityTime: action || tone === 'bad' ? 7000 : 3000,
+  });
 
 /** Toasts. `action` is `{ label, onPress }`. */
 export const notify = {

@@ -8,7 +8,10 @@ export const strings = {
   retry: ['Retry', 'Tentar de novo'],
   undo: ['Undo', 'Desfazer'],
   loading: ['Loading', 'Carregando'],
-  outcome: ['{{succeeded}} succeeded, {{failed}} failed', '{{succeeded}} com sucesso, {{failed}} com falha'],
+  outcome: [
+    '{{succeeded}} succeeded, {{failed}} failed',
+    '{{succeeded}} com sucesso, {{failed}} com falha',
+  ],
   tabs: {
     Documents: ['Documents', 'Documentos'],
     Bookmarks: ['Bookmarks', 'Favoritos'],

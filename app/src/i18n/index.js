@@ -14,21 +14,37 @@ import { strings as common } from './common';
 export const LANGUAGES = ['en', 'pt'];
 
 /** Each text is a pair, `[English, Portuguese]`, so that neither language can fall behind. */
-const STRINGS = { account, capture, common, companies, documents, events, outbox, sandbox, sharing };
+const STRINGS = {
+  account,
+  capture,
+  common,
+  companies,
+  documents,
+  events,
+  outbox,
+  sandbox,
+  sharing,
+};
 
 const inLanguage = (node, index) =>
   Array.isArray(node)
     ? node[index]
-    : Object.fromEntries(Object.entries(node).map(([key, child]) => [key, inLanguage(child, index)]));
+    : Object.fromEntries(
+        Object.entries(node).map(([key, child]) => [key, inLanguage(child, index)]),
+      );
 
 export const deviceLanguage = () =>
-  getLocales().map(locale => locale.languageCode).find(code => LANGUAGES.includes(code)) ?? 'pt';
+  getLocales()
+    .map(locale => locale.languageCode)
+    .find(code => LANGUAGES.includes(code)) ?? 'pt';
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
-  resources: Object.fromEntries(LANGUAGES.map((code, index) => [code, { translation: inLanguage(STRINGS, index) }])),
+  resources: Object.fromEntries(
+    LANGUAGES.map((code, index) => [code, { translation: inLanguage(STRINGS, index) }]),
+  ),
   // React shows values as text already.
   interpolation: { escapeValue: false },
 });

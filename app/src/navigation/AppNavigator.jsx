@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
@@ -36,15 +41,30 @@ export function AppNavigator() {
   return (
     <>
       <StatusBar style={!banner && (colors.dark || !signedIn) ? 'light' : 'dark'} />
-      {banner && <AuthorityBanner authority={authority} onPress={() => navigation.navigate('Sandbox')} />}
+      {banner && (
+        <AuthorityBanner authority={authority} onPress={() => navigation.navigate('Sandbox')} />
+      )}
       {/* Measured below the banner, so that screens do not clear the status bar twice. */}
       <SafeAreaProvider>
-        <NavigationContainer ref={navigation} linking={linking} theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
+        <NavigationContainer
+          ref={navigation}
+          linking={linking}
+          theme={theme}
+          documentTitle={{ formatter: () => t('common.appName') }}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {[...screensFor(signedIn, companyId), ...anytimeScreens].map(({ name, component, options, anytime }) => (
-              // A change of user or company closes the screens that belonged to the last one.
-              <Stack.Screen key={name} name={name} component={component} options={options} navigationKey={anytime ? name : `${phase}:${companyId}`} />
-            ))}
+            {[...screensFor(signedIn, companyId), ...anytimeScreens].map(
+              ({ name, component, options, anytime }) => (
+                // A change of user or company closes the screens that belonged to the last one.
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  options={options}
+                  navigationKey={anytime ? name : `${phase}:${companyId}`}
+                />
+              ),
+            )}
           </Stack.Navigator>
         </NavigationContainer>
       </SafeAreaProvider>

@@ -12,7 +12,10 @@ export function AuthorityBanner({ authority, onPress }) {
   const opens = authority === 'sandbox';
   const Frame = opens ? Touchable : View;
   return (
-    <Frame {...(opens && { onPress, hitSlop: { top: 16 } })} style={[styles.banner, { paddingTop: top + 5, backgroundColor: fill }]}>
+    <Frame
+      {...(opens && { onPress, hitSlop: { top: 16 } })}
+      style={[styles.banner, { paddingTop: top + 5, backgroundColor: fill }]}
+    >
       <Icon name="flask" size={13} color={color} />
       <Text variant="caption" maxFontSizeMultiplier={1.4} style={[styles.text, { color }]}>
         {t(`common.banner.${authority}`)}
@@ -23,6 +26,12 @@ export function AuthorityBanner({ authority, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, padding: 6 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 6,
+  },
   text: { fontWeight: '700', flexShrink: 1 },
 });

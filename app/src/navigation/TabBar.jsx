@@ -17,14 +17,28 @@ function Tab({ screen, selected, rail, onPress }) {
       aria-selected={selected}
       aria-label={count ? `${label}, ${count}` : label}
       onPress={onPress}
-      style={rail ? [styles.railTab, selected && { backgroundColor: colors.accentFill }] : styles.barTab}
+      style={
+        rail ? [styles.railTab, selected && { backgroundColor: colors.accentFill }] : styles.barTab
+      }
     >
       <Icon name={screen.tab} tone={tone} size={rail ? 16 : 22} style={styles.icon} />
-      <Text variant={rail ? 'body' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={selected && styles.selected}>
+      <Text
+        variant={rail ? 'body' : 'caption'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={selected && styles.selected}
+      >
         {label}
       </Text>
       {count > 0 && (
-        <View style={[styles.count, rail ? styles.railCount : styles.barCount, { backgroundColor: colors.button }]}>
+        <View
+          style={[
+            styles.count,
+            rail ? styles.railCount : styles.barCount,
+            { backgroundColor: colors.button },
+          ]}
+        >
           <Text variant="caption" tone="onButton" allowFontScaling={false} style={styles.selected}>
             {count > 99 ? '99+' : count}
           </Text>
@@ -39,25 +53,63 @@ export function TabBar({ state, navigation, insets }) {
   const colors = useTheme();
   const { wide } = useLayout();
   const frame = wide
-    ? [styles.rail, { marginLeft: insets.left, paddingTop: insets.top + sizes.gutter, borderColor: colors.hairline }]
+    ? [
+        styles.rail,
+        {
+          marginLeft: insets.left,
+          paddingTop: insets.top + sizes.gutter,
+          borderColor: colors.hairline,
+        },
+      ]
     : [styles.bar, { paddingBottom: insets.bottom + 6, boxShadow: colors.shadow }];
   return (
     <View role="tablist" style={[frame, { backgroundColor: colors.surface }]}>
       {tabScreens.map((screen, index) => (
-        <Tab key={screen.name} screen={screen} rail={wide} selected={index === state.index} onPress={() => navigation.navigate(screen.name)} />
+        <Tab
+          key={screen.name}
+          screen={screen}
+          rail={wide}
+          selected={index === state.index}
+          onPress={() => navigation.navigate(screen.name)}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingTop: 8, paddingHorizontal: 6, borderTopLeftRadius: sizes.sheetRadius, borderTopRightRadius: sizes.sheetRadius },
-  barTab: { flex: 1, minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  bar: {
+    flexDirection: 'row',
+    paddingTop: 8,
+    paddingHorizontal: 6,
+    borderTopLeftRadius: sizes.sheetRadius,
+    borderTopRightRadius: sizes.sheetRadius,
+  },
+  barTab: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   rail: { width: 200, paddingHorizontal: 16, gap: 2, borderRightWidth: 1 },
-  railTab: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 10, borderRadius: 14 },
+  railTab: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+    borderRadius: 14,
+  },
   icon: { minWidth: 22, textAlign: 'center' },
   selected: { fontWeight: '700' },
-  count: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 1, borderRadius: 10, alignItems: 'center' },
+  count: {
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 10,
+    alignItems: 'center',
+  },
   barCount: { position: 'absolute', top: -3, left: '56%' },
   railCount: { marginLeft: 'auto' },
 });

@@ -1,4 +1,10 @@
-import { anytimeScreens, companyScreens, signedOutScreens, tabScreens, userScreens } from './screens';
+import {
+  anytimeScreens,
+  companyScreens,
+  signedOutScreens,
+  tabScreens,
+  userScreens,
+} from './screens';
 
 const pathsOf = screens => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 

@@ -2,7 +2,15 @@ import { createContext, useContext } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { palettes } from './palettes';
 
-export const sizes = { gutter: 18, gap: 12, radius: 16, sheetRadius: 24, control: 50, touch: 44, column: 640 };
+export const sizes = {
+  gutter: 18,
+  gap: 12,
+  radius: 16,
+  sheetRadius: 24,
+  control: 50,
+  touch: 44,
+  column: 640,
+};
 
 export const monospace = Platform.select({
   ios: 'Menlo',

@@ -4,14 +4,22 @@ import { readSecret } from '../../platform/secrets';
 
 const slice = createSlice({
   name: 'session',
-  initialState: { phase: 'starting', expired: false, user: null, server: null, companies: [], companyId: null },
+  initialState: {
+    phase: 'starting',
+    expired: false,
+    user: null,
+    server: null,
+    companies: [],
+    companyId: null,
+  },
   reducers: { sessionChanged: (state, { payload }) => ({ ...state, ...payload }) },
 });
 
 export const sessionReducer = slice.reducer;
 export const { sessionChanged } = slice.actions;
 
-export const selectCompany = ({ session }) => session.companies.find(company => company.id === session.companyId);
+export const selectCompany = ({ session }) =>
+  session.companies.find(company => company.id === session.companyId);
 
 export const refreshServer = () => async dispatch => {
   dispatch(sessionChanged({ server: (await api.get('/health')).data }));
@@ -19,12 +27,19 @@ export const refreshServer = () => async dispatch => {
 
 export const refreshCompanies = () => async (dispatch, getState) => {
   const companies = (await api.get('/companies')).data.items;
-  dispatch(sessionChanged({ companies, companyId: getState().session.companyId ?? companies[0]?.id ?? null }));
+  dispatch(
+    sessionChanged({
+      companies,
+      companyId: getState().session.companyId ?? companies[0]?.id ?? null,
+    }),
+  );
 };
 
 export const startSession = () => async dispatch => {
   await dispatch(refreshServer());
   const tokens = JSON.parse(await readSecret('tokens'));
   if (tokens) await dispatch(refreshCompanies());
-  dispatch(sessionChanged({ phase: tokens ? 'signedIn' : 'signedOut', user: tokens?.user ?? null }));
+  dispatch(
+    sessionChanged({ phase: tokens ? 'signedIn' : 'signedOut', user: tokens?.user ?? null }),
+  );
 };

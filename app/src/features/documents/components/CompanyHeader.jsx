@@ -7,7 +7,12 @@ import { Header, Icon, IconButton, Text, Touchable } from '../../../components';
 import { selectCompany } from '../../../store/slices/session';
 import { sizes, useTheme } from '../../../theme';
 
-const initialsOf = name => name.split(/\s+/, 2).map(word => [...word][0]).join('').toUpperCase();
+const initialsOf = name =>
+  name
+    .split(/\s+/, 2)
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
 
 export function CompanyHeader() {
   const { avatar } = useTheme().chips;
@@ -17,7 +22,11 @@ export function CompanyHeader() {
   if (!company) return null;
   return (
     <Header back={false}>
-      <Touchable aria-label={t('documents.switchCompany', { name: company.name })} onPress={() => navigation.navigate('Companies')} style={styles.company}>
+      <Touchable
+        aria-label={t('documents.switchCompany', { name: company.name })}
+        onPress={() => navigation.navigate('Companies')}
+        style={styles.company}
+      >
         <View style={[styles.avatar, { backgroundColor: avatar.fill }]}>
           <Text variant="strong" allowFontScaling={false} style={{ color: avatar.text }}>
             {initialsOf(company.name)}
@@ -33,14 +42,31 @@ export function CompanyHeader() {
           <Text variant="caption">{`${formatTaxId(company.cnpj)} · ${company.uf}`}</Text>
         </View>
       </Touchable>
-      <IconButton icon="barcode" size={22} label={t('documents.scan')} onPress={() => navigation.navigate('Scanner')} />
+      <IconButton
+        icon="barcode"
+        size={22}
+        label={t('documents.scan')}
+        onPress={() => navigation.navigate('Scanner')}
+      />
     </Header>
   );
 }
 
 const styles = StyleSheet.create({
-  company: { flex: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
-  avatar: { width: 42, height: 42, borderRadius: 21, alignItems: 'center', justifyContent: 'center' },
+  company: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: sizes.gap,
+  },
+  avatar: {
+    width: 42,
+    height: 42,
+    borderRadius: 21,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   copy: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
