@@ -24,10 +24,21 @@ export const fileErrors = {
     'The image is larger than 50 megapixels',
     'A imagem tem mais de 50 megapixels',
   ],
+  image_too_long: [422, 'The image has more than 200 pages', 'A imagem tem mais de 200 páginas'],
   reading_timeout: [
     422,
     'This file takes too long to read. Split it into smaller ones',
     'Este arquivo demora demais para ser lido. Divida-o em partes menores',
+  ],
+  reading_too_heavy: [
+    422,
+    'This file takes too much memory to read. Scan it at a lower resolution',
+    'Este arquivo exige memória demais para ser lido. Digitalize-o em resolução menor',
+  ],
+  reader_busy: [
+    503,
+    'The server is busy reading other files. Try again in a moment',
+    'O servidor está ocupado lendo outros arquivos. Tente de novo em instantes',
   ],
   xml_broken: [
     422,

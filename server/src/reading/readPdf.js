@@ -1,0 +1,72 @@
+import { pickKeys } from '#core';
+import { gatherDocuments } from './gatherDocuments.js';
+import { readPageText } from './pageText.js';
+import { withPdf } from './pdfium.js';
+
+/** The narrowest bar that the manuals allow, 0.2 mm, is 1.6 pixels at the first; dense QRs need the second. */
+const FIRST_DPI = 200;
+const SECOND_DPI = 600;
+
+/** Loaded on demand, so that a worker that meets only text PDFs stays small. */
+const loadPictureTools = async () => ({
+  ...(await import('./pictures.js')),
+  ...(await import('./scanPicture.js')),
+});
+
+/** Whether there is more on the page than a barcode, which has one band of ink where a form has many. */
+function looksLikeForm({ data, width, height }) {
+  let changes = 0;
+  let previous = 0;
+  for (let y = 0; y < height; y += 2) {
+    let sum = 0;
+    for (let x = 0; x < width; x++) sum += data[y * width + x];
+    if (Math.abs(sum - previous) > 2 * width) changes++;
+    previous = sum;
+  }
+  return changes >= 30;
+}
+
+/** The barcodes have the last word. Where none gives a key, the printed digits stand. */
+function settle(page, texts) {
+  page.texts.push(...texts);
+  const scanned = pickKeys(page.texts);
+  page.verdict = scanned.ok || !page.keys.length ? scanned : pickKeys(page.keys);
+}
+
+async function lookAtPage(pdf, index, page) {
+  const { decodeImage, MOST_PIXELS, scanPicture } = await loadPictureTools();
+  // sharp decodes a scan several times faster than PDFium, and at the scan's own resolution.
+  const jpeg = page.role === 'picture' && pdf.jpegOf(index);
+  const scan = jpeg && (await decodeImage(jpeg).catch(() => null));
+  const picture = scan || pdf.render(index, FIRST_DPI, MOST_PIXELS);
+  settle(page, await scanPicture(picture));
+  if (page.role === 'picture' && looksLikeForm(picture)) page.role = 'scan';
+}
+
+async function lookAgain(pdf, index, page, hasTime) {
+  const { MOST_PIXELS, scanHarder, scanPicture } = await loadPictureTools();
+  const picture = pdf.render(index, SECOND_DPI, MOST_PIXELS);
+  settle(page, await scanPicture(picture));
+  if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(picture, hasTime));
+}
+
+/** Reads every page's text, and then draws only the pages whose text left a doubt. */
+export const readPdf = (bytes, hasTime) =>
+  withPdf(bytes, async pdf => {
+    const pages = Array.from({ length: pdf.pageCount }, (_, index) => {
+      const page = readPageText(pdf.textOf(index));
+      return { ...page, texts: [], verdict: pickKeys(page.keys) };
+    });
+    const doubtful = [...pages.entries()].filter(
+      ([, page]) => !page.sure && page.role !== 'foreign',
+    );
+    const isProse = ([, page]) => page.role === 'unknown' && !page.keys.length;
+
+    for (const entry of doubtful) if (!isProse(entry)) await lookAtPage(pdf, ...entry);
+    for (const entry of doubtful) if (isProse(entry) && hasTime()) await lookAtPage(pdf, ...entry);
+    for (const entry of doubtful) {
+      const unread = entry[1].verdict.code === 'no_key' || entry[1].verdict.code === 'partial_key';
+      if (unread && !isProse(entry) && hasTime()) await lookAgain(pdf, ...entry, hasTime);
+    }
+    return gatherDocuments(pages);
+  });
