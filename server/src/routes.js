@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { documentRoutes } from './documents/routes.js';
 import { hostRoutes } from './host/routes.js';
+import { readingRoutes } from './reading/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
 /** The whole API. Each entry carries its access rule and schemas; see http/mountRoute.js. */
@@ -9,6 +10,7 @@ export const routes = [
   ...hostRoutes,
   ...accountRoutes,
   ...companyRoutes,
+  ...readingRoutes,
   ...documentRoutes,
   ...syncRoutes,
 ];

@@ -6,6 +6,7 @@ import { readInstallation } from './host/installation.js';
 import { listen } from './host/listen.js';
 import { openVault } from './host/vault.js';
 import { createApp } from './http/app.js';
+import { createReader } from './reading/index.js';
 
 /**
  * Opens everything that the routes depend on, and listens. Tests pass their own clock, log and
@@ -28,7 +29,9 @@ export async function startServer(settings, options = {}) {
     closers.push(() => db.destroy());
     const installation = await readInstallation(db, settings);
     const vault = await openVault(db, settings);
-    const services = { settings, clock, log, db, installation, vault };
+    const reader = createReader();
+    closers.push(reader.close);
+    const services = { settings, clock, log, db, installation, vault, reader };
 
     const listener = await listen(wrap(createApp(services)), settings);
     closers.push(listener.close);
