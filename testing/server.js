@@ -24,6 +24,7 @@ export async function scratchInstallation() {
   const env = {
     PORT: '0',
     LOG_LEVEL: 'error',
+    ATTEMPTS_PER_ADDRESS: '1000000',
     DATA_DIR: mkdtempSync(path.join(os.tmpdir(), 'taxdocs-')),
   };
   const database = process.env.TEST_DATABASE_URL && `test_${randomUUID().replaceAll('-', '')}`;

@@ -2,6 +2,8 @@ import { accountRoutes } from './accounts/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { documentRoutes } from './documents/routes.js';
 import { hostRoutes } from './host/routes.js';
+import { memberRoutes } from './members/routes.js';
+import { planRoutes } from './plans/routes.js';
 import { readingRoutes } from './reading/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
@@ -10,6 +12,8 @@ export const routes = [
   ...hostRoutes,
   ...accountRoutes,
   ...companyRoutes,
+  ...memberRoutes,
+  ...planRoutes,
   ...readingRoutes,
   ...documentRoutes,
   ...syncRoutes,

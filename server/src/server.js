@@ -7,6 +7,7 @@ import { listen } from './host/listen.js';
 import { openVault } from './host/vault.js';
 import { createApp } from './http/app.js';
 import { createReader } from './reading/index.js';
+import { createMailer } from './mail/mailer.js';
 
 /**
  * Opens everything that the routes depend on, and listens. Tests pass their own clock, log and
@@ -32,6 +33,9 @@ export async function startServer(settings, options = {}) {
     const reader = createReader();
     closers.push(reader.close);
     const services = { settings, clock, log, db, installation, vault, reader };
+
+    services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
+    closers.push(services.mailer.close);
 
     const listener = await listen(wrap(createApp(services)), settings);
     closers.push(listener.close);

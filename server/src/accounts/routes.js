@@ -1,11 +1,21 @@
-import { randomUUID } from 'node:crypto';
-import argon2 from 'argon2';
 import { z } from 'zod';
-import { Refusal } from '#core';
+import { FORMS, Refusal } from '#core';
 import { isoTime } from '../clock.js';
-import { openSession } from './sessions.js';
+import { addressLimit, countAttempt } from './attempts.js';
+import { companiesOnlyAdministeredBy, eraseAccount, eraseTraces } from './erasure.js';
+import { formSchema } from './formSchema.js';
+import { askForReset, completeReset } from './reset.js';
+import { closeSession, openSession, refreshSession } from './sessions.js';
+import { admit, checkCredentials } from './signIn.js';
+import { inTransaction } from './transaction.js';
+import { createUser, hashPassword, presentUser } from './users.js';
 
-const credentials = z.object({ email: z.string().trim().toLowerCase(), password: z.string() });
+const refreshBody = z.object({ refreshToken: z.string() });
+
+async function setDeletionRequest({ db, user }, deletionRequestedAt) {
+  await db.updateTable('users').set({ deletionRequestedAt }).where('id', '=', user.id).execute();
+  return presentUser({ ...user, deletionRequestedAt });
+}
 
 export const accountRoutes = [
   {
@@ -13,27 +23,15 @@ export const accountRoutes = [
     path: '/auth/sign-up',
     access: 'public',
     summary: 'Create an account',
-    body: credentials,
+    body: formSchema(FORMS.signUp),
     transaction: false,
     async handle(call) {
-      const passwordHash = await argon2.hash(call.body.password, {
-        memoryCost: 19_456,
-        timeCost: 2,
-        parallelism: 1,
-      });
-      const user = await call.db
-        .insertInto('users')
-        .values({
-          id: randomUUID(),
-          email: call.body.email,
-          passwordHash,
-          createdAt: isoTime(call.clock),
-        })
-        .onConflict(conflict => conflict.doNothing())
-        .returningAll()
-        .executeTakeFirst();
-      if (!user) throw new Refusal('email_taken');
-      return openSession(call, user);
+      if (call.settings.SIGN_UP === 'closed') throw new Refusal('sign_up_closed');
+      await countAttempt(call, [addressLimit(call, 'sign-up')]);
+      const passwordHash = await hashPassword(call.body.password);
+      return inTransaction(call, async call =>
+        openSession(call, await createUser(call, { email: call.body.email, passwordHash })),
+      );
     },
   },
   {
@@ -41,18 +39,79 @@ export const accountRoutes = [
     path: '/auth/sign-in',
     access: 'public',
     summary: 'Sign in',
-    body: credentials,
+    body: formSchema(FORMS.signIn),
     transaction: false,
     async handle(call) {
-      const { email, password } = call.body;
-      const user = await call.db
-        .selectFrom('users')
-        .selectAll()
-        .where('email', '=', email)
-        .executeTakeFirst();
-      if (!user || !(await argon2.verify(user.passwordHash, password)))
-        throw new Refusal('wrong_credentials');
-      return openSession(call, user);
+      const user = await checkCredentials(call, call.body);
+      return inTransaction(call, call => admit(call, user));
     },
+  },
+  {
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Trade a refresh token for a new pair of tokens',
+    body: refreshBody,
+    transaction: false,
+    handle: call => refreshSession(call, call.body.refreshToken),
+  },
+  {
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'public',
+    summary: "End a refresh token's session",
+    body: refreshBody,
+    handle: async ({ db, body }) => void (await closeSession(db, body.refreshToken)),
+  },
+  {
+    method: 'post',
+    path: '/auth/reset',
+    access: 'public',
+    summary: 'Mail a reset link, if the email has an account',
+    body: formSchema(FORMS.askReset),
+    transaction: false,
+    handle: call => askForReset(call, call.body.email),
+  },
+  {
+    method: 'post',
+    path: '/auth/reset/complete',
+    access: 'public',
+    summary: "Set a new password with a reset link's token, and sign in",
+    body: formSchema(FORMS.newPassword).extend({ token: z.string() }),
+    transaction: false,
+    handle: call => completeReset(call, call.body),
+  },
+  {
+    method: 'get',
+    path: '/account',
+    access: 'user',
+    summary: 'The user, and the ids of the companies that deleting the account would remove',
+    handle: async ({ db, user }) => ({
+      ...presentUser(user),
+      soleAdminOf: await companiesOnlyAdministeredBy(db, user.id),
+    }),
+  },
+  {
+    method: 'delete',
+    path: '/account',
+    access: 'user',
+    summary: 'Delete the account, and the companies that have no other admin. Not for operators',
+    transaction: false,
+    handle: call => inTransaction(call, ({ db, user }) => eraseAccount(db, user)),
+    afterCommit: eraseTraces,
+  },
+  {
+    method: 'post',
+    path: '/account/deletion-request',
+    access: 'user',
+    summary: "Ask the admins of the user's companies to delete the user's data",
+    handle: call => setDeletionRequest(call, call.user.deletionRequestedAt ?? isoTime(call.clock)),
+  },
+  {
+    method: 'delete',
+    path: '/account/deletion-request',
+    access: 'user',
+    summary: 'Withdraw the deletion request',
+    handle: call => setDeletionRequest(call, null),
   },
 ];

@@ -1,13 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
-import { cleanCnpj, isCnpj, STATES } from '#core';
-import { isoTime } from '../clock.js';
-
-const present = ({ changeSeq, ...company }) => ({
-  ...company,
-  consultAfterCapture: Boolean(company.consultAfterCapture),
-  receiveAutomatically: Boolean(company.receiveAutomatically),
-});
+import { FORMS } from '#core';
+import { formSchema } from '../accounts/formSchema.js';
+import { presentCompany } from './present.js';
+import { companiesOf, createCompany } from './records.js';
 
 export const companyRoutes = [
   {
@@ -16,14 +10,8 @@ export const companyRoutes = [
     access: 'user',
     summary: "The user's companies",
     async handle({ db, user }) {
-      const rows = await db
-        .selectFrom('memberships')
-        .innerJoin('companies', 'companies.id', 'memberships.companyId')
-        .selectAll('companies')
-        .select('role')
-        .where('userId', '=', user.id)
-        .execute();
-      return { items: rows.map(present) };
+      const companies = await companiesOf(db, user.id);
+      return { items: await Promise.all(companies.map(company => presentCompany(db, company))) };
     },
   },
   {
@@ -32,22 +20,7 @@ export const companyRoutes = [
     access: 'user',
     summary: 'Add a company, as its admin',
     status: 201,
-    body: z.object({
-      name: z.string().trim().min(1).max(120),
-      cnpj: z.string().transform(cleanCnpj).refine(isCnpj, 'invalid_cnpj'),
-      uf: z.enum(STATES),
-    }),
-    async handle({ db, clock, user, body }) {
-      const company = await db
-        .insertInto('companies')
-        .values({ id: randomUUID(), ...body, createdAt: isoTime(clock) })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      await db
-        .insertInto('memberships')
-        .values({ userId: user.id, companyId: company.id, role: 'admin' })
-        .execute();
-      return present({ ...company, role: 'admin' });
-    },
+    body: formSchema(FORMS.company),
+    handle: async call => presentCompany(call.db, await createCompany(call, call.user, call.body)),
   },
 ];

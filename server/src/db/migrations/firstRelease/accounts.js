@@ -15,16 +15,11 @@ export async function createAccountTables(db) {
     .addColumn('id', 'text', primary)
     .addColumn('email', 'text', column => column.notNull().unique())
     .addColumn('passwordHash', 'text', required)
+    .addColumn('plan', 'text')
+    .addColumn('deletionRequestedAt', 'text')
+    .addColumn('resetHash', 'text', column => column.unique())
+    .addColumn('resetExpiresAt', 'text')
     .addColumn('createdAt', 'text', required)
-    .execute();
-
-  await db.schema
-    .createTable('sessions')
-    .addColumn('id', 'text', primary)
-    .addColumn('userId', 'text', ownedBy('users'))
-    .addColumn('tokenHash', 'text', column => column.notNull().unique())
-    .addColumn('tokenExpiresAt', 'text', required)
-    .addColumn('refreshHash', 'text', column => column.notNull().unique())
     .execute();
 
   await db.schema
@@ -47,4 +42,49 @@ export async function createAccountTables(db) {
     .addColumn('role', 'text', required)
     .addPrimaryKeyConstraint('membershipKey', ['userId', 'companyId'])
     .execute();
+  await db.schema.createIndex('companyMembers').on('memberships').column('companyId').execute();
+
+  await db.schema
+    .createTable('invitations')
+    .addColumn('id', 'text', primary)
+    .addColumn('companyId', 'text', ownedBy('companies'))
+    .addColumn('invitedBy', 'text', ownedBy('users'))
+    .addColumn('email', 'text', required)
+    .addColumn('role', 'text', required)
+    .addColumn('tokenHash', 'text', column => column.notNull().unique())
+    .addColumn('expiresAt', 'text', required)
+    .addUniqueConstraint('invitee', ['companyId', 'email'])
+    .execute();
+
+  await createSessionTables(db);
+}
+
+async function createSessionTables(db) {
+  await db.schema
+    .createTable('sessions')
+    .addColumn('id', 'text', primary)
+    // An ended session keeps only its reason, for the device to hear when it next calls.
+    .addColumn('userId', 'text', column => column.references('users.id').onDelete('cascade'))
+    .addColumn('endReason', 'text')
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('userSessions').on('sessions').column('userId').execute();
+
+  await db.schema
+    .createTable('sessionTokens')
+    .addColumn('tokenHash', 'text', primary)
+    .addColumn('refreshHash', 'text', column => column.notNull().unique())
+    .addColumn('sessionId', 'text', ownedBy('sessions'))
+    .addColumn('generation', 'integer', required)
+    .addColumn('tokenExpiresAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('tokensOfSession').on('sessionTokens').column('sessionId').execute();
+
+  await db.schema
+    .createTable('attempts')
+    .addColumn('key', 'text', primary)
+    .addColumn('count', 'integer', required)
+    .addColumn('resetsAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('attemptEnds').on('attempts').column('resetsAt').execute();
 }

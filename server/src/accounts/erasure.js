@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+import { Refusal } from '#core';
+import { isPostgres } from '../db/engine.js';
+import { changeDocument } from '../documents/records.js';
+import { adminsOf, lockCompany, membershipsOf, removeMembership } from '../members/memberships.js';
+import { endSessions } from './sessions.js';
+import { lockUser } from './users.js';
+
+// Erasing takes two steps: rows go inside a transaction, which gives `{ companies, users }`, and
+// `eraseTraces` then clears what lies outside the tables.
+
+/** Erases a user who has no company left. Their captures stay with the companies, unsigned. */
+async function eraseUser(db, user) {
+  const declared = await db
+    .selectFrom('documents')
+    .select(['id', 'companyId'])
+    .where(
+      'id',
+      'in',
+      db.selectFrom('events').select('documentId').where('createdBy', '=', user.id),
+    )
+    .execute();
+  // Timelines show who declared each event, so devices must fetch them again.
+  for (const document of declared) await changeDocument(db, document);
+
+  const quoted = JSON.stringify(user.email);
+  const withoutEmail = sql`replace(body, ${quoted}, 'null')`;
+  await db
+    .updateTable('idempotentReplies')
+    .set({ body: withoutEmail })
+    .where('body', '<>', withoutEmail)
+    .execute();
+  await db
+    .updateTable('documents')
+    .set({ createdBy: null })
+    .where('createdBy', '=', user.id)
+    .execute();
+  await db.deleteFrom('invitations').where('email', '=', user.email).execute();
+  await endSessions(db, user.id, 'account_deleted');
+  await db.deleteFrom('users').where('id', '=', user.id).execute();
+}
+
+/** Ends a membership, and erases the user if it was their last and they had asked for that. */
+export async function dismissMember(db, companyId, userId) {
+  const user = await lockUser(db, userId);
+  await removeMembership(db, companyId, userId);
+  if (user.deletionRequestedAt && !(await membershipsOf(db, userId)).length) {
+    await eraseUser(db, user);
+    return { companies: [], users: [user] };
+  }
+  await endSessions(db, userId, 'access_removed');
+  return { companies: [], users: [] };
+}
+
+/** The companies that would go with the account: those with no other admin. */
+export async function companiesOnlyAdministeredBy(db, userId) {
+  const companies = [];
+  for (const { companyId, role } of await membershipsOf(db, userId)) {
+    if (role === 'admin' && (await adminsOf(db, companyId)).length === 1) companies.push(companyId);
+  }
+  return companies;
+}
+
+export async function eraseAccount(db, user) {
+  const memberships = await membershipsOf(db, user.id);
+  if (memberships.length && !memberships.some(({ role }) => role === 'admin'))
+    throw new Refusal('admin_only');
+  // Two admins who leave at once must not each count on the other.
+  for (const { companyId } of memberships) await lockCompany(db, companyId);
+
+  const erased = { companies: [], users: [user] };
+  for (const companyId of await companiesOnlyAdministeredBy(db, user.id)) {
+    const others = await db
+      .selectFrom('memberships')
+      .select('userId')
+      .where('companyId', '=', companyId)
+      .where('userId', '<>', user.id)
+      .execute();
+    for (const { userId } of others)
+      erased.users.push(...(await dismissMember(db, companyId, userId)).users);
+    // Replies to routes with no company in their path, such as batches, do not cascade.
+    await db.deleteFrom('idempotentReplies').where('body', 'like', `%${companyId}%`).execute();
+    erased.companies.push(
+      await db
+        .deleteFrom('companies')
+        .where('id', '=', companyId)
+        .returningAll()
+        .executeTakeFirst(),
+    );
+  }
+  await eraseUser(db, user);
+  return erased;
+}
+
+export async function eraseTraces({ db, mailer, sandbox }, { companies, users }) {
+  if (!companies.length && !users.length) return;
+  await mailer.forget({
+    companyIds: companies.map(company => company.id),
+    emails: users.map(user => user.email),
+  });
+  for (const { cnpj } of companies) {
+    const twin = await db.selectFrom('companies').select('id').where('cnpj', '=', cnpj).execute();
+    if (!twin.length) sandbox?.forget(cnpj);
+  }
+  // The write-ahead log still holds the pages as they were.
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}

@@ -1,0 +1,12 @@
+import { membersOf } from '../members/memberships.js';
+
+/** A company as its member sees it. Only an admin learns of deletion requests. */
+export async function presentCompany(db, { changeSeq, ...company }) {
+  const members = company.role === 'admin' ? await membersOf(db, company.id) : [];
+  return {
+    ...company,
+    consultAfterCapture: Boolean(company.consultAfterCapture),
+    receiveAutomatically: Boolean(company.receiveAutomatically),
+    deletionRequests: members.filter(member => member.deletionRequestedAt).length,
+  };
+}
