@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { documentRoutes } from './documents/routes.js';
+import { fileRoutes } from './files/routes.js';
 import { hostRoutes } from './host/routes.js';
 import { memberRoutes } from './members/routes.js';
 import { planRoutes } from './plans/routes.js';
@@ -16,5 +17,6 @@ export const routes = [
   ...planRoutes,
   ...readingRoutes,
   ...documentRoutes,
+  ...fileRoutes,
   ...syncRoutes,
 ];

@@ -53,6 +53,21 @@ export const fileErrors = {
     'This ZIP is damaged, incomplete or locked',
     'Este ZIP está danificado, incompleto ou protegido por senha',
   ],
+  xml_summary_only: [
+    422,
+    'This XML is a summary or a reply, not the document itself',
+    'Este XML é um resumo ou um retorno, e não o próprio documento',
+  ],
+  xml_several_documents: [
+    422,
+    'This XML puts several documents under one signature',
+    'Este XML traz vários documentos sob uma só assinatura',
+  ],
+  zip_nested: [
+    422,
+    'This is a ZIP inside a ZIP. Import it on its own',
+    'Este é um ZIP dentro de outro. Importe-o separadamente',
+  ],
   zip_too_many: [422, 'The ZIP has more than 5,000 entries', 'O ZIP tem mais de 5.000 arquivos'],
   zip_too_large: [
     422,

@@ -1,4 +1,4 @@
-import { bytesType, ownedBy, primary, required } from '../columns.js';
+import { bytesType, ownedBy, primary, required, startsAt } from '../columns.js';
 
 export async function createFileTables(db) {
   await db.schema
@@ -18,6 +18,7 @@ export async function createFileTables(db) {
     .addColumn('origin', 'text', required)
     .addColumn('digest', 'text')
     .addColumn('pages', 'text')
+    .addColumn('hasProtocol', 'integer', startsAt(0))
     .addColumn('position', 'integer', required)
     .addPrimaryKeyConstraint('documentFileKey', ['documentId', 'fileId'])
     .execute();

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { importFile } from './importFile.js';
+
+export const fileRoutes = [
+  {
+    method: 'post',
+    path: '/companies/:companyId/files',
+    access: 'member',
+    summary: 'Import an XML, PDF, picture or ZIP. Sending a file again changes nothing',
+    upload: true,
+    body: z.object({
+      accessKeys: z
+        .string()
+        .optional()
+        .describe('Of a PDF, import only these keys, joined by commas'),
+    }),
+    transaction: false,
+    handle: async call => ({ results: await importFile(call) }),
+  },
+];
