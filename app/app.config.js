@@ -13,5 +13,6 @@ module.exports = {
     ['expo-image-picker', { microphonePermission: false }],
     'expo-secure-store',
     'expo-localization',
+    './plugins/withStorageSize',
   ],
 };

@@ -1,8 +1,35 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { api } from '../api/client';
+import { createSync } from '../features/outbox/engine/createSync';
+import { newId } from '../platform/ids';
+import * as storage from '../platform/storage';
+import * as tabs from '../platform/tabs';
 import { listeners } from './listeners';
-import { sessionReducer } from './slices/session';
+import { sessionOutdated } from './scope';
+import { documentsReducer } from './slices/documents';
+import { outboxReducer } from './slices/outbox';
+import { refreshCompanies, refreshServer, sessionReducer } from './slices/session';
+
+export const sync = createSync({
+  api,
+  storage,
+  tabs,
+  now: () => Date.now(),
+  newId,
+  report: console.error,
+});
 
 export const store = configureStore({
-  reducer: { session: sessionReducer },
-  middleware: defaults => defaults().prepend(listeners.middleware),
+  reducer: { session: sessionReducer, documents: documentsReducer, outbox: outboxReducer },
+  middleware: defaults =>
+    // Both checks would walk every document at every action.
+    defaults({ thunk: { extraArgument: sync }, immutableCheck: false, serializableCheck: false })
+      .prepend(listeners.middleware)
+      .concat(sync.middleware),
+});
+
+listeners.startListening({
+  actionCreator: sessionOutdated,
+  effect: (_, { dispatch }) =>
+    Promise.allSettled([dispatch(refreshServer()), dispatch(refreshCompanies())]),
 });

@@ -1,2 +1,3 @@
 export * from './document.js';
 export * from './search.js';
+export * from './outcomes.js';

@@ -20,6 +20,12 @@ export const requestErrors = {
     'The server cannot be reached. Check your connection',
     'Sem acesso ao servidor. Verifique sua conexão',
   ],
+  scope_outdated: [
+    409,
+    'This work belongs to another user or database',
+    'Este trabalho pertence a outro usuário ou banco de dados',
+  ],
+  operation_discarded: [409, 'Discarded before it was sent', 'Descartado antes do envio'],
   storage_failed: [
     507,
     'Not saved: this device is out of space',

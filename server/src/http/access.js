@@ -1,5 +1,6 @@
 import { Refusal } from '#core';
 import { userOfToken } from '../accounts/sessions.js';
+import { checkDeviceScope } from '../sync/deviceScope.js';
 
 /** The company with the user's `role` in it. To anyone else it does not exist. */
 export async function companyForMember(db, userId, companyId) {
@@ -29,6 +30,7 @@ export async function documentForMember(db, userId, documentId, { evenDeleted = 
 export async function authorize(services, route, request) {
   if (route.access === 'public') return {};
   const user = await userOfToken(services, request.get('authorization')?.replace(/^Bearer /i, ''));
+  checkDeviceScope({ ...services, user, request });
   if (route.access === 'user') return { user };
 
   const { companyId, documentId } = request.params;

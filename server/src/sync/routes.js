@@ -4,7 +4,7 @@ import { presentDocuments } from '../documents/present.js';
 const PAGE = 1000;
 
 async function changesSince({ db, installation, company, query }) {
-  const { databaseId, epoch } = installation;
+  const { epoch } = installation;
   // After a restore, the device's cursor counts changes that this database never had. One that is
   // ahead of ours gives away a database that was copied back by hand, with its old epoch.
   const reset = (query.epoch ?? epoch) !== epoch || query.cursor > company.changeSeq;
@@ -18,7 +18,6 @@ async function changesSince({ db, installation, company, query }) {
     .limit(query.limit)
     .execute();
   return {
-    databaseId,
     epoch,
     reset,
     items: await presentDocuments(db, rows),

@@ -1,0 +1,60 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ERRORS, Refusal } from '#core';
+
+const USUAL_CODES = { 401: 'unauthenticated', 422: 'invalid_request', 429: 'rate_limited' };
+
+function refuse(request, response, { status, code = USUAL_CODES[status] ?? 'internal' }) {
+  const body = ERRORS[code] ? new Refusal(code, { reason: 'refused for a test' }) : { code };
+  request.resume();
+  response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+}
+
+/**
+ * Cuts the reply short after the server has done the work. It starts well, because a browser
+ * silently repeats a request whose connection closes before the first byte.
+ */
+function loseReply(response) {
+  response.write = () => true;
+  response.end = () => response.socket.end('HTTP/1.1 200 OK\r\ncontent-length: 99\r\n\r\n{');
+}
+
+/**
+ * Makes the real server misbehave: pass `wrap` to startTestServer. `inject(fault)` gives the function
+ * that lifts it. A fault has `method` and `path` (a RegExp) to choose requests, `times` (1 unless
+ * given), and any of `delayMs`, `status` with an optional `code`, and `loseReply`.
+ */
+export function createFaults() {
+  const active = new Set();
+  const requests = [];
+
+  function take({ method, url }) {
+    const fault = [...active].find(
+      each => (each.method ?? method) === method && (each.path?.test(url) ?? true),
+    );
+    if (fault && --fault.times === 0) active.delete(fault);
+    return fault ?? {};
+  }
+
+  return {
+    /** Every request so far, as `{ method, url, key }`. */
+    requests,
+    inject(options) {
+      const fault = { times: 1, ...options };
+      active.add(fault);
+      return () => active.delete(fault);
+    },
+    clear: () => active.clear(),
+    wrap: app => async (request, response) => {
+      requests.push({
+        method: request.method,
+        url: request.url,
+        key: request.headers['idempotency-key'],
+      });
+      const fault = take(request);
+      if (fault.delayMs) await sleep(fault.delayMs);
+      if (fault.status) return refuse(request, response, fault);
+      if (fault.loseReply) loseReply(response);
+      app(request, response);
+    },
+  };
+}
