@@ -1,6 +1,10 @@
 import { accountRoutes } from './accounts/routes.js';
+import { certificateRoutes } from './certificates/routes.js';
 import { companyRoutes } from './companies/routes.js';
+import { consultationRoutes } from './consultation/routes.js';
 import { documentRoutes } from './documents/routes.js';
+import { eventRoutes } from './events/routes.js';
+import { feedRoutes } from './feed/routes.js';
 import { fileRoutes } from './files/routes.js';
 import { hostRoutes } from './host/routes.js';
 import { memberRoutes } from './members/routes.js';
@@ -17,6 +21,10 @@ export const routes = [
   ...planRoutes,
   ...readingRoutes,
   ...documentRoutes,
+  ...certificateRoutes,
+  ...consultationRoutes,
+  ...eventRoutes,
+  ...feedRoutes,
   ...fileRoutes,
   ...syncRoutes,
 ];

@@ -12,16 +12,18 @@ export const failure = (code, details = {}) => ({
 });
 
 /** A cancelled or denied document was consulted with success; an unknown one was not. */
-export function consultOutcome({ consulting, status, authorityMessage }) {
+export function consultOutcome({ consulting, status, authorityCode, authorityMessage }) {
   if (consulting) return failure('authority_pending');
+  if (authorityCode) return failure(authorityCode, { reason: authorityMessage });
   if (status === 'not_found') return failure('unknown_to_authority');
   if (status === 'error') return failure('authority_unreachable');
   if (status === 'pending') return failure('authority_refused', { reason: authorityMessage });
   return SUCCESS;
 }
 
-export function eventOutcome({ state, authorityMessage }) {
+export function eventOutcome({ state, authorityCode, authorityMessage }) {
   if (state === 'accepted') return SUCCESS;
-  if (state === 'rejected') return failure('authority_refused', { reason: authorityMessage });
+  if (state === 'rejected')
+    return failure(authorityCode ?? 'authority_refused', { reason: authorityMessage });
   return failure('authority_pending');
 }

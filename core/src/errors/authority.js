@@ -40,6 +40,11 @@ export const authorityErrors = {
     'The authority refused the certificate. An administrator must replace it',
     'A Sefaz recusou o certificado. Um administrador precisa trocá-lo',
   ],
+  certificate_lapsed: [
+    422,
+    'The certificate expired before this could be sent',
+    'O certificado venceu antes do envio',
+  ],
   sandbox_only: [404, 'Available only in the sandbox', 'Disponível apenas no ambiente de testes'],
   consult_unavailable: [
     422,
@@ -98,6 +103,16 @@ export const authorityErrors = {
     422,
     'The justification takes at most 255 characters',
     'A justificativa aceita no máximo 255 caracteres',
+  ],
+  feed_read_elsewhere: [
+    409,
+    'Other software, perhaps your accountant’s, reads this CNPJ’s documents too, so the authority blocked it for an hour',
+    'Outro sistema, talvez o do contador, também lê os documentos deste CNPJ, e a Sefaz o bloqueou por uma hora',
+  ],
+  feed_refused: [
+    409,
+    'The authority refused to list this CNPJ’s documents',
+    'A Sefaz se recusou a listar os documentos deste CNPJ',
   ],
   feed_held_elsewhere: [
     409,

@@ -7,7 +7,7 @@ const PLAIN_FORMS = [
   [/[\u2010-\u2015\u2022\u2212]/g, '-'],
   [/\u2026/g, '...'],
   [/\u20ac/g, 'EUR'],
-  [/[\u00ad\u200b-\u200f\u2060\ufe0f]/g, ''],
+  [/[\u00ad\u200b-\u200f\u2060]/g, ''],
 ];
 
 const OUTSIDE_LATIN_1 = /[^ -~\u00a1-\u00ff]/gu;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '#core';
 import { isPostgres } from '../db/engine.js';
 import { changeDocument } from '../documents/records.js';
+import { forgetCursors } from '../feed/subscription.js';
 import { adminsOf, lockCompany, membershipsOf, removeMembership } from '../members/memberships.js';
 import { endSessions } from './sessions.js';
 import { lockUser } from './users.js';
@@ -92,7 +93,8 @@ export async function eraseAccount(db, user) {
   return erased;
 }
 
-export async function eraseTraces({ db, mailer, sandbox }, { companies, users }) {
+export async function eraseTraces(services, { companies, users }) {
+  const { db, mailer, sandbox } = services;
   if (!companies.length && !users.length) return;
   await mailer.forget({
     companyIds: companies.map(company => company.id),
@@ -100,7 +102,9 @@ export async function eraseTraces({ db, mailer, sandbox }, { companies, users })
   });
   for (const { cnpj } of companies) {
     const twin = await db.selectFrom('companies').select('id').where('cnpj', '=', cnpj).execute();
-    if (!twin.length) sandbox?.forget(cnpj);
+    if (twin.length) continue;
+    sandbox?.forget(cnpj);
+    await forgetCursors(services, { cnpj });
   }
   // The write-ahead log still holds the pages as they were.
   if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);

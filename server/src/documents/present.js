@@ -29,6 +29,7 @@ function presentRow(row, events) {
     disputed: Boolean(row.disputed),
     bookmarked: Boolean(row.bookmarked),
     consulting: Boolean(row.consulting),
+    notAParty: Boolean(row.notAParty),
     details: JSON.parse(row.details),
     hasXml: Boolean(xmlFileId),
     xmlVersion: xmlVersionOf(row),

@@ -59,6 +59,7 @@ const REIMPORTED = {
   verdict: null,
   verdictAt: null,
   protocol: null,
+  authorityCode: null,
   authorityMessage: null,
   bookmarked: false,
 };

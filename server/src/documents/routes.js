@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readScan, Refusal, SOURCES } from '#core';
+import { afterCapture } from '../consultation/requests.js';
 import { listDocuments, listQuery } from './list.js';
 import { deleteDocument, restoreDocument, setBookmarked } from './marks.js';
 import { presentDocument, presentDocuments } from './present.js';
@@ -27,7 +28,10 @@ async function capture(call) {
     issueDate: body.issueDate ?? scan.issueDate,
     totalCents: body.totalCents ?? scan.totalCents,
   });
-  const reply = await presentDocument(db, document);
+  const reply = await presentDocument(
+    db,
+    created ? await afterCapture(call, company, document) : document,
+  );
   if (!created) throw new Refusal('already_imported', { id: document.id, document: reply });
   return reply;
 }

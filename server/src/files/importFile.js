@@ -1,4 +1,5 @@
 import { Refusal } from '#core';
+import { afterCapture } from '../consultation/requests.js';
 import { kindOfFile } from '../reading/fileKind.js';
 import { decodeXml } from '../xml/tree.js';
 import { attachFound, attachXml } from './attach.js';
@@ -56,6 +57,7 @@ async function saveItem(call, { name, refusal, bytes, xml, found, source }, pdfI
   const { document, created } = xml
     ? await attachXml(call, { ...owner, bytes, xml, origin: 'imported' })
     : await attachFound(call, { ...owner, found, source, fileId: pdfIds.get(bytes) });
+  if (created) await afterCapture(call, call.company, document);
   return {
     ok: true,
     id: document.id,

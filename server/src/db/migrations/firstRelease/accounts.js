@@ -31,6 +31,7 @@ export async function createAccountTables(db) {
     .addColumn('certificateId', 'text')
     .addColumn('consultAfterCapture', 'integer', startsAt(0))
     .addColumn('receiveAutomatically', 'integer', startsAt(0))
+    .addColumn('feedNotice', 'text')
     .addColumn('changeSeq', 'bigint', startsAt(0))
     .addColumn('createdAt', 'text', required)
     .execute();

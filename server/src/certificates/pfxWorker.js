@@ -1,0 +1,3 @@
+import { openPfx } from './pfx.js';
+
+export default ({ bytes, password }) => openPfx(bytes, password);
