@@ -6,6 +6,7 @@ import * as storage from '../platform/storage';
 import * as tabs from '../platform/tabs';
 import { listeners } from './listeners';
 import { sessionOutdated } from './scope';
+import { certificatePromptReducer } from './slices/certificatePrompt';
 import { documentsReducer } from './slices/documents';
 import { outboxReducer } from './slices/outbox';
 import { refreshCompanies, refreshServer, sessionReducer } from './slices/session';
@@ -20,7 +21,12 @@ export const sync = createSync({
 });
 
 export const store = configureStore({
-  reducer: { session: sessionReducer, documents: documentsReducer, outbox: outboxReducer },
+  reducer: {
+    session: sessionReducer,
+    documents: documentsReducer,
+    outbox: outboxReducer,
+    certificatePrompt: certificatePromptReducer,
+  },
   middleware: defaults =>
     // Both checks would walk every document at every action.
     defaults({ thunk: { extraArgument: sync }, immutableCheck: false, serializableCheck: false })

@@ -14,9 +14,10 @@ const CLAIM_LOCK = 7_301_001;
  */
 export function enqueue({ db, clock }, { priority = 0, ...job }) {
   const due = { runAt: isoTime(clock), resting: 0 };
+  const position = sql`(select coalesce(max("position"), 0) + 1 from jobs)`;
   return db
     .insertInto('jobs')
-    .values({ ...job, ...due, priority })
+    .values({ id: randomUUID(), position, ...job, ...due, priority })
     .onConflict(conflict =>
       conflict
         .columns(['companyId', 'kind', 'subject'])
@@ -40,7 +41,7 @@ function dueJobs(db, now) {
             .select('earlier.id')
             .whereRef('earlier.documentId', '=', 'job.documentId')
             .whereRef('earlier.kind', '=', 'job.kind')
-            .whereRef('earlier.id', '<', 'job.id'),
+            .whereRef('earlier.position', '<', 'job.position'),
         ),
       ),
     );
@@ -51,7 +52,7 @@ export async function claimJob({ db, clock }, skippedLanes) {
   const next = dueJobs(db, isoTime(clock))
     .where('job.lane', 'not in', ['', ...skippedLanes])
     .orderBy('job.priority', 'desc')
-    .orderBy('job.id')
+    .orderBy('job.position')
     .limit(1);
   const claim = db =>
     db

@@ -1,4 +1,3 @@
-import { isPostgres } from '../../engine.js';
 import { bytesType, ownedBy, primary, required, sortedText, startsAt } from '../columns.js';
 
 export async function createAuthorityTables(db) {
@@ -35,7 +34,8 @@ export async function createAuthorityTables(db) {
 
   await db.schema
     .createTable('jobs')
-    .addColumn('id', isPostgres(db) ? 'bigserial' : 'integer', primary)
+    .addColumn('id', 'text', primary)
+    .addColumn('position', 'bigint', required)
     .addColumn('companyId', 'text', ownedBy('companies'))
     .addColumn('documentId', 'text', column =>
       column.references('documents.id').onDelete('cascade'),
@@ -52,6 +52,7 @@ export async function createAuthorityTables(db) {
     .addColumn('leasedUntil', sortedText(db))
     .addUniqueConstraint('jobSubject', ['companyId', 'kind', 'subject'])
     .execute();
+  await db.schema.createIndex('jobOrder').on('jobs').column('position').execute();
   await db.schema.createIndex('dueJobs').on('jobs').column('runAt').execute();
   await db.schema.createIndex('leasedJobs').on('jobs').column('leasedUntil').execute();
   await db.schema.createIndex('documentJobs').on('jobs').column('documentId').execute();
