@@ -36,7 +36,7 @@ export function createFaults() {
   }
 
   return {
-    /** Every request so far, as `{ method, url, key }`. */
+    /** Every request so far, as `{ method, url, key, fault }`. */
     requests,
     inject(options) {
       const fault = { times: 1, ...options };
@@ -45,12 +45,9 @@ export function createFaults() {
     },
     clear: () => active.clear(),
     wrap: app => async (request, response) => {
-      requests.push({
-        method: request.method,
-        url: request.url,
-        key: request.headers['idempotency-key'],
-      });
       const fault = take(request);
+      const { method, url, headers } = request;
+      requests.push({ method, url, key: headers['idempotency-key'], fault });
       if (fault.delayMs) await sleep(fault.delayMs);
       if (fault.status) return refuse(request, response, fault);
       if (fault.loseReply) loseReply(response);

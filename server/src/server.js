@@ -6,6 +6,7 @@ import { readInstallation } from './host/installation.js';
 import { listen } from './host/listen.js';
 import { openVault } from './host/vault.js';
 import { createApp } from './http/app.js';
+import { keepPruningReplies } from './http/idempotency.js';
 import { startAuthority } from './jobs/start.js';
 import { createReader } from './reading/index.js';
 import { createMailer } from './mail/mailer.js';
@@ -38,6 +39,7 @@ export async function startServer(settings, options = {}) {
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.close);
     await startAuthority(services, closers, options);
+    closers.push(keepPruningReplies(services));
 
     const listener = await listen(wrap(createApp(services)), settings);
     closers.push(listener.close);

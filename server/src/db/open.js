@@ -13,6 +13,8 @@ function sqliteDialect(file) {
   database.pragma('foreign_keys = ON');
   // A deleted company must not linger in free pages.
   database.pragma('secure_delete = ON');
+  // Up to 64 MB, which holds the search index of some 300,000 documents.
+  database.pragma('cache_size = -65536');
   return new SqliteDialect({ database });
 }
 

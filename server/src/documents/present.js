@@ -21,17 +21,26 @@ export function pdfVersionOf(row) {
 
 export const xmlVersionOf = row => row.xmlFileId?.slice(-12) ?? null;
 
+// JSON leaves these out. Taking them off with a rest pattern costs several times as much.
+const INTERNAL = {
+  authorityDigest: undefined,
+  xmlFileId: undefined,
+  pdfFileId: undefined,
+  pdfPages: undefined,
+  searchText: undefined,
+};
+
 function presentRow(row, events) {
-  const { authorityDigest, xmlFileId, pdfFileId, pdfPages, searchText, ...fields } = row;
   const pdfKind = pdfKindOf(row);
   return {
-    ...fields,
+    ...row,
+    ...INTERNAL,
     disputed: Boolean(row.disputed),
     bookmarked: Boolean(row.bookmarked),
     consulting: Boolean(row.consulting),
     notAParty: Boolean(row.notAParty),
     details: JSON.parse(row.details),
-    hasXml: Boolean(xmlFileId),
+    hasXml: Boolean(row.xmlFileId),
     xmlVersion: xmlVersionOf(row),
     pdfKind,
     pdfVersion: pdfVersionOf(row),

@@ -44,9 +44,11 @@ export async function lockDocument(db, { companyId, accessKey }) {
 export async function changeDocument(db, document, fields = {}) {
   const seq = await nextSeq(db, document.companyId);
   const search = 'issuerName' in fields && { searchText: searchTextOf({ ...document, ...fields }) };
+  // Date filters go by the month first, so it follows a day that disagrees with the key.
+  const month = fields.issueDate && { issueMonth: fields.issueDate.slice(0, 7) };
   return db
     .updateTable('documents')
-    .set({ ...toColumns(fields), ...search, seq })
+    .set({ ...toColumns(fields), ...search, ...month, seq })
     .where('id', '=', document.id)
     .returningAll()
     .executeTakeFirstOrThrow();

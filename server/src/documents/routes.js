@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readScan, Refusal, SOURCES } from '#core';
 import { afterCapture } from '../consultation/requests.js';
+import { batchRoute } from './batch.js';
 import { listDocuments, listQuery } from './list.js';
 import { deleteDocument, restoreDocument, setBookmarked } from './marks.js';
 import { presentDocument, presentDocuments } from './present.js';
@@ -93,4 +94,5 @@ export const documentRoutes = [
     { method: 'post', path: '/documents/:documentId/restore', summary: 'Undo a deletion' },
     restoreDocument,
   ),
+  batchRoute,
 ];

@@ -1,12 +1,20 @@
 import { Refusal } from '#core';
 import { isoTime } from '../clock.js';
+import { loggable } from './errorHandler.js';
 
 /** Long enough for a phone that lost a reply to come back from a holiday. */
 const KEPT_MS = 60 * 24 * 3600 * 1000;
+const PRUNE_EVERY_MS = 3600 * 1000;
 
-/** Apart from any write's transaction, where it would make unrelated writers wait for each other. */
 export const pruneReplies = ({ db, clock }) =>
   db.deleteFrom('idempotentReplies').where('createdAt', '<', isoTime(clock, -KEPT_MS)).execute();
+
+/** Gives the function that stops it. */
+export function keepPruningReplies(services) {
+  const warn = error => services.log.warn({ error: loggable(error) }, 'pruning failed');
+  const timer = setInterval(() => pruneReplies(services).catch(warn), PRUNE_EVERY_MS).unref();
+  return () => clearInterval(timer);
+}
 
 /**
  * Runs a write once for each Idempotency-Key. The key is claimed and its reply kept in the write's

@@ -1,20 +1,12 @@
-import { isEventOnItsWay } from '@taxdocs/core';
+import { isEventOnItsWay, keyFields } from '@taxdocs/core';
 
 /** Whether a restored server lacks a capture: it never had it, or has only an earlier deletion. */
 const isLost = (document, restored) =>
   document.source !== 'feed' &&
   (!restored || (restored.deletedAt && restored.deletedAt < document.createdAt));
 
-function recapture({
-  companyId,
-  accessKey,
-  source,
-  issueDate,
-  issueMonth,
-  totalCents,
-  bookmarked,
-}) {
-  const day = issueDate?.startsWith(issueMonth) ? issueDate : null;
+function recapture({ companyId, accessKey, source, issueDate, totalCents, bookmarked }) {
+  const day = issueDate?.startsWith(keyFields(accessKey).issueMonth) ? issueDate : null;
   const payload = { source, issueDate: day, totalCents };
   return [
     { kind: 'create_doc', companyId, accessKey, payload },

@@ -1,20 +1,31 @@
+import { sql } from 'kysely';
 import { ownedBy, primary, required, sortedText, startsAt } from '../columns.js';
 
-const FILTERED = ['model', 'status', 'manifestation', 'bookmarked', 'issueDate', 'issueMonth'];
+const FILTERS = ['model', 'status', 'manifestation', 'bookmarked', 'issueMonth'];
 
 /**
- * Every list index is in the list's order and holds all that a filter or search reads, so a query
- * stops at a full page and never opens a row that it will not return. The ones that lead with a
- * filter find its rare values at once.
+ * Each is in the list's order, so a query stops at a full page. One that leads with a filter finds
+ * its rare values at once, and holds the other filters, so that no row is opened only to be passed
+ * over. A search reads its index through, which is why that one holds nothing else.
  */
 async function createListIndexes(db) {
-  for (const leading of [[], ['model'], ['status'], ['manifestation'], ['bookmarked']]) {
-    const columns = ['companyId', ...leading, 'createdAt', 'id', ...FILTERED, 'searchText'];
-    await db.schema
-      .createIndex(['documentList', ...leading].join('_'))
+  const create = (name, columns) =>
+    db.schema
+      .createIndex(name)
       .on('documents')
-      .columns([...new Set([...columns, 'deletedAt'])])
+      .columns([...new Set(['companyId', ...columns])])
+      .where(sql.ref('deletedAt'), 'is', null)
       .execute();
+  await create('documentsBy_search', ['createdAt', 'id', 'searchText']);
+  for (const filter of FILTERS) {
+    await create(`documentsBy_${filter}`, [
+      filter,
+      'createdAt',
+      'id',
+      ...FILTERS,
+      'issueDate',
+      'searchText',
+    ]);
   }
 }
 

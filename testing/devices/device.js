@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '#core';
+import { apiClient } from '../apiClient.js';
+import { app } from './engine.js';
+
+export { app };
+
+const never = () => new Promise(() => {});
+
+const apiError = (status, { code, message = code, ...details }) =>
+  Object.assign(new Error(message), { status, code, details });
+
+/** A disk of JSON texts. Set `full` to refuse writes; `writes` lists what each one held. */
+export function createDisk() {
+  const texts = new Map();
+  const read = name => JSON.parse(texts.get(name) ?? null);
+  const disk = { texts, writes: [], full: false };
+  disk.storage = {
+    read: async name => read(name),
+    readMany: async names => names.map(read),
+    keys: async () => [...texts.keys()],
+    remove: async names => names.forEach(name => texts.delete(name)),
+    async write(values) {
+      if (disk.full) throw new Refusal('storage_failed');
+      disk.writes.push(values);
+      for (const [name, value] of Object.entries(values)) texts.set(name, JSON.stringify(value));
+    },
+  };
+  return disk;
+}
+
+const sessionReducer = (state = { phase: 'starting', companies: [] }, { type, payload }) =>
+  type === 'session' ? { ...state, ...payload } : state;
+
+/**
+ * A phone without its screens: the app's engine, on a disk in memory and a network that can be cut.
+ * Nothing runs until `sync()` is called. Two devices on one `disk` are two tabs with no locks.
+ */
+export function createDevice(server, { disk = createDisk(), clock = server.services.clock } = {}) {
+  const device = { disk, server, offline: false, faults: [], kills: 0 };
+  let session = { phase: 'signedOut', user: null, companies: [], companyId: null };
+  let life;
+
+  async function request({ method = 'get', url, params = {}, data, headers }) {
+    if (device.offline) throw apiError(0, { code: 'unreachable' });
+    const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
+    const { status, body } = await apiClient(device.server.url, device.token)
+      .send(method.toUpperCase(), `${url}?${query}`, data, headers)
+      .catch(() => ({ status: 0, body: { code: 'unreachable' } }));
+    if (status === 401) device.changeSession({ expired: true });
+    if (!status || status >= 400) throw apiError(status, body);
+    return { data: body };
+  }
+
+  /** Starts the app on what its disk holds. The one that was running never does anything again. */
+  device.restart = () => {
+    const own = { fuse: Infinity };
+    own.ended = new Promise(resolve => (own.end = resolve));
+    life = own;
+    const survives = () => {
+      if (life === own && own.fuse-- <= 0) own.end();
+      return life === own && own.fuse >= 0;
+    };
+    const mortal =
+      call =>
+      async (...args) => {
+        if (!survives()) return never();
+        const [result] = await Promise.allSettled([call(...args)]);
+        if (!survives()) return never();
+        if (result.reason) throw result.reason;
+        return result.value;
+      };
+
+    own.sync = app.createSync({
+      api: { request: mortal(request) },
+      storage: Object.fromEntries(
+        Object.entries(disk.storage).map(([name, call]) => [name, mortal(call)]),
+      ),
+      tabs: { exclusively: (_, task) => task(), announce() {} },
+      now: clock.now,
+      newId: randomUUID,
+      report: error => device.faults.push(error),
+    });
+    own.store = app.configureStore({
+      reducer: {
+        session: sessionReducer,
+        documents: app.documentsReducer,
+        outbox: app.outboxReducer,
+      },
+      middleware: defaults =>
+        defaults({ thunk: { extraArgument: own.sync } }).concat(own.sync.middleware),
+    });
+    device.changeSession({});
+    return device.opened();
+  };
+
+  /** Gives what the work gives, or undefined if the app was killed in the middle of it. */
+  async function unlessKilled(work) {
+    const own = life;
+    const result = await Promise.race([work, own.ended]);
+    if (own.fuse >= 0) return result;
+    device.kills++;
+    await device.restart();
+  }
+
+  return Object.assign(device, {
+    changeSession(fields) {
+      session = { ...session, ...fields };
+      life.store.dispatch({ type: 'session', payload: session });
+    },
+    signIn({ token, user }, companies) {
+      device.token = token;
+      const { installation } = device.server.services;
+      const companyId = companies[0].id;
+      device.changeSession({
+        phase: 'signedIn',
+        expired: false,
+        server: installation,
+        user,
+        companies,
+        companyId,
+      });
+      return device.opened();
+    },
+    signOut: () => device.changeSession({ phase: 'signedOut', user: null }),
+    opened: () => unlessKilled(life.sync.workspace()?.open(session.companyId)),
+    /** Kills the app just before or just after one of its next uses of the disk or the network. */
+    killAfter: steps => (life.fuse = steps),
+    dispatch: thunk => unlessKilled(life.store.dispatch(thunk)),
+    select: (selector, ...args) => selector(life.store.getState(), ...args),
+    documents: () => device.select(app.selectDocuments),
+    operations: () => device.select(app.selectOperations),
+    exchange: () => unlessKilled(life.sync.run()),
+    /** What a tab does when another announces a change. */
+    reload: () => life.sync.reload(),
+    async sync() {
+      while (await device.exchange());
+    },
+  });
+}
+
+/** A started device, signed in to the companies as the API lists them. */
+export async function signedInDevice(server, account, options) {
+  const device = createDevice(server, options);
+  await device.restart();
+  await device.signIn(account, (await account.api.get('/companies')).body.items);
+  return device;
+}
