@@ -20,13 +20,17 @@ function seededRandom(seed) {
 
 /** What a user does, or what happens to them, each with its weight. */
 function movesOf({ random, server, faults, signIn, keysOf, saved, users }) {
-  const some = seat => [random.pick(keysOf(seat)), random.pick(keysOf(seat))];
+  const any = seat => [random.pick(keysOf(seat)), random.pick(keysOf(seat))];
+  function some(seat) {
+    const held = keysOf(seat).filter(key => seat.device.select(app.selectAnyDocument, key));
+    return held.length ? [random.pick(held), random.pick(held)] : any(seat);
+  }
   const act = (seat, thunk) =>
     seat.device.dispatch(thunk).catch(error => assert.equal(error.code, 'storage_failed'));
   const write = () => random.pick(['POST', 'POST', 'PATCH', 'DELETE', 'GET']);
 
   async function capture(seat) {
-    const captures = some(seat).map(accessKey => ({ accessKey, source: 'barcode' }));
+    const captures = any(seat).map(accessKey => ({ accessKey, source: 'barcode' }));
     for (const key of (await act(seat, app.saveCaptures(captures)))?.saved ?? []) saved.add(key);
   }
   function changeUser(seat) {
@@ -35,18 +39,18 @@ function movesOf({ random, server, faults, signIn, keysOf, saved, users }) {
   }
 
   return [
-    [6, capture],
-    [3, seat => act(seat, app.setBookmarked(some(seat), random.below(3) > 0))],
+    [7, capture],
+    [4, seat => act(seat, app.setBookmarked(some(seat), random.below(3) > 0))],
     [2, seat => act(seat, app.deleteDocuments(some(seat).slice(1)))],
     [1, seat => act(seat, app.undoDelete(some(seat)))],
     [1, seat => act(seat, app.queueConsults(some(seat).slice(1)))],
-    [2, seat => act(seat, app.queueEvents(some(seat).slice(1), { code: EVENT_CODES.aware }))],
+    [3, seat => act(seat, app.queueEvents(some(seat).slice(1), { code: EVENT_CODES.aware }))],
     [9, seat => seat.device.exchange()],
     [2, (_, seats) => Promise.all(seats.map(seat => seat.device.exchange()))],
     [3, seat => seat.device.killAfter(random.below(24))],
     [1, seat => seat.device.restart()],
     [1, seat => (seat.device.offline = !seat.device.offline)],
-    [1, seat => (seat.device.disk.full = random.below(2) > 0)],
+    [1, seat => (seat.device.disk.full = random.below(4) === 0)],
     [3, () => faults.inject({ method: write(), loseReply: true })],
     [1, () => faults.inject({ method: write(), status: random.pick([500, 503, 429]) })],
     [1, () => faults.inject({ method: write(), status: 401 })],

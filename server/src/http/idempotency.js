@@ -16,6 +16,30 @@ export function keepPruningReplies(services) {
   return () => clearInterval(timer);
 }
 
+const RETIRED = 'retired';
+
+/** False if the key was taken. On PostgreSQL it first waits for a write that is using the key. */
+async function claim({ db, clock, user, company }, key, request) {
+  const claimed = await db
+    .insertInto('idempotentReplies')
+    .values({
+      userId: user.id,
+      key,
+      companyId: company?.id,
+      request,
+      status: 0,
+      body: 'null',
+      createdAt: isoTime(clock),
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  return Boolean(claimed);
+}
+
+/** Makes sure that a request still on its way with this key does nothing. False if it has been served. */
+export const retireKey = (call, key) => claim(call, key, RETIRED);
+
 /**
  * Runs a write once for each Idempotency-Key. The key is claimed and its reply kept in the write's
  * own transaction, so a repeat either sees the reply or finds that nothing happened.
@@ -28,27 +52,14 @@ export async function onceOnly({ db, clock, user, company, request, response }, 
 
   const target = `${request.method} ${request.path}`;
   const mine = eb => eb.and({ userId: user.id, key });
-  const claimed = await db
-    .insertInto('idempotentReplies')
-    .values({
-      userId: user.id,
-      key,
-      companyId: company?.id,
-      request: target,
-      status: 0,
-      body: 'null',
-      createdAt: isoTime(clock),
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
 
-  if (!claimed) {
+  if (!(await claim({ db, clock, user, company }, key, target))) {
     const earlier = await db
       .selectFrom('idempotentReplies')
       .selectAll()
       .where(mine)
       .executeTakeFirstOrThrow();
+    if (earlier.request === RETIRED) throw new Refusal('operation_discarded');
     if (earlier.request !== target)
       throw new Refusal('invalid_request', {
         reason: 'Idempotency-Key was used for another request',

@@ -1,26 +1,22 @@
 import { changeDocument } from '../documents/records.js';
 import { lockCompany } from '../members/memberships.js';
+import { retireKey } from '../http/idempotency.js';
 import { showProgress } from './answers.js';
 
 /**
  * Withdraws the job that the request with this Idempotency-Key queued. False if it has been sent;
  * true also if the request never arrived.
  */
-export async function cancelRequest({ db, user, company, document }, { kind, operationId }) {
+export async function cancelRequest(call, { kind, operationId }) {
+  const { db, company, document } = call;
+  const neverArrived = await retireKey(call, operationId);
   await lockCompany(db, company.id);
   const job = await db
     .selectFrom('jobs')
     .selectAll()
     .where(eb => eb.and({ documentId: document.id, kind, operationId }))
     .executeTakeFirst();
-  if (!job) {
-    const served = await db
-      .selectFrom('idempotentReplies')
-      .select('key')
-      .where(eb => eb.and({ userId: user.id, key: operationId }))
-      .executeTakeFirst();
-    return !served;
-  }
+  if (!job) return neverArrived;
 
   if (kind === 'event') {
     // Once it has left, it may be registered whether or not we heard back.

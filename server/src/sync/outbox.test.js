@@ -117,6 +117,13 @@ test('a key that a colleague saved first is adopted, with the work queued on it'
   expect(device.documents()).toMatchObject([{ id, source: 'manual', bookmarked: true }]);
 });
 
+test('work still leaves when the server fails to list changes', async () => {
+  faults.inject({ method: 'GET', status: 500, times: Infinity });
+  await capture(first);
+  await device.sync();
+  expect([device.operations(), device.documents()]).toMatchObject([[], [{ syncState: 'synced' }]]);
+});
+
 test('a double tap saves once', async () => {
   expect(await Promise.all([capture(first, first), capture(first)])).toEqual([
     { saved: [first], alreadyHeld: [] },
@@ -203,14 +210,19 @@ describe('Discard', () => {
     expect(await outcomes).toMatchObject([{ ok: false, code: 'operation_discarded' }]);
   });
 
-  test('of an event that never reached the server has to ask it first', async () => {
+  test('of an event that never reached the server asks it first, and stops a late arrival', async () => {
     await queueEvent();
     faults.inject({ method: 'POST', status: 500 });
     await device.sync();
     device.offline = true;
     await expect(discard()).rejects.toMatchObject({ code: 'unreachable' });
     device.offline = false;
+    const [{ id, documentId }] = device.operations();
     expect(await discard()).toBe('discarded');
+    const late = await account.api.post(`/documents/${documentId}/events`, aware, {
+      'idempotency-key': id,
+    });
+    expect(late.body.code).toBe('operation_discarded');
     await finish();
     expect(await listed()).toMatchObject([{ events: [] }]);
   });

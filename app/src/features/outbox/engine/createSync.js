@@ -59,7 +59,8 @@ export function createSync(device) {
   function follow(state) {
     const before = session;
     session = state.session;
-    if (selectScope(state) !== scope) changeScope(selectScope(state));
+    const startedSignedOut = before.phase === 'starting' && session.phase === 'signedOut';
+    if (selectScope(state) !== scope || startedSignedOut) changeScope(selectScope(state));
     else if (scope) {
       const gone = before.companies.filter(
         ({ id }) => !session.companies.some(kept => kept.id === id),

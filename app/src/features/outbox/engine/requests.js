@@ -57,7 +57,8 @@ export function scopedRequests({ api, scope }) {
     async cancel({ id, kind }, documentId) {
       const url = `/documents/${documentId}/cancel`;
       const data = { kind, operationId: id };
-      return (await call({ method: 'post', url, data }, 'cancelled')).cancelled;
+      const headers = { 'Idempotency-Key': `${id}.cancel` };
+      return (await call({ method: 'post', url, data, headers }, 'cancelled')).cancelled;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@taxdocs/core';
 import { outboxChanged } from '../../../store/slices/outbox';
+import { pullCompany } from './pull';
 
 /** The waits after the first four attempts; the fifth is the last. */
 const BACKOFF_MS = [30_000, 120_000, 600_000, 600_000];
@@ -67,23 +68,30 @@ async function afterSuccess({ outbox, now }, file, operation, reply) {
     : outbox.remove([operation.id]);
 }
 
-/** Makes one attempt, and records how it went. Throws when the next one would fare no better. */
-export async function sendOperation(context, operation) {
-  const { requests, outbox, documentsOf, dispatch, now } = context;
-  const file = await documentsOf(operation.companyId);
-  const documentId = file.collection().byKey.get(operation.accessKey)?.id;
-  if (!documentId && operation.kind !== 'create_doc') {
-    return outbox.update(operation.id, rejection(new Refusal('not_found')));
-  }
+async function request(context, file, operation) {
+  const { requests, outbox } = context;
+  if (operation.kind === 'create_doc') return requests.send(operation, null, file.head().epoch);
+
+  const heldId = () => file.collection().byKey.get(operation.accessKey)?.id;
+  // Another tab may have sent the capture since our last pull.
+  if (!heldId()) await pullCompany(context, operation.companyId);
+  const documentId = heldId();
+  if (!documentId) throw new Refusal('not_found');
   // From here on the server may have it, whatever we hear, and Discard has to ask.
   if (goesToAuthority(operation) && operation.documentId !== documentId) {
     await outbox.update(operation.id, { documentId });
   }
+  return requests.send(operation, documentId, file.head().epoch);
+}
 
+/** Makes one attempt, and records how it went. Throws when the next one would fare no better. */
+export async function sendOperation(context, operation) {
+  const { outbox, documentsOf, dispatch, now } = context;
+  const file = await documentsOf(operation.companyId);
   dispatch(outboxChanged({ sendingId: operation.id }));
   let reply;
   try {
-    reply = await requests.send(operation, documentId, file.head().epoch);
+    reply = await request(context, file, operation);
   } catch (error) {
     if (isSessionProblem(error) || error.status === undefined) throw error;
     await outbox.update(operation.id, afterFailure(operation, error, now()));

@@ -113,8 +113,9 @@ export function openWorkspace(options) {
     } catch (error) {
       if (isUnreachable(error)) dispatch(outboxChanged({ online: false }));
       if (error.code === 'storage_failed') dispatch(outboxChanged({ diskFull: true }));
-      if (error.code !== 'not_found') throw error;
-      await abandon(companyId, error);
+      if (error.code === 'not_found') await abandon(companyId, error);
+      // A server that fails to list changes may still take work.
+      else if (error.status !== 500) throw error;
     } finally {
       dispatch(companyLoaded(companyId));
     }
