@@ -11,6 +11,14 @@ import { checkAgreement, checkOutcome } from './simulationChecks.js';
 
 const STEPS = 40;
 const MINUTE = 60_000;
+const TARGETS = [
+  { method: 'POST' },
+  { path: /\/events/ },
+  { path: /\/consult/ },
+  { method: 'PATCH' },
+  { method: 'DELETE' },
+  { method: 'GET' },
+];
 
 function seededRandom(seed) {
   let state = (seed * 2654435761) % 2147483647 || 1;
@@ -27,7 +35,7 @@ function movesOf({ random, server, faults, signIn, keysOf, saved, users }) {
   }
   const act = (seat, thunk) =>
     seat.device.dispatch(thunk).catch(error => assert.equal(error.code, 'storage_failed'));
-  const write = () => random.pick(['POST', 'POST', 'PATCH', 'DELETE', 'GET']);
+  const inject = fault => faults.inject({ ...random.pick(TARGETS), ...fault });
 
   async function capture(seat) {
     const captures = any(seat).map(accessKey => ({ accessKey, source: 'barcode' }));
@@ -51,9 +59,9 @@ function movesOf({ random, server, faults, signIn, keysOf, saved, users }) {
     [1, seat => seat.device.restart()],
     [1, seat => (seat.device.offline = !seat.device.offline)],
     [1, seat => (seat.device.disk.full = random.below(4) === 0)],
-    [3, () => faults.inject({ method: write(), loseReply: true })],
-    [1, () => faults.inject({ method: write(), status: random.pick([500, 503, 429]) })],
-    [1, () => faults.inject({ method: write(), status: 401 })],
+    [4, () => inject({ loseReply: true })],
+    [1, () => inject({ status: random.pick([500, 503, 429]) })],
+    [1, () => inject({ status: 401 })],
     [2, seat => signIn(seat, seat.user)],
     [1, changeUser],
     [2, () => passTime(server, random.pick([MINUTE / 2, 2 * MINUTE]))],
