@@ -1,0 +1,120 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice, ProgressBar, Text } from '../../../components';
+import { CameraPreview } from '../../../platform/CameraPreview';
+import { HandheldScanner } from '../../../platform/HandheldScanner';
+import { FixedPalette, sizes, useTheme } from '../../../theme';
+import { useCamera } from '../useCamera';
+import { useReading } from '../useReading';
+import { CameraBar, CameraButton, ZoomChoice } from './CameraControls';
+import { CameraProblem } from './CameraProblem';
+
+/** The panel lies over the foot of the camera, or beside it when the window is wider than tall. */
+export function usePanelPlace() {
+  const { width, height } = useWindowDimensions();
+  const beside = width > height && width >= 560;
+  return { beside, size: beside ? Math.min(400, width * 0.45) : Math.min(340, height * 0.44) };
+}
+
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
+  const colors = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { beside, size } = usePanelPlace();
+  const camera = useCamera();
+  const { onCode, onText, readPhoto, stalled, progress } = useReading(readingOptions);
+  const preview = useRef(null);
+
+  const edge = { good: colors.good, waiting: colors.waiting, bad: colors.bad }[signal?.tone];
+  const message = signal && (
+    <Notice tone={signal.tone} icon={signal.tone === 'waiting' ? 'repeat' : undefined}>
+      {signal.message}
+    </Notice>
+  );
+  const offersPhoto = camera.ready && stalled && progress === null && !readingOptions.heldKey;
+  // The guide keeps its place when a panel comes up over the foot.
+  const foot = beside || (camera.problem && !hasPanel) ? insets.bottom : size;
+  return (
+    <View style={[styles.stage, { backgroundColor: colors.page }]}>
+      <CameraPreview key={camera.attempt} ref={preview} active={camera.active} torch={camera.torch} zoom={camera.zoom} onCode={onCode} onStatus={camera.setStatus} />
+      {camera.active && (
+        <>
+          <KeepAwake />
+          <HandheldScanner onText={onText} />
+          {/* Under the sandbox's banner there is no inset, and the status bar is the banner's. */}
+          {insets.top > 0 && <StatusBar style="light" />}
+        </>
+      )}
+      <CameraBar title={title} torch={camera.torch} onTorch={camera.hasTorch && camera.toggleTorch} style={{ paddingTop: insets.top + 8, paddingLeft: insets.left + sizes.gutter }} />
+      {camera.problem ? (
+        <View style={[styles.fill, { paddingBottom: foot, backgroundColor: colors.page }]}>
+          <CameraProblem problem={camera.problem} onRetry={camera.retry}>
+            {message}
+          </CameraProblem>
+        </View>
+      ) : (
+        <View style={[styles.fill, styles.aim, { paddingBottom: foot + 8, marginLeft: insets.left }]}>
+          <View testID="guide" style={[styles.guide, edge && styles.lit, { borderColor: edge ?? colors.guide, boxShadow: `0 0 0 2000px ${colors.scrim}` }]} />
+          <View style={styles.words}>
+            {progress !== null && (
+              <View style={styles.progress}>
+                <ProgressBar value={progress} label={t('capture.camera.readingPhoto')} />
+              </View>
+            )}
+            {message || (
+              <Text style={[styles.hint, { backgroundColor: colors.backdrop }]}>
+                {(progress !== null && t('capture.camera.readingPhoto')) || (offersPhoto && t('capture.camera.advice')) || hint}
+              </Text>
+            )}
+          </View>
+          <View style={styles.controls}>
+            {camera.hasZoom && <ZoomChoice zoom={camera.zoom} onChange={camera.chooseZoom} />}
+            {offersPhoto && <CameraButton icon="camera" label={t('capture.camera.photo')} onPress={() => readPhoto(preview.current.takePhoto)} />}
+            {beside && ways}
+          </View>
+        </View>
+      )}
+      {!beside && ways && <View style={[styles.controls, styles.ways, { bottom: insets.bottom + sizes.gutter }]}>{ways}</View>}
+    </View>
+  );
+}
+
+/** The camera with its guide and controls, `ways` as further buttons, and a `panel` for the reads. */
+export function CameraStage({ panel, ...stage }) {
+  const colors = useTheme();
+  const { beside, size } = usePanelPlace();
+  const { top, right } = useSafeAreaInsets();
+  const side = { width: size + right, paddingTop: top, paddingRight: right, backgroundColor: colors.page };
+  return (
+    <View style={[styles.fill, beside && styles.row]}>
+      <FixedPalette value="navy">
+        <Stage hasPanel={Boolean(panel)} {...stage} />
+      </FixedPalette>
+      {panel && <View style={beside ? side : styles.foot}>{panel}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  stage: { flex: 1, overflow: 'hidden' },
+  foot: { position: 'absolute', top: '12%', left: 0, right: 0, bottom: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  aim: { alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 14, paddingTop: sizes.gap },
+  guide: { width: '100%', maxWidth: 640, aspectRatio: 2, flexShrink: 1, minHeight: 60, borderWidth: 3, borderRadius: 20 },
+  lit: { borderWidth: 7 },
+  words: { minHeight: 64, maxWidth: 460, alignSelf: 'center', justifyContent: 'center', gap: 6 },
+  hint: { textAlign: 'center', paddingHorizontal: 14, paddingVertical: 6, borderRadius: sizes.radius },
+  progress: { minWidth: 200 },
+  controls: { minHeight: sizes.touch, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  ways: { position: 'absolute', left: sizes.gutter, right: sizes.gutter },
+});

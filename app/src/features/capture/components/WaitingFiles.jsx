@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Notice } from '../../../components';
+import { isFaultless, selectImports } from '../imports';
+
+const isOnItsWay = ({ state }) => state === 'waiting' || state === 'working';
+
+/** Leads to the files that are still on their way in, or that need the user. */
+export function WaitingFiles({ style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const jobs = useSelector(selectImports).filter(job => !isFaultless(job));
+  if (!jobs.length) return null;
+
+  const stuck = jobs.filter(job => !isOnItsWay(job)).length;
+  const show = { label: t('capture.file.show'), onPress: () => navigation.navigate('FileImport') };
+  return (
+    <Notice tone={stuck ? 'bad' : 'waiting'} action={show} style={style}>
+      {t(stuck ? 'capture.file.needYou' : 'capture.file.onTheirWay', { count: stuck || jobs.length })}
+    </Notice>
+  );
+}

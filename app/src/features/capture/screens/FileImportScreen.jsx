@@ -1,0 +1,94 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { MenuRow, notify, ProgressBar, Screen, Text } from '../../../components';
+import { describeError } from '../../../i18n/describeError';
+import { pickPhotos } from '../../../platform/pickers';
+import { sizes } from '../../../theme';
+import { useOpenDocument } from '../../documents/useOpenDocument';
+import { ImportCard } from '../components/ImportCard';
+import { discardImports, isFaultless, isFinished, selectImports } from '../imports';
+import { hasTwoPickers, usePickFile } from '../usePickFile';
+
+const renderJob = ({ item }) => <ImportCard job={item} />;
+
+/** One file with one document in it needs no report: the document opens. */
+function useOpenLoneDocument(jobs) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const openDocument = useOpenDocument();
+  const focused = useIsFocused();
+  const lone = focused && jobs.length === 1 && isFaultless(jobs[0]) && jobs[0].outcome.keys.length === 1 && jobs[0];
+
+  useEffect(() => {
+    if (!lone) return;
+    dispatch(discardImports([lone]));
+    if (lone.outcome.added) notify.success(t('capture.file.imported', { count: 1, name: lone.name }));
+    else if (lone.kind === 'picture') notify.info(describeError({ code: 'already_imported' }));
+    else notify.info(t('capture.file.completed'));
+    openDocument(lone.outcome.keys[0], { replace: true });
+  }, [lone, dispatch, openDocument, t]);
+}
+
+function Tally({ jobs }) {
+  const { t } = useTranslation();
+  const succeeded = jobs.filter(isFaultless).length;
+  const finished = jobs.filter(isFinished).length;
+  const summary = t('common.outcome', { succeeded, failed: finished - succeeded });
+  return (
+    <>
+      <Text variant="title">{summary}</Text>
+      {finished < jobs.length && <ProgressBar value={finished / jobs.length} label={summary} />}
+    </>
+  );
+}
+
+/** What needs the user comes first, so that one bad file among hundreds is seen. */
+const rankOf = job => (isFaultless(job) ? 2 : Number(job.state === 'waiting' || job.state === 'working'));
+
+export function FileImportScreen() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const jobs = useSelector(selectImports);
+  const fromFiles = usePickFile();
+  const fromPhotos = usePickFile(pickPhotos);
+  useOpenLoneDocument(jobs);
+
+  // The outcomes have been seen. Files that still wait go on without this screen.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        store.dispatch(discardImports(selectImports(store.getState()).filter(isFinished)));
+      }),
+    [navigation, store],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {hasTwoPickers && <MenuRow icon="photo" title={t('capture.file.photos')} hint={t('capture.file.photosHint')} onPress={fromPhotos} />}
+      <MenuRow icon="folder-open-o" title={t('capture.file.files')} hint={t('capture.file.kinds')} onPress={fromFiles} />
+      {jobs.length > 1 && jobs.some(isFinished) && <Tally jobs={jobs} />}
+    </View>
+  );
+  return (
+    <Screen title={t('capture.file.name')} scroll={false}>
+      <FlatList
+        data={[...jobs].sort((a, b) => rankOf(a) - rankOf(b))}
+        renderItem={renderJob}
+        windowSize={5}
+        ListHeaderComponent={header}
+        contentContainerStyle={[styles.column, { paddingBottom: bottom + sizes.gutter }]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', padding: sizes.gutter, gap: sizes.gap },
+  header: { gap: sizes.gap },
+});

@@ -1,0 +1,106 @@
+import { KEY_LENGTH, readScan } from '@taxdocs/core';
+import { getStringAsync } from 'expo-clipboard';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { Button, ButtonRow, Card, Column, Facts, Icon, notify, Screen, Text } from '../../../components';
+import { describeError } from '../../../i18n/describeError';
+import { sizes } from '../../../theme';
+import { Cautions } from '../components/Cautions';
+import { KeyField } from '../components/KeyField';
+import { factsOf, selectIssuerName } from '../describeKey';
+import { selectPlace } from '../keptList';
+import { charactersOf, isKeyLike, pasteKey } from '../keyEditing';
+import { captureOf } from '../tray';
+import { useSaveCapture } from '../useSaveCapture';
+
+/** A key left half typed is there again when the user comes back. */
+const drafts = new Map();
+
+function problemWith(scan, t) {
+  const isJustText = scan.code === 'no_key' && !scan.lookalike;
+  return isJustText ? t('capture.manual.noKey') : describeError(scan);
+}
+
+export function ManualKeyScreen() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { save, saving } = useSaveCapture();
+  const place = useSelector(selectPlace);
+  const field = useRef(null);
+  const [value, setValue] = useState(() => pasteKey(drafts.get(place) ?? ''));
+  const [letters, setLetters] = useState(false);
+
+  const scan = value.scan ?? readScan(value.text);
+  const typed = charactersOf(value.text);
+  const characters = scan.key ?? (isKeyLike(typed) ? typed : '');
+  const issuerName = useSelector(state => selectIssuerName(state, characters));
+  // A key is not wrong for being unfinished, until the user says that it is finished.
+  const isJudged = value.submitted || typed.length >= KEY_LENGTH || !isKeyLike(typed);
+  const problem = !scan.ok && isJudged && problemWith(scan, t);
+
+  function change(next) {
+    setValue(next);
+    drafts.set(place, charactersOf(next.text).length < KEY_LENGTH ? next.text : '');
+  }
+
+  function submit(text) {
+    const final = value.scan ?? readScan(text);
+    if (final.ok) save(captureOf(final, 'manual'));
+    else if (text) setValue({ text, submitted: true });
+  }
+
+  async function paste() {
+    const text = await getStringAsync().catch(() => '');
+    if (text.trim()) change({ ...pasteKey(text), submitted: true });
+    else notify.info(t('capture.manual.nothingToPaste'));
+  }
+
+  function switchKeyboard() {
+    setLetters(!letters);
+    field.current.focus();
+  }
+
+  return (
+    <Screen title={t('capture.manual.name')} scroll={false}>
+      {/* Save follows the form, and stays above the keyboard when the form does not fit. */}
+      <View style={styles.form}>
+        <Column style={styles.column}>
+          <KeyField ref={field} value={value} count={characters.length} letters={letters} invalid={Boolean(problem)} onChange={change} onSubmit={submit} />
+          {problem || scan.ok ? (
+            <View role={problem ? 'alert' : 'status'} style={styles.verdict}>
+              <Icon name={problem ? 'exclamation-circle' : 'check-circle'} tone={problem ? 'bad' : 'good'} />
+              <Text variant="strong" tone={problem ? 'bad' : 'good'} style={styles.form}>
+                {problem || t('capture.manual.valid')}
+              </Text>
+            </View>
+          ) : (
+            <Text tone="muted">{t('capture.manual.where')}</Text>
+          )}
+          <Cautions cautions={scan.cautions} />
+          <ButtonRow>
+            <Button kind="second" icon="paste" label={t('capture.manual.paste')} onPress={paste} />
+            <Button kind="second" label={letters ? '123' : 'ABC'} onPress={switchKeyboard} />
+          </ButtonRow>
+          {scan.lookalike ? null : (
+            <Card title={t('capture.manual.facts')}>
+              <Facts rows={[...factsOf(characters, t), [t('capture.fields.issuer'), issuerName]]} />
+            </Card>
+          )}
+        </Column>
+      </View>
+      <View style={[styles.footer, { paddingBottom: bottom + sizes.gap }]}>
+        <Button label={t('common.save')} busy={saving} disabled={!scan.ok} onPress={() => submit(value.text)} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexShrink: 1 },
+  column: { paddingBottom: 4 },
+  verdict: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  footer: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: sizes.gutter, paddingTop: 8 },
+});

@@ -1,0 +1,73 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { describeError } from '../../../i18n/describeError';
+import { selectDocument } from '../../../store/slices/documents';
+import { CameraButton } from '../components/CameraControls';
+import { CameraStage } from '../components/CameraStage';
+import { ReadPanel } from '../components/ReadPanel';
+import { addToTray, selectRead, selectUnsavedCount } from '../tray';
+import { useRemoveReads } from '../useRemoveReads';
+import { useSaveCapture } from '../useSaveCapture';
+import { useSignal } from '../useSignal';
+
+/** One document at a time. A read goes to the tray at once, so leaving the screen loses nothing. */
+export function ScannerScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const navigation = useNavigation();
+  const [signal, give] = useSignal();
+  const { save, saving } = useSaveCapture();
+  const remove = useRemoveReads();
+  const unsaved = useSelector(selectUnsavedCount);
+  const [shown, setShown] = useState(null);
+
+  function onCapture(capture, { quiet }) {
+    const { accessKey } = capture;
+    const wasInTray = Boolean(selectRead(store.getState(), accessKey));
+    if (saving || (quiet && !wasInTray)) return;
+    if (selectDocument(store.getState(), accessKey)) {
+      give('waiting', t('capture.camera.opening'));
+      save(capture);
+      return;
+    }
+    dispatch(addToTray(capture)).catch(error => give('bad', describeError(error)));
+    const read = selectRead(store.getState(), accessKey);
+    setShown(current => {
+      if (current?.read.id === accessKey) return { ...current, read };
+      return quiet ? current : { read, wasInTray };
+    });
+    if (!quiet) give(wasInTray ? 'waiting' : 'good', t(wasInTray ? 'capture.tray.repeated' : 'capture.camera.read'));
+  }
+
+  function close() {
+    if (!shown.wasInTray) remove([shown.read]);
+    setShown(null);
+  }
+
+  const ways = (
+    <>
+      <CameraButton icon="keyboard-o" label={t('capture.camera.type')} onPress={() => navigation.navigate('ManualKey')} />
+      <CameraButton
+        icon={unsaved ? 'inbox' : 'clone'}
+        label={unsaved ? t('capture.tray.open', { count: unsaved }) : t('capture.batch.name')}
+        onPress={() => navigation.dispatch(StackActions.replace('BatchScan'))}
+      />
+    </>
+  );
+
+  return (
+    <CameraStage
+      title={t('capture.camera.title')}
+      hint={t(shown ? 'capture.camera.paused' : 'capture.camera.aim')}
+      signal={signal}
+      give={give}
+      heldKey={shown?.read.id}
+      onCapture={onCapture}
+      ways={!shown && ways}
+      panel={shown && <ReadPanel capture={shown.read.capture} saving={saving} onSave={() => save(shown.read.capture)} onNext={() => setShown(null)} onClose={close} />}
+    />
+  );
+}
