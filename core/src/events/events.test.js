@@ -104,3 +104,11 @@ test('a document is addressed elsewhere when its XML or the authority says so', 
     true,
   ]);
 });
+
+test("a CT-e whose freight the seller pays is still the buyer's to keep", () => {
+  const company = { cnpj: '45723174000110' };
+  const freight = { model: '57', recipientCnpj: '11444777000161' };
+  const naming = taxId => ({ ...freight, details: { parties: [{ taxId }] } });
+  expect(isAddressedElsewhere(naming(company.cnpj), company)).toBe(false);
+  expect(isAddressedElsewhere(naming('11222333000181'), company)).toBe(true);
+});

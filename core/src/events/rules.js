@@ -46,6 +46,10 @@ export function checkEvent(document, { code, justification }) {
 export const eventDeadline = ({ authorizedAt }, code) =>
   authorizedAt ? brasiliaDay(Date.parse(authorizedAt) + EVENT_KINDS.get(code).days * DAY_MS) : null;
 
-/** Whether the authority or the XML names somebody else as recipient or tomador. */
-export const isAddressedElsewhere = ({ recipientCnpj, notAParty }, company) =>
-  recipientCnpj ? recipientCnpj !== company.cnpj : Boolean(notAParty);
+/** Whether the authority or the XML says that the document is somebody else's. */
+export function isAddressedElsewhere({ model, recipientCnpj, notAParty, details }, { cnpj }) {
+  if (!recipientCnpj) return Boolean(notAParty);
+  // A CT-e rightly reaches the company whose goods it carries, whoever pays the freight.
+  const isFreightParty = model === '57' && details?.parties.some(party => party.taxId === cnpj);
+  return recipientCnpj !== cnpj && !isFreightParty;
+}

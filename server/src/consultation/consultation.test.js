@@ -256,6 +256,8 @@ describe('pacing', () => {
     const watched = await account.consult(documents[40]);
     expect(watched).toMatchObject({ issuerName: null, waitingUntil: expect.any(String) });
     expect(account.calls(FETCH)).toHaveLength(20);
+    const [soon, late] = await Promise.all([documents[20], documents[39]].map(account.read));
+    expect(Date.parse(late.waitingUntil) - Date.parse(soon.waitingUntil)).toBeGreaterThan(HOUR);
     await passTime(world.server, HOUR + 2 * MINUTE);
     expect(account.calls(FETCH)[20].body).toContain(watched.accessKey);
     await passTime(world.server, 2 * HOUR);

@@ -1,5 +1,6 @@
 import { changeDocument, findDocument } from '../documents/records.js';
 import { HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
+import { jobsAhead } from '../jobs/queue.js';
 import { distributionScope, isXmlReleased, lacksContent } from './requests.js';
 import { isVoid, receiveItem, recordVerdict } from './verdicts.js';
 
@@ -10,11 +11,13 @@ const KEPT_FOR_USERS = 4;
 // The XML follows a manifestation "after a while", and each look for it is one of the 20.
 const RETRY_DELAYS = [30 * SECOND, 5 * MINUTE, HOUR, 6 * HOUR, 24 * HOUR];
 
+const allowanceOf = job => (job.priority ? PER_HOUR : PER_HOUR - KEPT_FOR_USERS);
+
 export const singleQueryPacing = (step, family) => ({
   silence: distributionScope(step, step.company, family),
   limit: {
     bucket: distributionScope(step, step.company, family, 'single'),
-    perHour: step.job.priority ? PER_HOUR : PER_HOUR - KEPT_FOR_USERS,
+    perHour: allowanceOf(step.job),
   },
 });
 
@@ -28,6 +31,12 @@ export const fetchJob = {
   isNeeded: ({ db, document }) => lacksContent(db, document),
 
   pacing: step => singleQueryPacing(step, 'nfe'),
+
+  /** A long line is spread over the hours that it will take, so that "waiting until" is true. */
+  async turn({ db, job }, opening) {
+    const rounds = Math.floor((await jobsAhead(db, job)) / allowanceOf(job));
+    return opening + rounds * (HOUR + 2 * MINUTE);
+  },
 
   ask: ({ sefaz, company, document: { accessKey } }, identity) =>
     sefaz.distribute(identity, 'nfe', company, { accessKey }),

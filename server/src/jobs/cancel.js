@@ -18,9 +18,9 @@ export async function cancelRequest(call, { kind, operationId }) {
     .executeTakeFirst();
   if (!job) return neverArrived;
 
+  // An event that has left may be registered whether or not we heard back.
+  if (job.tries > 0 && (kind === 'event' || job.lease)) return false;
   if (kind === 'event') {
-    // Once it has left, it may be registered whether or not we heard back.
-    if (job.tries > 0) return false;
     await db.deleteFrom('events').where('id', '=', job.subject).execute();
     await changeDocument(db, document);
   }

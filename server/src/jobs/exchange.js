@@ -10,6 +10,7 @@ import { changeJob, finishJob, postponeJob, underLease } from './queue.js';
 //
 //   pacing      `{ silence, limit }`: the bucket that a block closes, and the limit to count against
 //   isNeeded    optional; false drops the job
+//   turn        optional; when to come back, given the time at which its pacing next has room
 //   prepare     optional; runs as the call is booked, and gives what `ask` needs
 //   ask         makes the call
 //   record      writes down an answer
@@ -38,7 +39,7 @@ async function book(kind, step) {
 
   const { silence, limit } = kind.pacing(step);
   const opening = await nextOpening(step, [{ bucket: silence, perHour: 1 }, limit ?? []].flat());
-  if (opening) return conclude(step, { at: opening });
+  if (opening) return conclude(step, { at: (await kind.turn?.(step, opening)) ?? opening });
 
   // Counted before the call, since a process that dies during it has made it all the same.
   const mark = limit && (await addMark(step, limit.bucket));

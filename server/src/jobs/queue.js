@@ -94,6 +94,21 @@ export function underLease(db, { id, companyId, lease }, work) {
   });
 }
 
+/** How many jobs of its kind come before this one in its lane. */
+export async function jobsAhead(db, { lane, kind, priority, position }) {
+  const { count } = await db
+    .selectFrom('jobs')
+    .select(eb => eb.fn.countAll().as('count'))
+    .where(eb => eb.and({ lane, kind }))
+    .where(eb =>
+      eb('priority', '>', priority).or(
+        eb('priority', '=', priority).and('position', '<', position),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export const finishJob = (db, job) => db.deleteFrom('jobs').where('id', '=', job.id).execute();
 
 export const changeJob = (db, job, fields) =>

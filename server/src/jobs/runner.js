@@ -3,7 +3,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { loggable } from '../http/errorHandler.js';
 import { claimJob, postponeJob, underLease } from './queue.js';
 
-const CONCURRENCY = 8;
+// Jobs mostly wait, and one silent authorizer must not take every place.
+const CONCURRENCY = 32;
 const POLL_MS = 500;
 const AFTER_FAULT_MS = 60_000;
 
@@ -22,7 +23,8 @@ export function startRunner(services, perform) {
       await perform(job);
     } catch (error) {
       report(error);
-      const later = clock.now() + AFTER_FAULT_MS;
+      // Ever later: a fault in recording an answer must not repeat the call until we are blocked.
+      const later = clock.now() + AFTER_FAULT_MS * 2 ** Math.min(job.tries, 9);
       await underLease(db, job, ({ db }) => postponeJob({ db, clock }, job, later)).catch(report);
     }
     running.delete(job.lane);
