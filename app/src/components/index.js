@@ -1,3 +1,4 @@
+export * from './Awaiting';
 export * from './Button';
 export * from './ButtonRow';
 export * from './Card';

@@ -1,1 +1,142 @@
-export const strings = {};
+export const strings = {
+  email: ['Email', 'E-mail'],
+  emailExample: ['name@example.com', 'nome@exemplo.com'],
+  password: ['Password', 'Senha'],
+  passwordHint: ['At least 8 characters', 'Pelo menos 8 caracteres'],
+  showTyped: ['Show what is typed', 'Mostrar o que foi digitado'],
+  hideTyped: ['Hide what is typed', 'Ocultar o que foi digitado'],
+  signIn: ['Sign in', 'Entrar'],
+  forgot: ['Forgot password?', 'Esqueceu a senha?'],
+  demo: ['Try the demo', 'Experimentar a demonstração'],
+  newHere: ['New here?', 'Primeira vez?'],
+  createAccount: ['Create an account', 'Crie uma conta'],
+  backToSignIn: ['Back to sign-in', 'Voltar para a entrada'],
+  server: {
+    label: ['Server address', 'Endereço do servidor'],
+    hint: ['Use the address at which your company opens the web panel.', 'Use o endereço em que sua empresa abre o painel web.'],
+    example: ['docs.example.com', 'docs.exemplo.com.br'],
+    connect: ['Connect', 'Conectar'],
+    change: ['Change server', 'Trocar de servidor'],
+  },
+  signUp: {
+    title: ['Create your account', 'Crie sua conta'],
+    hint: ['You will add your company next. To join a colleague’s, ask them for an invitation.', 'Em seguida você cadastra sua empresa. Para entrar na de um colega, peça um convite.'],
+    action: ['Create account', 'Criar conta'],
+  },
+  reset: {
+    title: ['Reset your password', 'Redefina sua senha'],
+    hint: ['We will send you a link to choose a new one.', 'Vamos enviar um link para você escolher uma nova.'],
+    send: ['Send reset link', 'Enviar link'],
+    sent: ['If {{email}} has an account, a link is on its way. It works for one hour.', 'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por uma hora.'],
+    filed: [
+      'This server sends no email. If {{email}} has an account, the link is in the server’s mail folder for one hour: ask whoever runs it.',
+      'Este servidor não envia e-mails. Se {{email}} tiver uma conta, o link fica por uma hora na pasta de mensagens do servidor: peça a quem o mantém.',
+    ],
+    choose: ['Choose a new password', 'Escolha uma nova senha'],
+    chooseHint: ['Your other devices will ask for it.', 'Seus outros aparelhos vão pedir a nova senha.'],
+    newPassword: ['New password', 'Nova senha'],
+    save: ['Save and sign in', 'Salvar e entrar'],
+    askAgain: ['Ask for a new link', 'Pedir um novo link'],
+  },
+  invitation: {
+    title: ['You are invited', 'Você recebeu um convite'],
+    yourPassword: ['Your password', 'Sua senha'],
+    newPassword: ['Choose a password', 'Escolha uma senha'],
+    accept: ['Accept invitation', 'Aceitar convite'],
+    later: ['Not now', 'Agora não'],
+  },
+  again: {
+    title: ['Your sign-in has expired', 'Sua sessão expirou'],
+    hint: ['Your work is safe on this device. Enter the password of {{email}} to send it.', 'Seu trabalho está salvo neste aparelho. Digite a senha de {{email}} para enviá-lo.'],
+  },
+  settings: {
+    company: ['Company', 'Empresa'],
+    account: ['Account', 'Conta'],
+    language: ['Language', 'Idioma'],
+    deviceLanguage: ['Automatic', 'Automático'],
+    Certificate: {
+      title: ['Digital certificate', 'Certificado digital'],
+      hint: ['Upload one to consult and manifest', 'Envie um para consultar e manifestar'],
+    },
+    validUntil: ['Valid until {{date}}', 'Válido até {{date}}'],
+    expiring: ['The digital certificate expires on {{date}}. Renew it to keep consulting.', 'O certificado digital vence em {{date}}. Renove-o para continuar consultando.'],
+    Receiving: {
+      title: ['Receiving', 'Recebimento'],
+      hint: ['Consult after capture, receive automatically', 'Consultar após capturar, receber automaticamente'],
+    },
+    Members: {
+      title: ['Members', 'Membros'],
+      hint: ['Invite people and set their roles', 'Convide pessoas e defina seus papéis'],
+    },
+    requests_one: ['1 member asked for their data to be deleted', '1 membro pediu a exclusão dos seus dados'],
+    requests_other: ['{{count}} members asked for their data to be deleted', '{{count}} membros pediram a exclusão dos seus dados'],
+    Export: {
+      title: ['Export for accounting', 'Exportar para a contabilidade'],
+      hint: ['A month’s PDFs and XMLs in one ZIP', 'PDFs e XMLs do mês em um ZIP'],
+    },
+  },
+  plan: {
+    title: ['Plan', 'Plano'],
+    names: { basic: ['Basic', 'Básico'], standard: ['Standard', 'Padrão'], unlimited: ['Unlimited', 'Ilimitado'] },
+    documentsPerMonth: ['Documents this month', 'Documentos neste mês'],
+    members: ['Members and invitations', 'Membros e convites'],
+    companies: ['Companies', 'Empresas'],
+    used: ['{{used}} of {{limit}}', '{{used}} de {{limit}}'],
+    over: [
+      'This month’s documents are over the allowance. Nothing is lost or locked. Ask whoever runs this server for a larger plan.',
+      'Os documentos deste mês passaram da franquia. Nada é perdido nem bloqueado. Peça um plano maior a quem mantém este servidor.',
+    ],
+    offline: ['Connect to see the plan and its usage.', 'Conecte-se para ver o plano e o uso.'],
+  },
+  signOut: {
+    action: ['Sign out', 'Sair'],
+    title: ['Sign out with unsent work?', 'Sair com envios pendentes?'],
+    unsent_one: [
+      '1 operation has not reached the server. It stays on this device and is sent when you sign in here again.',
+      '1 operação ainda não chegou ao servidor. Ela fica neste aparelho e é enviada quando você entrar aqui de novo.',
+    ],
+    unsent_other: [
+      '{{count}} operations have not reached the server. They stay on this device and are sent when you sign in here again.',
+      '{{count}} operações ainda não chegaram ao servidor. Elas ficam neste aparelho e são enviadas quando você entrar aqui de novo.',
+    ],
+    anyway: ['Sign out anyway', 'Sair mesmo assim'],
+  },
+  request: {
+    ask: {
+      title: ['Ask to delete my data', 'Pedir a exclusão dos meus dados'],
+      hint: ['An administrator carries it out', 'Um administrador faz a exclusão'],
+      message: [
+        'The administrators of your companies will see your request. When the last of them removes you, your account and email are erased. The documents you captured stay with each company.',
+        'Os administradores das suas empresas verão o pedido. Quando o último deles remover você, sua conta e seu e-mail são apagados. Os documentos que você capturou ficam com cada empresa.',
+      ],
+      action: ['Send request', 'Enviar pedido'],
+    },
+    withdraw: {
+      title: ['Deletion requested', 'Exclusão solicitada'],
+      hint: ['Waiting for an administrator since {{time}}', 'Aguardando um administrador desde {{time}}'],
+      message: ['Withdraw the request to keep your account.', 'Retire o pedido para manter sua conta.'],
+      action: ['Withdraw request', 'Retirar pedido'],
+    },
+  },
+  deletion: {
+    title: ['Delete account', 'Excluir conta'],
+    alone: ['The account {{email}} will be erased for good. No company is deleted with it.', 'A conta {{email}} será apagada para sempre. Nenhuma empresa é excluída com ela.'],
+    withCompanies: [
+      'The account {{email}} will be erased for good, and so will the companies below, where you are the only administrator, with all their documents and files.',
+      'A conta {{email}} será apagada para sempre, junto com as empresas abaixo, que só você administra, e todos os seus documentos e arquivos.',
+    ],
+    exportFirst: [
+      'Export first. The law requires a company to keep its XML files, and these may be the only copies.',
+      'Exporte antes. A lei obriga a empresa a guardar seus XMLs, e estas podem ser as únicas cópias.',
+    ],
+    export: ['Export everything', 'Exportar tudo'],
+    word: ['DELETE', 'EXCLUIR'],
+    type: ['Type {{word}} to confirm', 'Digite {{word}} para confirmar'],
+    action: ['Delete account for good', 'Excluir conta para sempre'],
+  },
+  crash: {
+    title: ['Something went wrong', 'Algo deu errado'],
+    hint: ['Your saved documents and unsent work are safe.', 'Seus documentos salvos e envios pendentes estão seguros.'],
+    reopen: ['Reopen the app', 'Reabrir o aplicativo'],
+  },
+};

@@ -1,1 +1,49 @@
-export const strings = {};
+export const strings = {
+  title: ['Your companies', 'Suas empresas'],
+  none: ['No company yet', 'Nenhuma empresa ainda'],
+  noneHint: [
+    'Add the company that receives the documents, or open the invitation that its administrator sent you.',
+    'Cadastre a empresa que recebe os documentos, ou abra o convite que o administrador dela enviou.',
+  ],
+  add: ['Add company', 'Cadastrar empresa'],
+  name: ['Company name', 'Nome da empresa'],
+  state: ['State (UF)', 'Estado (UF)'],
+  role: ['Role', 'Papel'],
+  roles: { operator: ['Operator', 'Operador'], admin: ['Administrator', 'Administrador'] },
+  rolesHint: [
+    'Operators capture, consult, manifest and share. Administrators also manage the certificate and the members.',
+    'Operadores capturam, consultam, manifestam e compartilham. Administradores também cuidam do certificado e dos membros.',
+  ],
+  invite: {
+    title: ['Invite someone', 'Convidar alguém'],
+    send: ['Send invitation', 'Enviar convite'],
+    mailed: ['Invitation sent to {{email}}. Its link works once, for 7 days.', 'Convite enviado para {{email}}. O link vale uma vez, por 7 dias.'],
+    notMailed: [
+      'No email was sent. Pass this link to {{email}} yourself. It works once, for 7 days.',
+      'Nenhum e-mail foi enviado. Repasse este link para {{email}}. Ele vale uma vez, por 7 dias.',
+    ],
+    copy: ['Copy link', 'Copiar link'],
+    copied: ['Copied', 'Copiado'],
+    open: ['Open invitations', 'Convites em aberto'],
+    expires: ['expires {{time}}', 'expira em {{time}}'],
+    withdrawal: [
+      'Withdraw this invitation and its link stops working. For a new link, invite the same email again.',
+      'Ao retirar este convite, o link deixa de valer. Para um novo link, convide o mesmo e-mail de novo.',
+    ],
+    withdraw: ['Withdraw', 'Retirar'],
+  },
+  member: {
+    you: ['you', 'você'],
+    wantsDeletion: ['asked for deletion', 'pediu exclusão'],
+    requested: [
+      'Asked on {{time}} for their data to be deleted. Removing them from their last company erases their account.',
+      'Pediu a exclusão dos seus dados em {{time}}. Ao sair da sua última empresa, a conta é apagada.',
+    ],
+    remove: ['Remove from company', 'Remover da empresa'],
+    removal: [
+      'This person is signed out, and the company’s documents leave their devices when they next connect. What they captured stays here.',
+      'Esta pessoa é desconectada, e os documentos da empresa saem dos aparelhos dela na próxima conexão. O que ela capturou continua aqui.',
+    ],
+    confirm: ['Remove', 'Remover'],
+  },
+};

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { ConfirmSheet, MenuRow, notify } from '../../../components';
+import { selectPendingCount } from '../../../store/slices/outbox';
+import { selectUser } from '../../../store/slices/session';
+import { signOut } from '../session';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const email = useSelector(selectUser)?.email;
+  const unsent = useSelector(selectPendingCount);
+  const [asking, setAsking] = useState(false);
+  const leave = () => {
+    setAsking(false);
+    dispatch(signOut()).catch(notify.error);
+  };
+  return (
+    <>
+      <MenuRow
+        icon="sign-out"
+        title={t('account.signOut.action')}
+        hint={email}
+        trailing={null}
+        onPress={unsent ? () => setAsking(true) : leave}
+      />
+      <ConfirmSheet
+        visible={asking}
+        title={t('account.signOut.title')}
+        message={t('account.signOut.unsent', { count: unsent })}
+        confirm={{ label: t('account.signOut.anyway'), onPress: leave }}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { FORMS } from '@taxdocs/core';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Button, useGoBack } from '../../../components';
+import { EmailField, Failure, PasswordField, useCheckedForm } from '../../../forms';
+import { Entrance } from '../components/Entrance';
+import { enterThrough } from '../session';
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const goBack = useGoBack();
+  const form = useCheckedForm(FORMS.signUp, typed => dispatch(enterThrough('/auth/sign-up', typed)), {
+    blame: { email_taken: 'email' },
+  });
+  return (
+    <Entrance title={t('account.signUp.title')} hint={t('account.signUp.hint')}>
+      <EmailField form={form} next="password" />
+      <PasswordField form={form} isNew />
+      <Failure error={form.failure} />
+      <Button label={t('account.signUp.action')} busy={form.busy} onPress={form.submit} />
+      <Button kind="link" label={t('account.backToSignIn')} onPress={goBack} />
+    </Entrance>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Awaiting, Button, ConfirmSheet, MenuRow, Screen, Text } from '../../../components';
+import { Failure, useAction } from '../../../forms';
+import { formatMoment } from '../../../i18n/formatTime';
+import { useMembersQuery, useWithdrawInvitationMutation } from '../api/members';
+import { InviteSheet } from '../components/InviteSheet';
+import { MemberSheet } from '../components/MemberSheet';
+
+function WithdrawSheet({ companyId, invitation: { id, email }, onClose }) {
+  const { t } = useTranslation();
+  const [withdraw] = useWithdrawInvitationMutation();
+  const { run, busy, failure } = useAction(() => withdraw({ companyId, id }).unwrap().then(onClose));
+  return (
+    <ConfirmSheet
+      visible
+      title={email}
+      message={t('companies.invite.withdrawal')}
+      confirm={{ kind: 'danger', label: t('companies.invite.withdraw'), busy, onPress: run }}
+      onClose={onClose}
+    >
+      <Failure error={failure} />
+    </ConfirmSheet>
+  );
+}
+
+export function MembersScreen() {
+  const { t } = useTranslation();
+  const { companyId, user } = useSelector(state => state.session);
+  const query = useMembersQuery(companyId, { skip: !companyId });
+  const [open, setOpen] = useState({});
+  const sheet = { companyId, onClose: () => setOpen({}) };
+  const { items = [], invitations = [] } = (!query.error && query.data) || {};
+
+  const describe = ({ userId, role, deletionRequestedAt, expiresAt }) =>
+    [
+      t(`companies.roles.${role}`),
+      userId === user?.id && t('companies.member.you'),
+      deletionRequestedAt && t('companies.member.wantsDeletion'),
+      expiresAt && t('companies.invite.expires', { time: formatMoment(expiresAt) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Screen title={t('account.settings.Members.title')}>
+      <Awaiting query={query} />
+      {items.map(member => (
+        <MenuRow
+          key={member.userId}
+          icon="user-o"
+          title={member.email}
+          hint={describe(member)}
+          hintTone={member.deletionRequestedAt ? 'bad' : undefined}
+          onPress={() => setOpen({ member })}
+        />
+      ))}
+      {invitations.length > 0 && (
+        <Text variant="section" role="heading" aria-level={2}>
+          {t('companies.invite.open')}
+        </Text>
+      )}
+      {invitations.map(invitation => (
+        <MenuRow
+          key={invitation.id}
+          icon="envelope-o"
+          title={invitation.email}
+          hint={describe(invitation)}
+          onPress={() => setOpen({ invitation })}
+        />
+      ))}
+      {items.length > 0 && (
+        <Button icon="user-plus" label={t('companies.invite.title')} onPress={() => setOpen({ inviting: true })} />
+      )}
+      <InviteSheet visible={Boolean(open.inviting)} {...sheet} />
+      {open.member && <MemberSheet member={open.member} {...sheet} />}
+      {open.invitation && <WithdrawSheet invitation={open.invitation} {...sheet} />}
+    </Screen>
+  );
+}
