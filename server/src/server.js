@@ -37,7 +37,7 @@ export async function startServer(settings, options = {}) {
     const services = { settings, clock, log, db, installation, vault, reader };
 
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
-    closers.push(services.mailer.close);
+    closers.push(services.mailer.settled);
     await startAuthority(services, closers, options);
     closers.push(keepPruningReplies(services));
 

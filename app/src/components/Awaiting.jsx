@@ -17,5 +17,11 @@ export function Awaiting({ query: { data, error, isFetching, refetch } }) {
     );
   }
   if (data) return null;
-  return <ActivityIndicator aria-label={t('common.loading')} color={accent} style={{ margin: sizes.gutter }} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={accent}
+      style={{ margin: sizes.gutter }}
+    />
+  );
 }

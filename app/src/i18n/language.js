@@ -16,4 +16,5 @@ function apply(language) {
 
 export const restoreLanguage = async () => apply(await storage.read('language'));
 
-export const chooseLanguage = language => Promise.all([apply(language), storage.write({ language })]);
+export const chooseLanguage = language =>
+  Promise.all([apply(language), storage.write({ language })]);

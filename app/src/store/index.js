@@ -1,6 +1,8 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/client';
+import { remote } from '../api/remote';
 import { createSync } from '../features/outbox/engine/createSync';
+import { reportCrash } from '../platform/crashReports';
 import { newId } from '../platform/ids';
 import * as storage from '../platform/storage';
 import * as tabs from '../platform/tabs';
@@ -17,12 +19,13 @@ export const sync = createSync({
   tabs,
   now: () => Date.now(),
   newId,
-  report: console.error,
+  report: reportCrash,
 });
 
 export const store = configureStore({
   reducer: {
     session: sessionReducer,
+    remote: remote.reducer,
     documents: documentsReducer,
     outbox: outboxReducer,
     certificatePrompt: certificatePromptReducer,
@@ -31,7 +34,7 @@ export const store = configureStore({
     // Both checks would walk every document at every action.
     defaults({ thunk: { extraArgument: sync }, immutableCheck: false, serializableCheck: false })
       .prepend(listeners.middleware)
-      .concat(sync.middleware),
+      .concat(sync.middleware, remote.middleware),
 });
 
 listeners.startListening({

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Refusal } from '#core';
+import { companiesOf } from '../companies/records.js';
 import { isPostgres } from '../db/engine.js';
 import { changeDocument } from '../documents/records.js';
 import { forgetCursors } from '../feed/subscription.js';
@@ -56,8 +57,9 @@ export async function dismissMember(db, companyId, userId) {
 /** The companies that would go with the account: those with no other admin. */
 export async function companiesOnlyAdministeredBy(db, userId) {
   const companies = [];
-  for (const { companyId, role } of await membershipsOf(db, userId)) {
-    if (role === 'admin' && (await adminsOf(db, companyId)).length === 1) companies.push(companyId);
+  for (const { id, name, cnpj, role } of await companiesOf(db, userId)) {
+    if (role === 'admin' && (await adminsOf(db, id)).length === 1)
+      companies.push({ id, name, cnpj });
   }
   return companies;
 }
@@ -70,7 +72,7 @@ export async function eraseAccount(db, user) {
   for (const { companyId } of memberships) await lockCompany(db, companyId);
 
   const erased = { companies: [], users: [user] };
-  for (const companyId of await companiesOnlyAdministeredBy(db, user.id)) {
+  for (const { id: companyId } of await companiesOnlyAdministeredBy(db, user.id)) {
     const others = await db
       .selectFrom('memberships')
       .select('userId')

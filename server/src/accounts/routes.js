@@ -85,7 +85,7 @@ export const accountRoutes = [
     method: 'get',
     path: '/account',
     access: 'user',
-    summary: 'The user, and the ids of the companies that deleting the account would remove',
+    summary: 'The user, and the companies that deleting the account would remove',
     handle: async ({ db, user }) => ({
       ...presentUser(user),
       soleAdminOf: await companiesOnlyAdministeredBy(db, user.id),

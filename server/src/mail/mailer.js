@@ -44,6 +44,6 @@ export function createMailer(services, origin) {
       underWay.add(running);
     },
 
-    close: () => Promise.all(underWay),
+    settled: () => Promise.all(underWay),
   };
 }

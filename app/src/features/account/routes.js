@@ -14,8 +14,18 @@ export const signedOutScreens = [
 
 export const screens = [
   { name: 'Settings', component: SettingsScreen, path: 'settings', tab: 'cog' },
-  { name: 'SignInAgain', component: SignInAgainScreen, path: 'sign-in-again', withoutCompany: true },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'delete-account', withoutCompany: true },
+  {
+    name: 'SignInAgain',
+    component: SignInAgainScreen,
+    path: 'sign-in-again',
+    withoutCompany: true,
+  },
+  {
+    name: 'DeleteAccount',
+    component: DeleteAccountScreen,
+    path: 'delete-account',
+    withoutCompany: true,
+  },
   { name: 'AskReset', component: AskResetScreen, path: 'reset', anytime: true },
   // The server's mail links to these two.
   { name: 'NewPassword', component: NewPasswordScreen, path: 'reset/:token', anytime: true },

@@ -13,27 +13,42 @@ export const strings = {
   backToSignIn: ['Back to sign-in', 'Voltar para a entrada'],
   server: {
     label: ['Server address', 'Endereço do servidor'],
-    hint: ['Use the address at which your company opens the web panel.', 'Use o endereço em que sua empresa abre o painel web.'],
+    hint: [
+      'Use the address at which your company opens the web panel.',
+      'Use o endereço em que sua empresa abre o painel web.',
+    ],
     example: ['docs.example.com', 'docs.exemplo.com.br'],
     connect: ['Connect', 'Conectar'],
     change: ['Change server', 'Trocar de servidor'],
   },
   signUp: {
     title: ['Create your account', 'Crie sua conta'],
-    hint: ['You will add your company next. To join a colleague’s, ask them for an invitation.', 'Em seguida você cadastra sua empresa. Para entrar na de um colega, peça um convite.'],
+    hint: [
+      'You will add your company next. To join a colleague’s, ask them for an invitation.',
+      'Em seguida você cadastra sua empresa. Para entrar na de um colega, peça um convite.',
+    ],
     action: ['Create account', 'Criar conta'],
   },
   reset: {
     title: ['Reset your password', 'Redefina sua senha'],
-    hint: ['We will send you a link to choose a new one.', 'Vamos enviar um link para você escolher uma nova.'],
+    hint: [
+      'We will send you a link to choose a new one.',
+      'Vamos enviar um link para você escolher uma nova.',
+    ],
     send: ['Send reset link', 'Enviar link'],
-    sent: ['If {{email}} has an account, a link is on its way. It works for one hour.', 'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por uma hora.'],
+    sent: [
+      'If {{email}} has an account, a link is on its way. It works for one hour.',
+      'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por uma hora.',
+    ],
     filed: [
       'This server sends no email. If {{email}} has an account, the link is in the server’s mail folder for one hour: ask whoever runs it.',
       'Este servidor não envia e-mails. Se {{email}} tiver uma conta, o link fica por uma hora na pasta de mensagens do servidor: peça a quem o mantém.',
     ],
     choose: ['Choose a new password', 'Escolha uma nova senha'],
-    chooseHint: ['Your other devices will ask for it.', 'Seus outros aparelhos vão pedir a nova senha.'],
+    chooseHint: [
+      'Your other devices will ask for it.',
+      'Seus outros aparelhos vão pedir a nova senha.',
+    ],
     newPassword: ['New password', 'Nova senha'],
     save: ['Save and sign in', 'Salvar e entrar'],
     askAgain: ['Ask for a new link', 'Pedir um novo link'],
@@ -47,7 +62,10 @@ export const strings = {
   },
   again: {
     title: ['Your sign-in has expired', 'Sua sessão expirou'],
-    hint: ['Your work is safe on this device. Enter the password of {{email}} to send it.', 'Seu trabalho está salvo neste aparelho. Digite a senha de {{email}} para enviá-lo.'],
+    hint: [
+      'Your work is safe on this device. Enter the password of {{email}} to send it.',
+      'Seu trabalho está salvo neste aparelho. Digite a senha de {{email}} para enviá-lo.',
+    ],
   },
   settings: {
     company: ['Company', 'Empresa'],
@@ -59,17 +77,25 @@ export const strings = {
       hint: ['Upload one to consult and manifest', 'Envie um para consultar e manifestar'],
     },
     validUntil: ['Valid until {{date}}', 'Válido até {{date}}'],
-    expiring: ['The digital certificate expires on {{date}}. Renew it to keep consulting.', 'O certificado digital vence em {{date}}. Renove-o para continuar consultando.'],
     Receiving: {
       title: ['Receiving', 'Recebimento'],
-      hint: ['Consult after capture, receive automatically', 'Consultar após capturar, receber automaticamente'],
+      hint: [
+        'Consult after capture, receive automatically',
+        'Consultar após capturar, receber automaticamente',
+      ],
     },
     Members: {
       title: ['Members', 'Membros'],
       hint: ['Invite people and set their roles', 'Convide pessoas e defina seus papéis'],
     },
-    requests_one: ['1 member asked for their data to be deleted', '1 membro pediu a exclusão dos seus dados'],
-    requests_other: ['{{count}} members asked for their data to be deleted', '{{count}} membros pediram a exclusão dos seus dados'],
+    requests_one: [
+      '1 member asked for their data to be deleted',
+      '1 membro pediu a exclusão dos seus dados',
+    ],
+    requests_other: [
+      '{{count}} members asked for their data to be deleted',
+      '{{count}} membros pediram a exclusão dos seus dados',
+    ],
     Export: {
       title: ['Export for accounting', 'Exportar para a contabilidade'],
       hint: ['A month’s PDFs and XMLs in one ZIP', 'PDFs e XMLs do mês em um ZIP'],
@@ -77,7 +103,11 @@ export const strings = {
   },
   plan: {
     title: ['Plan', 'Plano'],
-    names: { basic: ['Basic', 'Básico'], standard: ['Standard', 'Padrão'], unlimited: ['Unlimited', 'Ilimitado'] },
+    names: {
+      basic: ['Basic', 'Básico'],
+      standard: ['Standard', 'Padrão'],
+      unlimited: ['Unlimited', 'Ilimitado'],
+    },
     documentsPerMonth: ['Documents this month', 'Documentos neste mês'],
     members: ['Members and invitations', 'Membros e convites'],
     companies: ['Companies', 'Empresas'],
@@ -113,14 +143,23 @@ export const strings = {
     },
     withdraw: {
       title: ['Deletion requested', 'Exclusão solicitada'],
-      hint: ['Waiting for an administrator since {{time}}', 'Aguardando um administrador desde {{time}}'],
-      message: ['Withdraw the request to keep your account.', 'Retire o pedido para manter sua conta.'],
+      hint: [
+        'Waiting for an administrator since {{time}}',
+        'Aguardando um administrador desde {{time}}',
+      ],
+      message: [
+        'Withdraw the request to keep your account.',
+        'Retire o pedido para manter sua conta.',
+      ],
       action: ['Withdraw request', 'Retirar pedido'],
     },
   },
   deletion: {
     title: ['Delete account', 'Excluir conta'],
-    alone: ['The account {{email}} will be erased for good. No company is deleted with it.', 'A conta {{email}} será apagada para sempre. Nenhuma empresa é excluída com ela.'],
+    alone: [
+      'The account {{email}} will be erased for good. No company is deleted with it.',
+      'A conta {{email}} será apagada para sempre. Nenhuma empresa é excluída com ela.',
+    ],
     withCompanies: [
       'The account {{email}} will be erased for good, and so will the companies below, where you are the only administrator, with all their documents and files.',
       'A conta {{email}} será apagada para sempre, junto com as empresas abaixo, que só você administra, e todos os seus documentos e arquivos.',
@@ -136,7 +175,10 @@ export const strings = {
   },
   crash: {
     title: ['Something went wrong', 'Algo deu errado'],
-    hint: ['Your saved documents and unsent work are safe.', 'Seus documentos salvos e envios pendentes estão seguros.'],
+    hint: [
+      'Your saved documents and unsent work are safe.',
+      'Seus documentos salvos e envios pendentes estão seguros.',
+    ],
     reopen: ['Reopen the app', 'Reabrir o aplicativo'],
   },
 };

@@ -17,7 +17,10 @@ export const strings = {
   invite: {
     title: ['Invite someone', 'Convidar alguém'],
     send: ['Send invitation', 'Enviar convite'],
-    mailed: ['Invitation sent to {{email}}. Its link works once, for 7 days.', 'Convite enviado para {{email}}. O link vale uma vez, por 7 dias.'],
+    mailed: [
+      'Invitation sent to {{email}}. Its link works once, for 7 days.',
+      'Convite enviado para {{email}}. O link vale uma vez, por 7 dias.',
+    ],
     notMailed: [
       'No email was sent. Pass this link to {{email}} yourself. It works once, for 7 days.',
       'Nenhum e-mail foi enviado. Repasse este link para {{email}}. Ele vale uma vez, por 7 dias.',

@@ -1,28 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { checkCertificate, formatDay, formatTaxId } from '@taxdocs/core';
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, Notice } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 
-const WARNING_DAYS = 30;
-
 function CertificateWarning({ company }) {
   const { t } = useTranslation();
   if (!company.certificate) return null;
-  const { validUntil } = company.certificate;
   const check = checkCertificate(company);
   if (!check.ok) return <Notice tone="bad">{describeError(check)}</Notice>;
-  if (dayjs(validUntil).diff(dayjs(), 'day') >= WARNING_DAYS) return null;
+  if (!check.expiresSoon) return null;
   return (
-    <Notice tone="waiting">{t('account.settings.expiring', { date: formatDay(validUntil) })}</Notice>
+    <Notice tone="waiting">{t('events.certificate.expiresSoon', { count: check.daysLeft })}</Notice>
   );
 }
 
 export function CompanyRows({ company }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { certificate, deletionRequests } = company;
+  const { certificate, deletionRequests, feedNotice } = company;
   const row = (screen, icon, props) => (
     <MenuRow
       icon={icon}
@@ -50,7 +46,11 @@ export function CompanyRows({ company }) {
               hint: t('account.settings.validUntil', { date: formatDay(certificate.validUntil) }),
             },
           )}
-          {row('Receiving', 'inbox')}
+          {row(
+            'Receiving',
+            'inbox',
+            feedNotice && { hint: describeError({ code: feedNotice }), hintTone: 'bad' },
+          )}
           {row(
             'Members',
             'users',

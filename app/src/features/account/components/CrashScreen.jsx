@@ -7,7 +7,11 @@ export function CrashScreen({ resetErrorBoundary }) {
   return (
     <Screen scroll={false}>
       <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <EmptyState icon="life-ring" title={t('account.crash.title')} hint={t('account.crash.hint')}>
+        <EmptyState
+          icon="life-ring"
+          title={t('account.crash.title')}
+          hint={t('account.crash.hint')}
+        >
           <Button label={t('account.crash.reopen')} onPress={() => resetErrorBoundary()} />
         </EmptyState>
       </Column>

@@ -15,7 +15,9 @@ function Usage({ measure, used, limit }) {
         <Text tone="muted" style={styles.label}>
           {label}
         </Text>
-        <Text variant="strong">{limit === null ? used : t('account.plan.used', { used, limit })}</Text>
+        <Text variant="strong">
+          {limit === null ? used : t('account.plan.used', { used, limit })}
+        </Text>
       </View>
       {limit !== null && <ProgressBar label={label} value={used / limit} />}
     </View>

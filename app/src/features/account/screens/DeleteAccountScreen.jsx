@@ -32,12 +32,15 @@ export function DeleteAccountScreen({ navigation }) {
             <Card key={company.id}>
               <Text variant="title">{company.name}</Text>
               <Text variant="caption">{formatTaxId(company.cnpj)}</Text>
+              {/* The export screen needs an open company. */}
               {current && (
                 <Button
                   kind="second"
                   icon="file-archive-o"
                   label={t('account.deletion.export')}
-                  onPress={() => navigation.navigate('Export', { everything: true, companyId: company.id })}
+                  onPress={() =>
+                    navigation.navigate('Export', { everything: true, companyId: company.id })
+                  }
                 />
               )}
             </Card>

@@ -9,13 +9,18 @@ export function NewPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const enter = useEnterAndClose('/auth/reset/complete');
-  const form = useCheckedForm(FORMS.newPassword, typed => enter({ ...typed, token: route.params.token }));
+  const form = useCheckedForm(FORMS.newPassword, typed =>
+    enter({ ...typed, token: route.params.token }),
+  );
   return (
     <Entrance title={t('account.reset.choose')} hint={t('account.reset.chooseHint')}>
       <PasswordField form={form} isNew label={t('account.reset.newPassword')} />
       <Failure error={form.failure} />
       {form.failure?.code === 'link_expired' ? (
-        <Button label={t('account.reset.askAgain')} onPress={() => navigation.replace('AskReset')} />
+        <Button
+          label={t('account.reset.askAgain')}
+          onPress={() => navigation.replace('AskReset')}
+        />
       ) : (
         <Button label={t('account.reset.save')} busy={form.busy} onPress={form.submit} />
       )}

@@ -50,7 +50,11 @@ export function SettingsScreen() {
       </Section>
       <Section title={t('account.settings.account')}>
         <SignOutRow />
-        {companies.some(({ role }) => role === 'admin') ? <DeleteAccountRow /> : <DeletionRequestRow />}
+        {companies.some(({ role }) => role === 'admin') ? (
+          <DeleteAccountRow />
+        ) : (
+          <DeletionRequestRow />
+        )}
       </Section>
       <Text variant="caption" style={styles.version}>
         {address ? `${version}\n${address}` : version}

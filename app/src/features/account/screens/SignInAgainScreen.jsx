@@ -23,7 +23,11 @@ export function SignInAgainScreen({ navigation }) {
       <PasswordField form={form} autoFocus />
       <Failure error={form.failure} />
       <Button label={t('account.signIn')} busy={form.busy} onPress={form.submit} />
-      <Button kind="link" label={t('account.forgot')} onPress={() => navigation.navigate('AskReset')} />
+      <Button
+        kind="link"
+        label={t('account.forgot')}
+        onPress={() => navigation.navigate('AskReset')}
+      />
       <Button kind="link" label={t('account.invitation.later')} onPress={goBack} />
     </Entrance>
   );

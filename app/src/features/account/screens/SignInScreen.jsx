@@ -16,9 +16,13 @@ export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
   const { address, server, endReason } = useSelector(state => state.session);
   const [changingServer, setChangingServer] = useState(false);
-  const form = useCheckedForm(FORMS.signIn, typed => dispatch(enterThrough('/auth/sign-in', typed)), {
-    blame: { wrong_credentials: 'password' },
-  });
+  const form = useCheckedForm(
+    FORMS.signIn,
+    typed => dispatch(enterThrough('/auth/sign-in', typed)),
+    {
+      blame: { wrong_credentials: 'password' },
+    },
+  );
   const demo = useAction(() => dispatch(enterThrough('/demo', {}, { straightIn: true })));
 
   if (choosesServer && (!address || changingServer))
@@ -39,19 +43,33 @@ export function SignInScreen({ navigation }) {
       />
       <Button label={t('account.signIn')} busy={form.busy} onPress={form.submit} />
       {open && server?.authority === 'sandbox' && (
-        <Button kind="second" icon="flask" label={t('account.demo')} busy={demo.busy} onPress={demo.run} />
+        <Button
+          kind="second"
+          icon="flask"
+          label={t('account.demo')}
+          busy={demo.busy}
+          onPress={demo.run}
+        />
       )}
       <Failure error={demo.failure} />
       {open && (
         <View style={styles.line}>
           <Text>{t('account.newHere')}</Text>
-          <Button kind="link" label={t('account.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            kind="link"
+            label={t('account.createAccount')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
         </View>
       )}
       {choosesServer && (
         <View style={styles.line}>
           <Text variant="caption">{address}</Text>
-          <Button kind="link" label={t('account.server.change')} onPress={() => setChangingServer(true)} />
+          <Button
+            kind="link"
+            label={t('account.server.change')}
+            onPress={() => setChangingServer(true)}
+          />
         </View>
       )}
     </Entrance>

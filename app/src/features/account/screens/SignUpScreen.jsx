@@ -10,9 +10,13 @@ export function SignUpScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const goBack = useGoBack();
-  const form = useCheckedForm(FORMS.signUp, typed => dispatch(enterThrough('/auth/sign-up', typed)), {
-    blame: { email_taken: 'email' },
-  });
+  const form = useCheckedForm(
+    FORMS.signUp,
+    typed => dispatch(enterThrough('/auth/sign-up', typed)),
+    {
+      blame: { email_taken: 'email' },
+    },
+  );
   return (
     <Entrance title={t('account.signUp.title')} hint={t('account.signUp.hint')}>
       <EmailField form={form} next="password" />

@@ -18,7 +18,9 @@ export function AddCompanySheet({ visible, onClose }) {
     FORMS.company,
     async fields => {
       // Also after a refusal: "already exists" may be the echo of a reply that was lost.
-      const { data } = await api.post('/companies', fields).finally(() => dispatch(refreshCompanies()));
+      const { data } = await api
+        .post('/companies', fields)
+        .finally(() => dispatch(refreshCompanies()));
       onClose();
       dispatch(sessionChanged({ companyId: data.id }));
     },
@@ -32,7 +34,13 @@ export function AddCompanySheet({ visible, onClose }) {
   );
   return (
     <Sheet visible={visible} title={t('companies.add')} footer={footer} onClose={onClose}>
-      <FormField form={form} name="name" next="cnpj" label={t('companies.name')} autoCapitalize="words" />
+      <FormField
+        form={form}
+        name="name"
+        next="cnpj"
+        label={t('companies.name')}
+        autoCapitalize="words"
+      />
       {/* The whole keyboard, since a CNPJ may hold letters. */}
       <FormField
         form={form}

@@ -35,10 +35,14 @@ function InvitationLink({ invitation: { email, link, mailed }, onDone }) {
 export function InviteSheet({ companyId, visible, onClose }) {
   const { t } = useTranslation();
   const [invite, { data: invitation, reset }] = useInviteMutation();
-  const form = useCheckedForm(FORMS.invitation, fields => invite({ companyId, ...fields }).unwrap(), {
-    initial: { role: 'operator' },
-    blame: { already_member: 'email' },
-  });
+  const form = useCheckedForm(
+    FORMS.invitation,
+    fields => invite({ companyId, ...fields }).unwrap(),
+    {
+      initial: { role: 'operator' },
+      blame: { already_member: 'email' },
+    },
+  );
   function close() {
     onClose();
     if (!invitation) return;

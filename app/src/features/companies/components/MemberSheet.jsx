@@ -35,15 +35,35 @@ export function MemberSheet({ companyId, member, onClose }) {
           <Text>{t('companies.member.removal')}</Text>
           <ButtonRow>
             <Button kind="second" label={t('common.cancel')} onPress={() => setRemoving(false)} />
-            <Button kind="danger" label={t('companies.member.confirm')} busy={change.busy} onPress={() => change.run(removeMember)} />
+            <Button
+              kind="danger"
+              label={t('companies.member.confirm')}
+              busy={change.busy}
+              onPress={() => change.run(removeMember)}
+            />
           </ButtonRow>
         </>
       ) : (
         <>
-          <Pills label={t('companies.role')} options={roleOptions(t)} value={role} onChange={setRole} />
+          <Pills
+            label={t('companies.role')}
+            options={roleOptions(t)}
+            value={role}
+            onChange={setRole}
+          />
           <Text variant="caption">{t('companies.rolesHint')}</Text>
-          <Button label={t('common.save')} disabled={role === member.role} busy={change.busy} onPress={() => change.run(changeRole)} />
-          <Button kind="second" icon="user-times" label={t('companies.member.remove')} onPress={() => setRemoving(true)} />
+          <Button
+            label={t('common.save')}
+            disabled={role === member.role}
+            busy={change.busy}
+            onPress={() => change.run(changeRole)}
+          />
+          <Button
+            kind="second"
+            icon="user-times"
+            label={t('companies.member.remove')}
+            onPress={() => setRemoving(true)}
+          />
         </>
       )}
       <Failure error={change.failure} />

@@ -30,7 +30,9 @@ export function CompaniesScreen() {
           title={name}
           hint={[formatTaxId(cnpj), uf, t(`companies.roles.${role}`)].join(' · ')}
           aria-current={id === companyId}
-          trailing={id === companyId ? <Icon name="check-circle" tone="accent" size={22} /> : undefined}
+          trailing={
+            id === companyId ? <Icon name="check-circle" tone="accent" size={22} /> : undefined
+          }
           onPress={id === companyId ? goBack : () => dispatch(sessionChanged({ companyId: id }))}
         />
       ))}

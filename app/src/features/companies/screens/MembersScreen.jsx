@@ -11,7 +11,9 @@ import { MemberSheet } from '../components/MemberSheet';
 function WithdrawSheet({ companyId, invitation: { id, email }, onClose }) {
   const { t } = useTranslation();
   const [withdraw] = useWithdrawInvitationMutation();
-  const { run, busy, failure } = useAction(() => withdraw({ companyId, id }).unwrap().then(onClose));
+  const { run, busy, failure } = useAction(() =>
+    withdraw({ companyId, id }).unwrap().then(onClose),
+  );
   return (
     <ConfirmSheet
       visible
@@ -71,7 +73,11 @@ export function MembersScreen() {
         />
       ))}
       {items.length > 0 && (
-        <Button icon="user-plus" label={t('companies.invite.title')} onPress={() => setOpen({ inviting: true })} />
+        <Button
+          icon="user-plus"
+          label={t('companies.invite.title')}
+          onPress={() => setOpen({ inviting: true })}
+        />
       )}
       <InviteSheet visible={Boolean(open.inviting)} {...sheet} />
       {open.member && <MemberSheet member={open.member} {...sheet} />}
