@@ -1,3 +1,19 @@
+const { ios: texts } = require('./locales/en.json');
+const firebase = require('./plugins/firebaseFiles');
+
+const NAVY = '#0f172a';
+const appId = process.env.APP_ID ?? 'br.taxdocs.app';
+
+// Firebase's Swift packages refuse static linking, so it comes through CocoaPods.
+const crashlyticsPlugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
 module.exports = {
   name: 'Tax Document Manager',
   slug: 'taxdocs',
@@ -5,14 +21,46 @@ module.exports = {
   version: '1.0.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'br.taxdocs.app', supportsTablet: true },
-  android: { package: 'br.taxdocs.app' },
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', pt: './locales/pt.json' },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    googleServicesFile: firebase?.ios,
+    infoPlist: { CFBundleAllowMixedLocalizations: true, NSLocalNetworkUsageDescription: texts.NSLocalNetworkUsageDescription },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: firebase?.android,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: NAVY,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: { crashReports: Boolean(firebase) },
   plugins: [
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
-    ['expo-image-picker', { microphonePermission: false }],
-    'expo-secure-store',
+    [
+      'expo-camera',
+      {
+        cameraPermission: texts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: texts.NSCameraUsageDescription,
+        photosPermission: texts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NAVY }],
     'expo-localization',
     './plugins/withStorageSize',
+    ...(firebase ? crashlyticsPlugins : []),
   ],
 };

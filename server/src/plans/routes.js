@@ -1,12 +1,10 @@
-import { isoTime } from '../clock.js';
+import { brasiliaDay } from '#core';
 import { openInvitations } from '../members/invitations.js';
 import { membershipsOf, membersOf } from '../members/memberships.js';
 import { planOfCompany } from './index.js';
 
-const BRASILIA_OFFSET_MS = -3 * 3_600_000;
-
 async function capturedThisMonth({ db, clock }, companyId) {
-  const month = isoTime(clock, BRASILIA_OFFSET_MS).slice(0, 7);
+  const month = brasiliaDay(clock.now()).slice(0, 7);
   const { count } = await db
     .selectFrom('documents')
     .select(eb => eb.fn.countAll().as('count'))
