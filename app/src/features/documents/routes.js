@@ -1,5 +1,8 @@
-import { CompanyHeader } from './components/CompanyHeader';
+import { DocumentScreen } from './screens/DocumentScreen';
+import { ListScreen } from './screens/ListScreen';
 
 export const screens = [
-  { name: 'Documents', component: CompanyHeader, path: 'documents', tab: 'folder-o' },
+  { name: 'Documents', component: ListScreen, path: 'documents', tab: 'folder-o' },
+  { name: 'Bookmarks', component: ListScreen, path: 'bookmarks', tab: 'star-o' },
+  { name: 'Document', component: DocumentScreen, path: 'document/:accessKey' },
 ];

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Column, EmptyState, IconButton, Screen } from '../../../components';
+import { selectDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
+import { useMarks } from '../useMarks';
+import { BookmarkStar } from './BookmarkStar';
+import { DocumentDetail } from './DocumentDetail';
+import { ListSkeleton } from './ListSkeleton';
+
+/** One document under its header, as a screen (`back`) or beside the list. */
+export function DocumentPane({ accessKey, back, banner, onDeleted }) {
+  const { t } = useTranslation();
+  const { remove } = useMarks();
+  const loaded = useSelector(selectDocumentsLoaded);
+  const document = useSelector(state => selectDocument(state, accessKey));
+
+  const actions = document && (
+    <>
+      <BookmarkStar document={document} />
+      <IconButton
+        icon="trash-o"
+        size={20}
+        label={t('documents.delete')}
+        onPress={async () => (await remove([accessKey])) && onDeleted()}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('documents.detail.title')} back={back} actions={actions} scroll={false}>
+      {banner}
+      {document ? (
+        <DocumentDetail key={accessKey} document={document} />
+      ) : (
+        <Column>
+          {loaded ? (
+            <EmptyState
+              icon="file-o"
+              title={t('documents.empty.gone')}
+              hint={t('documents.empty.goneHint')}
+            />
+          ) : (
+            <ListSkeleton />
+          )}
+        </Column>
+      )}
+    </Screen>
+  );
+}

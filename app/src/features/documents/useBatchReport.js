@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { notify } from '../../components';
+import { awaitOutcomes } from '../outbox/actions';
+
+export function summaryOf(t, outcomes) {
+  const succeeded = outcomes.filter(outcome => outcome.ok).length;
+  return t('common.outcome', { succeeded, failed: outcomes.length - succeeded });
+}
+
+/** Follows queued consultations or events to their answers. A closed report comes back as a toast. */
+export function useBatchReport() {
+  const dispatch = useDispatch();
+  const { t } = useTranslation();
+  const [report, setReport] = useState(null);
+  const watched = useRef(null);
+
+  async function follow(kind, queued) {
+    watched.current = queued;
+    setReport({ kind });
+    const outcomes = await dispatch(awaitOutcomes(queued));
+    const show = () => setReport({ kind, outcomes });
+    if (watched.current === queued) show();
+    else
+      notify.info(summaryOf(t, outcomes), { label: t('documents.selection.see'), onPress: show });
+  }
+
+  function close() {
+    watched.current = null;
+    setReport(null);
+  }
+
+  return { report, follow, close };
+}
