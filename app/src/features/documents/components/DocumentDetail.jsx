@@ -12,7 +12,7 @@ import { DocumentFacts } from './DocumentFacts';
 import { DocumentFiles } from './DocumentFiles';
 import { DocumentHero } from './DocumentHero';
 
-export function DocumentDetail({ document }) {
+export function DocumentDetail({ document, children }) {
   const { t } = useTranslation();
   const company = useSelector(selectCompany);
   const pdf = usePdfActions(document);
@@ -29,6 +29,7 @@ export function DocumentDetail({ document }) {
 
   return (
     <Column>
+      {children}
       <DocumentHero document={document}>
         <ActionTiles
           actions={[

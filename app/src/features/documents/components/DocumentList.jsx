@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { sizes, useLayout } from '../../../theme';
-import { syncNow } from '../../outbox/actions';
+import { syncNow } from '../../../store/slices/documents';
 import { DocumentCard } from './DocumentCard';
 
 // FlashList lays out every row that it is given, so it gets more only as the user scrolls.

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Column, EmptyState, IconButton, Screen } from '../../../components';
 import { selectDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
+import { ConnectionBanner } from '../../outbox';
 import { useMarks } from '../useMarks';
 import { BookmarkStar } from './BookmarkStar';
 import { DocumentDetail } from './DocumentDetail';
 import { ListSkeleton } from './ListSkeleton';
 
 /** One document under its header, as a screen (`back`) or beside the list. */
-export function DocumentPane({ accessKey, back, banner, onDeleted }) {
+export function DocumentPane({ accessKey, back, onDeleted }) {
   const { t } = useTranslation();
   const { remove } = useMarks();
   const loaded = useSelector(selectDocumentsLoaded);
@@ -27,9 +28,10 @@ export function DocumentPane({ accessKey, back, banner, onDeleted }) {
   );
   return (
     <Screen title={t('documents.detail.title')} back={back} actions={actions} scroll={false}>
-      {banner}
       {document ? (
-        <DocumentDetail key={accessKey} document={document} />
+        <DocumentDetail key={accessKey} document={document}>
+          {back && <ConnectionBanner />}
+        </DocumentDetail>
       ) : (
         <Column>
           {loaded ? (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, Header } from '../../../components';
 import { selectDocumentsLoaded } from '../../../store/slices/documents';
-import { useLayout, useTheme } from '../../../theme';
+import { sizes, useLayout, useTheme } from '../../../theme';
 import { TrayReminder } from '../../capture';
 import { ConnectionBanner } from '../../outbox';
 import { BatchActions } from '../components/BatchActions';
@@ -78,8 +78,8 @@ export function ListScreen({ route, navigation }) {
         ) : (
           <CompanyHeader />
         )}
-        <ConnectionBanner />
-        <TrayReminder />
+        <ConnectionBanner style={styles.notice} />
+        <TrayReminder style={styles.notice} />
         <ListToolbar
           view={view}
           count={loaded ? matches.length : null}
@@ -119,6 +119,7 @@ export function ListScreen({ route, navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  notice: { marginHorizontal: sizes.gutter, marginTop: sizes.gap },
   centred: { justifyContent: 'center' },
   listColumn: { width: 420, borderRightWidth: 1 },
 });
