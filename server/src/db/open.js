@@ -6,6 +6,19 @@ import { migrations } from './migrations/index.js';
 
 export const sqliteFile = settings => path.join(settings.DATA_DIR, 'taxdocs.sqlite');
 
+const STATEMENTS_KEPT = 300;
+
+/** Kysely compiles each query afresh, which costs SQLite nearly as much as running it. */
+function withKeptStatements(database) {
+  const kept = new Map();
+  function prepare(text) {
+    if (kept.size >= STATEMENTS_KEPT) kept.clear();
+    if (!kept.has(text) || kept.get(text).busy) kept.set(text, database.prepare(text));
+    return kept.get(text);
+  }
+  return { prepare, close: () => database.close() };
+}
+
 function sqliteDialect(file) {
   const database = new SQLite(file);
   database.pragma('journal_mode = WAL');
@@ -15,7 +28,7 @@ function sqliteDialect(file) {
   database.pragma('secure_delete = ON');
   // Up to 64 MB, which holds the search index of some 300,000 documents.
   database.pragma('cache_size = -65536');
-  return new SqliteDialect({ database });
+  return new SqliteDialect({ database: withKeptStatements(database) });
 }
 
 function postgresDialect(connectionString, log) {

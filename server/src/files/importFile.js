@@ -8,7 +8,7 @@ import { storeFile } from './store.js';
 import { zipEntries } from './zip.js';
 
 // Each commit waits for the disk, so a ZIP is saved in groups; small ones let other requests through.
-const GROUP_FILES = 50;
+const GROUP_FILES = 100;
 const GROUP_BYTES = 8 * 1024 * 1024;
 
 /** By content, since names and types are whatever the sender's software chose. */
