@@ -27,7 +27,10 @@ module.exports = {
     bundleIdentifier: appId,
     supportsTablet: true,
     googleServicesFile: firebase?.ios,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, NSLocalNetworkUsageDescription: texts.NSLocalNetworkUsageDescription },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: texts.NSLocalNetworkUsageDescription,
+    },
   },
   android: {
     package: appId,

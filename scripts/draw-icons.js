@@ -5,7 +5,14 @@ const NAVY = '#0f172a';
 const TEAL = '#14b8a6';
 
 // On a 100 by 100 grid: a sheet with a folded corner and a barcode, inside a scanner's brackets.
-const BARS = [[39, 3.2], [44, 1.4], [47.2, 1.4], [50.4, 3.8], [56, 1.4], [59.2, 1.8]];
+const BARS = [
+  [39, 3.2],
+  [44, 1.4],
+  [47.2, 1.4],
+  [50.4, 3.8],
+  [56, 1.4],
+  [59.2, 1.8],
+];
 const cutOuts = [
   'M39 38h11v2.4H39z',
   'M39 43.4h22v2.4H39z',

@@ -43,7 +43,9 @@ test('a reset lifts the lock', async () => {
 
 test('with no proxy set, a forwarded address is not believed', async () => {
   await start();
-  expect(refused(await times(12, n => guess({ email: 'nobody@example.com' }, `192.0.2.${n}`)))).toBe(2);
+  expect(
+    refused(await times(12, n => guess({ email: 'nobody@example.com' }, `192.0.2.${n}`))),
+  ).toBe(2);
 });
 
 test('behind a proxy each client counts apart, and an email has a limit from all of them', async () => {
@@ -58,5 +60,7 @@ test('sign-ups are limited by address, and resets by email whether or not it has
   await start({ ATTEMPTS_PER_ADDRESS: '6' });
   const fields = n => ({ email: `user${n}@example.com`, password: '12345678' });
   expect(refused(await times(8, n => post('/auth/sign-up', fields(n))))).toBe(2);
-  expect(refused(await times(7, () => post('/auth/reset', { email: 'nobody@example.com' })))).toBe(2);
+  expect(refused(await times(7, () => post('/auth/reset', { email: 'nobody@example.com' })))).toBe(
+    2,
+  );
 });

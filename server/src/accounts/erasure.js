@@ -5,6 +5,7 @@ import { isPostgres } from '../db/engine.js';
 import { changeDocument } from '../documents/records.js';
 import { forgetCursors } from '../feed/subscription.js';
 import { adminsOf, lockCompany, membershipsOf, removeMembership } from '../members/memberships.js';
+import { blankInReplies, dropRepliesAbout } from './keptReplies.js';
 import { endSessions } from './sessions.js';
 import { lockUser } from './users.js';
 
@@ -25,13 +26,8 @@ async function eraseUser(db, user) {
   // Timelines show who declared each event, so devices must fetch them again.
   for (const document of declared) await changeDocument(db, document);
 
-  const quoted = JSON.stringify(user.email);
-  const withoutEmail = sql`replace(body, ${quoted}, 'null')`;
-  await db
-    .updateTable('idempotentReplies')
-    .set({ body: withoutEmail })
-    .where('body', '<>', withoutEmail)
-    .execute();
+  await blankInReplies(db, user.email);
+  await blankInReplies(db, user.id);
   await db
     .updateTable('documents')
     .set({ createdBy: null })
@@ -81,8 +77,7 @@ export async function eraseAccount(db, user) {
       .execute();
     for (const { userId } of others)
       erased.users.push(...(await dismissMember(db, companyId, userId)).users);
-    // Replies to routes with no company in their path, such as batches, do not cascade.
-    await db.deleteFrom('idempotentReplies').where('body', 'like', `%${companyId}%`).execute();
+    await dropRepliesAbout(db, companyId);
     erased.companies.push(
       await db
         .deleteFrom('companies')

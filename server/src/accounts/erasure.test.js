@@ -29,27 +29,51 @@ test('after account deletion, nothing of the company is in the database or the d
   await giveCertificate(admin);
 
   const [imported, scanned] = [771201, 771202].map(number => composeKey({ number }));
-  await succeeded(api.upload(`${base}/files`, sampleXmlBytes(imported, { issuerName: 'Secret Supplier' })));
-  const { id } = await succeeded(founder.api.post(`${base}/documents`, { accessKey: scanned, source: 'manual' }, once()));
+  await succeeded(
+    api.upload(`${base}/files`, sampleXmlBytes(imported, { issuerName: 'Secret Supplier' })),
+  );
+  const { id } = await succeeded(
+    founder.api.post(`${base}/documents`, { accessKey: scanned, source: 'manual' }, once()),
+  );
   await succeeded(founder.api.post('/documents/batch', { action: 'bookmark', ids: [id] }, once()));
   await succeeded(api.post(`/documents/${id}/consult`, {}, once()));
   const justification = 'The goods never arrived at our dock';
-  await succeeded(api.post(`/documents/${id}/events`, { code: EVENT_CODES.not_performed, justification }, once()));
+  await succeeded(
+    api.post(`/documents/${id}/events`, { code: EVENT_CODES.not_performed, justification }, once()),
+  );
   await succeeded(api.patch(`${base}/receiving`, { receiveAutomatically: true }));
-  await succeeded(api.post(`${base}/invitations`, { email: 'invitee@example.com', role: 'operator' }));
+  await succeeded(
+    api.post(`${base}/invitations`, { email: 'invitee@example.com', role: 'operator' }),
+  );
   await succeeded(server.api.post('/auth/reset', { email: admin.email }));
   await server.services.jobs.idle();
 
-  const texts = [company.id, fields.name, fields.cnpj, fields.cnpj.slice(0, 8), id, imported, scanned, 'Secret Supplier', justification, 'invitee@example.com', admin.email, admin.user.id];
+  const texts = [
+    company.id,
+    fields.name,
+    fields.cnpj,
+    fields.cnpj.slice(0, 8),
+    id,
+    imported,
+    scanned,
+    'Secret Supplier',
+    justification,
+    'invitee@example.com',
+    admin.email,
+    admin.user.id,
+  ];
   const before = (await findTraces(server, texts)).join('\n');
-  for (const text of [...texts, 'sandbox.db', '.txt', 'idempotentReplies']) expect(before).toContain(text);
+  for (const text of [...texts, 'sandbox.db', '.txt', 'idempotentReplies'])
+    expect(before).toContain(text);
 
   expect((await api.delete('/account')).status).toBe(204);
   expect(await findTraces(server, texts)).toEqual([]);
   expect((await signIn(founder)).status).toBe(200);
   expect((await bystander.api.get(`/documents/${kept.id}`)).status).toBe(200);
   const { refreshToken } = admin;
-  expect((await server.api.post('/auth/refresh', { refreshToken })).body.code).toBe('account_deleted');
+  expect((await server.api.post('/auth/refresh', { refreshToken })).body.code).toBe(
+    'account_deleted',
+  );
 });
 
 test('a company with another admin outlives the account, and goes when both leave at once', async () => {
@@ -77,7 +101,9 @@ test('an operator cannot delete the account; asking, then removal, erases them b
   await succeeded(operator.api.post('/account/deletion-request'));
   await succeeded(admin.api.delete(`/companies/${admin.company.id}/members/${operator.user.id}`));
   expect(await findTraces(server, [operator.email, operator.user.id])).toEqual([]);
-  expect((await succeeded(admin.api.get(`/documents/${id}`))).events).toMatchObject([{ state: 'accepted', createdByEmail: null }]);
+  expect((await succeeded(admin.api.get(`/documents/${id}`))).events).toMatchObject([
+    { state: 'accepted', createdByEmail: null },
+  ]);
 });
 
 test('someone who asked for deletion is kept while they have another company', async () => {

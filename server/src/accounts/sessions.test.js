@@ -10,15 +10,23 @@ afterAll(() => server.close());
 
 const signIn = (email, password) => server.api.post('/auth/sign-in', { email, password });
 const refresh = ({ refreshToken }) => server.api.post('/auth/refresh', { refreshToken });
-const works = async ({ token }) => (await apiClient(server.url, token).get('/account')).status === 200;
+const works = async ({ token }) =>
+  (await apiClient(server.url, token).get('/account')).status === 200;
 const plain = ({ status, body }) => ({ status, body });
 
 describe('signing in', () => {
   test('an email matches whatever its case or padding, and a password however its accents are composed', async () => {
-    await succeeded(server.api.post('/auth/sign-up', { email: 'Ana@Example.com', password: 'coração forte' }));
-    const { user } = await succeeded(signIn('  ANA@example.COM\n', 'coração forte'.normalize('NFD')));
+    await succeeded(
+      server.api.post('/auth/sign-up', { email: 'Ana@Example.com', password: 'coração forte' }),
+    );
+    const { user } = await succeeded(
+      signIn('  ANA@example.COM\n', 'coração forte'.normalize('NFD')),
+    );
     expect(user.email).toBe('ana@example.com');
-    const again = await server.api.post('/auth/sign-up', { email: 'ana@example.com ', password: '12345678' });
+    const again = await server.api.post('/auth/sign-up', {
+      email: 'ana@example.com ',
+      password: '12345678',
+    });
     expect(again).toMatchObject({ status: 409, body: { code: 'email_taken' } });
   });
 
@@ -34,15 +42,23 @@ describe('signing in', () => {
     [{ email: 'short@example.com', password: '1234567' }, 'password_length'],
     [{ email: 'none@example.com' }, 'invalid_request'],
   ])('signing up with %j is refused as %s', async (fields, code) => {
-    expect(await server.api.post('/auth/sign-up', fields)).toMatchObject({ status: 422, body: { code } });
+    expect(await server.api.post('/auth/sign-up', fields)).toMatchObject({
+      status: 422,
+      body: { code },
+    });
   });
 
   test('the database holds no password and no part of a token', async () => {
     const { password, token, refreshToken } = await signUp(server.url);
     const tables = ['users', 'sessions', 'sessionTokens'];
-    const rows = JSON.stringify(await Promise.all(tables.map(name => server.services.db.selectFrom(name).selectAll().execute())));
+    const rows = JSON.stringify(
+      await Promise.all(
+        tables.map(name => server.services.db.selectFrom(name).selectAll().execute()),
+      ),
+    );
     expect(rows).toContain('$argon2id$');
-    for (const secret of [password, token, ...refreshToken.split('.')]) expect(rows).not.toContain(secret);
+    for (const secret of [password, token, ...refreshToken.split('.')])
+      expect(rows).not.toContain(secret);
   });
 });
 

@@ -14,7 +14,10 @@ function asRefusal(error) {
 export const loggable = error => ({
   name: error.name,
   code: error.code,
-  frames: error.stack?.replace(error.message, '').split('\n').filter(line => /^\s+at /.test(line)),
+  frames: error.stack
+    ?.replace(error.message, '')
+    .split('\n')
+    .filter(line => /^\s+at /.test(line)),
 });
 
 export const errorHandler = log => (error, request, response, _next) => {

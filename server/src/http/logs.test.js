@@ -9,7 +9,9 @@ import { loggable } from './errorHandler.js';
 
 test('the log holds no key, CNPJ, name, email or secret, at any level, even when things fail', async () => {
   let written = '';
-  const server = await startTestServer({ log: pino({ level: 'trace' }, { write: line => (written += line) }) });
+  const server = await startTestServer({
+    log: pino({ level: 'trace' }, { write: line => (written += line) }),
+  });
   const { db, jobs, sandbox } = server.services;
   try {
     const account = await signUpWithCompany(server.url, { name: 'Quiet Bakery' });
@@ -19,7 +21,8 @@ test('the log holds no key, CNPJ, name, email or secret, at any level, even when
     const xml = sampleXml(key, { issuerName: 'Secret Supplier' });
     const justification = 'The goods never arrived at our dock';
     await giveCertificate(account);
-    const [{ id }] = (await succeeded(api.upload(`${base}/files`, xml, { name: `${key}.xml` }))).results;
+    const [{ id }] = (await succeeded(api.upload(`${base}/files`, xml, { name: `${key}.xml` })))
+      .results;
     await api.upload(`${base}/files`, xml.slice(0, -40), { name: `${key}.xml` });
     await api.get(`${base}/documents?q=Secret Supplier`);
     await api.post(`/documents/${id}/events`, { code: EVENT_CODES.not_performed, justification });
@@ -41,7 +44,9 @@ test('the log holds no key, CNPJ, name, email or secret, at any level, even when
 });
 
 test("an error's message stays out of the log, even a line of it that looks like a stack frame", () => {
-  const logged = JSON.stringify(loggable(new TypeError('Bad XML from Secret Supplier\n  at Secret Street, 10')));
+  const logged = JSON.stringify(
+    loggable(new TypeError('Bad XML from Secret Supplier\n  at Secret Street, 10')),
+  );
   expect(logged).toContain('TypeError');
   expect(logged).toContain('logs.test.js');
   expect(logged).not.toContain('Secret');

@@ -43,13 +43,19 @@ test('with SMTP set, mail goes to it and not to the folder, and a refusal leaves
     log: pino({ level: 'silent' }),
   });
   const { api, company } = await signUpWithCompany(server.url);
-  const invite = email => succeeded(api.post(`/companies/${company.id}/invitations`, { email, role: 'operator' }));
+  const invite = email =>
+    succeeded(api.post(`/companies/${company.id}/invitations`, { email, role: 'operator' }));
 
   const { link, mailed } = await invite('bia@example.com');
   expect(mailed).toBe(true);
-  expect(sink.lines).toEqual(expect.arrayContaining(['MAIL FROM:<docs@example.com>', 'RCPT TO:<bia@example.com>']));
+  expect(sink.lines).toEqual(
+    expect.arrayContaining(['MAIL FROM:<docs@example.com>', 'RCPT TO:<bia@example.com>']),
+  );
   expect(sink.lines.join('\n').replaceAll('=\n', '')).toContain(link);
-  expect(await invite('bounce@example.com')).toMatchObject({ mailed: false, link: expect.any(String) });
+  expect(await invite('bounce@example.com')).toMatchObject({
+    mailed: false,
+    link: expect.any(String),
+  });
   expect(existsSync(path.join(server.services.settings.DATA_DIR, 'mail'))).toBe(false);
 });
 
@@ -58,7 +64,11 @@ test.each([undefined, 'https://docs.example.com'])(
   async PUBLIC_URL => {
     server = await startTestServer({ env: { PUBLIC_URL, TRUST_PROXY: '1' } });
     const { email } = await signUp(server.url);
-    const headers = { host: 'other.example', 'x-forwarded-host': 'other.example', 'content-type': 'application/json' };
+    const headers = {
+      host: 'other.example',
+      'x-forwarded-host': 'other.example',
+      'content-type': 'application/json',
+    };
     const request = http.request(`${server.url}/auth/reset`, { method: 'POST', headers });
     const [response] = await once(request.end(JSON.stringify({ email })), 'response');
     response.resume();

@@ -11,7 +11,8 @@ beforeEach(async () => {
 });
 afterAll(() => server.close());
 
-const invite = (email, by = admin) => succeeded(by.api.post(`${base}/invitations`, { email, role: 'operator' }));
+const invite = (email, by = admin) =>
+  succeeded(by.api.post(`${base}/invitations`, { email, role: 'operator' }));
 const accept = ({ link }, password = 'a long password') =>
   server.api.post('/invitations/accept', { token: tokenOfLink(link), password });
 const setRole = (by, { user }, role) => by.api.patch(`${base}/members/${user.id}`, { role });
@@ -21,7 +22,11 @@ const members = () => succeeded(admin.api.get(`${base}/members`));
 test('an invitation is mailed, names the company, and admits one new account once', async () => {
   const invitation = await invite(' Bia@Example.com');
   expect(await linkMailedTo(server, 'bia@example.com')).toBe(invitation.link);
-  expect(await succeeded(server.api.post('/invitations/describe', { token: tokenOfLink(invitation.link) }))).toMatchObject({
+  expect(
+    await succeeded(
+      server.api.post('/invitations/describe', { token: tokenOfLink(invitation.link) }),
+    ),
+  ).toMatchObject({
     email: 'bia@example.com',
     company: { name: admin.company.name },
     hasAccount: false,
@@ -31,10 +36,15 @@ test('an invitation is mailed, names the company, and admits one new account onc
   const replies = await Promise.all([accept(invitation), accept(invitation)]);
   expect(replies.map(reply => reply.status).sort()).toEqual([200, 410]);
   expect(await members()).toMatchObject({
-    items: expect.arrayContaining([expect.objectContaining({ email: 'bia@example.com', role: 'operator' })]),
+    items: expect.arrayContaining([
+      expect.objectContaining({ email: 'bia@example.com', role: 'operator' }),
+    ]),
     invitations: [],
   });
-  const again = await admin.api.post(`${base}/invitations`, { email: 'bia@example.com', role: 'admin' });
+  const again = await admin.api.post(`${base}/invitations`, {
+    email: 'bia@example.com',
+    role: 'admin',
+  });
   expect(again.body.code).toBe('already_member');
 });
 
@@ -43,7 +53,10 @@ test("an invitation's link does not open an existing account without its passwor
   const invitation = await invite(guest.email);
   expect((await accept(invitation)).body.code).toBe('wrong_credentials');
   expect((await succeeded(guest.api.get('/companies'))).items).toEqual([]);
-  expect(await succeeded(accept(invitation, guest.password))).toMatchObject({ user: guest.user, companyId: admin.company.id });
+  expect(await succeeded(accept(invitation, guest.password))).toMatchObject({
+    user: guest.user,
+    companyId: admin.company.id,
+  });
 });
 
 test('a link stops working when it is replaced, withdrawn or seven days old', async () => {
@@ -75,7 +88,9 @@ test('removal ends the sessions and tells the device why, and the account lives 
   const { api, email, password, refreshToken, user } = await joinCompany(server.url, admin);
   await succeeded(remove({ user }));
   expect((await api.get('/companies')).status).toBe(401);
-  expect((await server.api.post('/auth/refresh', { refreshToken })).body.code).toBe('access_removed');
+  expect((await server.api.post('/auth/refresh', { refreshToken })).body.code).toBe(
+    'access_removed',
+  );
   expect((await server.api.post('/auth/sign-in', { email, password })).status).toBe(200);
 });
 

@@ -45,7 +45,10 @@ test("passing the document allowance refuses no scan, and the count restarts wit
     }
   });
   await admin.capture(composeKey({ number: 201 }));
-  expect(await plan()).toMatchObject({ limits: { documentsPerMonth: 200 }, usage: { documentsPerMonth: 201 } });
+  expect(await plan()).toMatchObject({
+    limits: { documentsPerMonth: 200 },
+    usage: { documentsPerMonth: 201 },
+  });
   clock.advance(5 * 60_000);
   expect((await plan()).usage.documentsPerMonth).toBe(0);
 });
