@@ -1,4 +1,4 @@
-import { checkKey, Refusal } from '#core';
+import { checkKey, keyFields, Refusal } from '#core';
 import { isoTime } from '../clock.js';
 import { captureDocument, changeDocument, findDocument } from '../documents/records.js';
 import { attachXml, refreshContent } from '../files/attach.js';
@@ -63,6 +63,13 @@ function summaryFields(document, { facts, digest }) {
   return Object.fromEntries(fields);
 }
 
+/**
+ * The feed also tells of road passages, and of what customers declare on the company's own sales.
+ * Neither is a document that it received.
+ */
+const announcesDocument = ({ kind, accessKey, bytes, cancels }, company) =>
+  kind !== 'event' || ((bytes || cancels) && keyFields(accessKey).issuerCnpj !== company.cnpj);
+
 /** Files one distributed item, under a new document if nobody has captured its key. */
 export async function receiveItem(step, item) {
   const { db, company } = step;
@@ -70,8 +77,7 @@ export async function receiveItem(step, item) {
   if (!accessKey || !checkKey(accessKey).ok) return;
   let document = await findDocument(db, company.id, accessKey);
   if (!document) {
-    // Notices of passage and the like say nothing of a document that we do not hold.
-    if (item.kind === 'event' && !item.bytes && !item.cancels) return;
+    if (!announcesDocument(item, company)) return;
     ({ document } = await captureDocument(step, {
       companyId: company.id,
       accessKey,

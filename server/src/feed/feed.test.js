@@ -5,7 +5,9 @@ import { succeeded } from '../../../testing/apiClient.js';
 import { passTime, useAuthority } from '../../../testing/authority.js';
 import { sampleXml } from '../../../testing/sampleXml.js';
 import { certificateOf, identityOf } from '../certificates/store.js';
+import { receiveItem } from '../consultation/verdicts.js';
 import { HOUR, MINUTE } from '../jobs/pacing.js';
+import { readDistributedItem } from '../sefaz/replies.js';
 
 const world = useAuthority();
 const NFE_FEED = 'NFeDistribuicaoDFe';
@@ -85,6 +87,22 @@ test('a scanned CT-e gets its XML from the feed, and a deleted one stays deleted
   ]);
 });
 
+test("events on the company's own sales, and notices of passage, create no document", async () => {
+  const account = await world.open();
+  const { services } = world.server;
+  const sale = composeKey({ number: 1, issuerCnpj: account.company.cnpj });
+  const items = [
+    `<procEventoNFe><evento><infEvento><chNFe>${sale}</chNFe><tpEvento>210200</tpEvento></infEvento></evento></procEventoNFe>`,
+    `<resEvento><chNFe>${composeKey({ number: 9001 })}</chNFe><tpEvento>610500</tpEvento></resEvento>`,
+    `<resEvento><chNFe>${composeKey({ number: 9002 })}</chNFe><tpEvento>110111</tpEvento></resEvento>`,
+  ].map(xml => readDistributedItem('nfe', Buffer.from(xml)));
+  await services.db.transaction().execute(async db => {
+    for (const item of items)
+      await receiveItem({ ...services, db, company: account.company }, item);
+  });
+  expect(await documentsOf(account)).toMatchObject([{ number: 9002, status: 'cancelled' }]);
+});
+
 test('it reads lot after lot, then rests an hour, even when turned off and on', async () => {
   const account = await world.open();
   await receive(account);
@@ -128,7 +146,7 @@ test('when other software breaks the sequence, the feed turns off and the admin 
   });
   expect(account.calls(NFE_FEED).map(call => call.cStat)).toEqual([137, 138, 656]);
 
-  await mailer.close();
+  await mailer.settled();
   const folder = path.join(settings.DATA_DIR, 'mail');
   const mail = readdirSync(folder).map(name => readFileSync(path.join(folder, name), 'utf8'));
   expect(mail.filter(text => text.includes(account.email))).toEqual([

@@ -59,7 +59,8 @@ export function readConsultReply(family, xml) {
   const suffix = SUFFIX[family];
   const reply = descendant(parsed(xml), `retConsSit${suffix}`);
   const status = statusOf(family, 'consult', reply);
-  if (!status.cStat) return status;
+  // A reply that the number exists under another key may go on to describe that other document.
+  if (!status.cStat || status.meaning === 'not_found') return { ...status, eventXmls: [] };
   // The protocol of a cancelled document still says 100, and at some authorizers so does the root.
   const cancelled =
     textAt(reply, 'retCancNFe/infCanc/cStat') === '101' ||

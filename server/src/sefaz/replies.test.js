@@ -28,7 +28,7 @@ const RECORDED = {
     authorizedAt: '2022-09-01T12:42:07.000Z',
     digest: 'n37GZEJP6Fca1Je18KuobRJuyT4=',
   },
-  'cte-consult-217-sp': { meaning: 'not_found', protocol: null },
+  'cte-consult-217-sp': { meaning: 'not_found' },
   'cte-consult-217-svrs': { meaning: 'not_found' },
   'cte-dist-137': { meaning: 'empty', lastNsu: 0, items: [] },
   'cte-event-135-cancellation': { meaning: 'registered', protocol: '141200000043921' },
@@ -48,7 +48,7 @@ const RECORDED = {
     message: 'Rejeição: Falha no schema XML (215)',
     authorizedAt: null,
   },
-  'nfe-consult-217-svrs': { meaning: 'not_found', authorizedAt: null },
+  'nfe-consult-217-svrs': { meaning: 'not_found' },
   'nfe-dist-137-by-key': { meaning: 'empty', items: [] },
   'nfe-dist-137-by-nsu': { meaning: 'empty', lastNsu: 51, highestNsu: 20175 },
   'nfe-dist-137-empty-feed': { meaning: 'empty', lastNsu: 0, highestNsu: 0 },
@@ -108,6 +108,12 @@ test('a registered cancellation overrules a root that still says 100, and a refu
     `<retConsSitNFe><cStat>100</cStat><procEventoNFe><evento><infEvento><tpEvento>110111</tpEvento></infEvento></evento><retEvento><infEvento><cStat>${cStat}</cStat></infEvento></retEvento></procEventoNFe></retConsSitNFe>`;
   expect(readConsultReply('nfe', withResult(135)).meaning).toBe('cancelled');
   expect(readConsultReply('nfe', withResult(501)).meaning).toBe('authorized');
+});
+
+test('an unknown key does not take the protocol of the document that has its number', () => {
+  const xml =
+    '<retConsSitNFe><cStat>562</cStat><protNFe><infProt><nProt>1</nProt></infProt></protNFe></retConsSitNFe>';
+  expect(readConsultReply('nfe', xml)).not.toHaveProperty('protocol');
 });
 
 test('one number has different meanings for NF-e and CT-e', () => {
