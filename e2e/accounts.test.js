@@ -184,11 +184,7 @@ test('an expired sign-in keeps the app usable, and the queued work goes out afte
   const { db } = panel.server.services;
   await db.deleteFrom('sessions').where('userId', '=', account.user.id).execute();
 
-  await page
-    .getByRole('checkbox', { name: /bookmark/i })
-    .or(button(page, /^Bookmark/))
-    .first()
-    .click();
+  await button(page, /^Bookmark/).click();
   await button(page, /^Sign in/).waitFor();
   await page.reload();
   await card(page, 14).waitFor();
@@ -242,11 +238,7 @@ test('a change made at phone size shows up in the panel', async () => {
   await tab(desk, 'Bookmarks').click();
 
   const { page: phone } = await panel.open({ account });
-  await phone
-    .getByRole('checkbox', { name: /bookmark/i })
-    .or(button(phone, /^Bookmark/))
-    .first()
-    .click();
+  await button(phone, /^Bookmark/).click();
   await card(desk, 16).waitFor({ timeout: 45_000 });
   expect(await documentsOf(account)).toMatchObject([{ number: 16, bookmarked: true }]);
 });
