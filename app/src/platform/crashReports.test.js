@@ -1,4 +1,4 @@
-// The real Crashlytics JavaScript runs here. Only its native module is a stand-in.
+// The real Crashlytics JavaScript runs here. The Firebase core and native module are stand-ins.
 const KEY = '35270111222333000181550010000482131739204154';
 const CONTENT = `Metalúrgica Exemplo ${KEY}\n    at Rua das Flores, 10`;
 
@@ -6,8 +6,9 @@ const mockSent = [];
 const mockExtra = {};
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: mockExtra } }));
+jest.mock('@react-native-firebase/app', () => ({}));
 jest.mock('@react-native-firebase/app/dist/module/internal', () => ({
-  ...jest.requireActual('@react-native-firebase/app/dist/module/internal'),
+  FirebaseModule: class {},
   getOrCreateModularInstance(Module, config) {
     const keep = async (...sent) => void mockSent.push(sent);
     const native = {

@@ -2,4 +2,5 @@
 
 export function startCrashReports() {}
 
-export const reportCrash = error => console.error(error);
+/** Raised as an uncaught error, so that whatever watches the page sees it too. */
+export const reportCrash = error => window.reportError(error);
