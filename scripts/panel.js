@@ -1,11 +1,17 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expo } from './expo.js';
 
 const STAMP = 'app/dist/.sources';
 const NOT_SOURCES =
   /^(\..*|node_modules|dist|android|ios|vendor|testing|__mocks__|.*\.test\.jsx?)$/;
+
+/** Files that the panel loads at run time from its own origin, copied so that versions match. */
+const VENDORED = {
+  'zxing/index.js': 'zxing-wasm/dist/iife/reader/index.js',
+  'zxing/zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
+};
 
 function sourcesIn(folder) {
   return readdirSync(folder, { withFileTypes: true })
@@ -27,6 +33,9 @@ export function ensurePanel() {
   const digest = sourcesDigest();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
   console.error('Building the panel. This takes up to a minute.');
+  for (const [name, source] of Object.entries(VENDORED)) {
+    cpSync(`node_modules/${source}`, `app/public/vendor/${name}`);
+  }
   expo(['export', '--platform', 'web']);
   writeFileSync(STAMP, digest);
 }

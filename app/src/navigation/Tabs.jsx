@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { FileDropZone } from '../features/capture';
 import { useLayout } from '../theme';
 import { HiddenWhenBlurred } from './HiddenWhenBlurred';
 import { tabScreens } from './screens';
@@ -9,15 +10,17 @@ const Tab = createBottomTabNavigator();
 export function Tabs() {
   const { wide } = useLayout();
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      tabBar={props => <TabBar {...props} />}
-      screenLayout={({ children }) => <HiddenWhenBlurred>{children}</HiddenWhenBlurred>}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-    >
-      {tabScreens.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <FileDropZone>
+      <Tab.Navigator
+        backBehavior="history"
+        tabBar={props => <TabBar {...props} />}
+        screenLayout={({ children }) => <HiddenWhenBlurred>{children}</HiddenWhenBlurred>}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      >
+        {tabScreens.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </FileDropZone>
   );
 }

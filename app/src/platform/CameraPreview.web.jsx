@@ -67,7 +67,11 @@ export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
       video.current.srcObject = stream;
       const abilities = camera.getCapabilities?.() ?? {};
       setTrack(camera);
-      onStatus({ ready: true, hasTorch: Boolean(abilities.torch), hasZoom: abilities.zoom?.max > 1 });
+      onStatus({
+        ready: true,
+        hasTorch: Boolean(abilities.torch),
+        hasZoom: abilities.zoom?.max > 1,
+      });
       scanFrames(video.current, signal, code => report(code)).catch(() => fail('decoder'));
     }
 
@@ -93,7 +97,8 @@ export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
   useImperativeHandle(ref, () => ({
     // A photo has the sensor's full resolution, where the browser can take one.
     async takePhoto() {
-      const photo = window.ImageCapture && (await new ImageCapture(track).takePhoto().catch(() => null));
+      const photo =
+        window.ImageCapture && (await new ImageCapture(track).takePhoto().catch(() => null));
       if (photo) return photo;
       const canvas = document.createElement('canvas');
       pixelsOf(video.current, video.current.videoWidth, video.current.videoHeight, canvas);

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/client';
 import { remote } from '../api/remote';
+import { captureReducers } from '../features/capture/reducers';
 import { createSync } from '../features/outbox/engine/createSync';
 import { reportCrash } from '../platform/crashReports';
 import { newId } from '../platform/ids';
@@ -28,6 +29,7 @@ export const store = configureStore({
     remote: remote.reducer,
     documents: documentsReducer,
     outbox: outboxReducer,
+    ...captureReducers,
     certificatePrompt: certificatePromptReducer,
   },
   middleware: defaults =>

@@ -5,6 +5,8 @@ const shared = {
   star: '#d97706',
   guide: '#14b8a6',
   paper: '#ffffff',
+  scrim: 'rgba(2, 6, 23, 0.58)',
+  glass: 'rgba(255, 255, 255, 0.2)',
   chips: {
     good: { fill: '#dcfce7', text: '#166534' },
     waiting: { fill: '#fef3c7', text: '#92400e' },

@@ -5,6 +5,11 @@ export const fileErrors = {
     'Nenhuma chave de acesso encontrada neste arquivo',
   ],
   file_missing: [422, 'Send a file in the field "file"', 'Envie um arquivo no campo "file"'],
+  file_unreadable: [
+    422,
+    'This file could not be opened. Choose it again',
+    'Não foi possível abrir este arquivo. Escolha-o de novo',
+  ],
   file_too_large: [413, 'The file is larger than 25 MB', 'O arquivo tem mais de 25 MB'],
   unsupported_file: [
     422,

@@ -17,7 +17,8 @@ const selectIssuerNames = createSelector([selectDocuments], documents => {
 });
 
 /** A key holds no name, but an earlier document from the same issuer may. */
-export const selectIssuerName = (state, accessKey) => selectIssuerNames(state).get(accessKey.slice(6, 20));
+export const selectIssuerName = (state, accessKey) =>
+  selectIssuerNames(state).get(accessKey.slice(6, 20));
 
 /** Rows of `[label, value]` for a key, each appearing as soon as its characters are there. */
 export function factsOf(characters, t) {
@@ -30,7 +31,10 @@ export function factsOf(characters, t) {
     [20, cpfOfIssuer(issuerCnpj) ? 'issuerCpf' : 'issuerCnpj', issuer],
     [22, 'type', MODEL_NAMES[model] ?? model],
     [coupon ? 37 : 34, coupon ? 'couponNumber' : 'number', `${number} / ${series}`],
-  ].map(([needed, label, value]) => [t(`capture.fields.${label}`), characters.length >= needed ? value : '–']);
+  ].map(([needed, label, value]) => [
+    t(`capture.fields.${label}`),
+    characters.length >= needed ? value : '–',
+  ]);
 }
 
 /** "11 documents saved, 1 already imported", leaving out what is zero. */

@@ -39,7 +39,8 @@ export const addFiles = files => async (dispatch, getState) => {
   for (const job of jobs) dispatch(imports.show(place, { ...job, state: 'working' }));
 
   for (const [index, job] of jobs.entries()) {
-    const fail = code => dispatch(imports.show(place, { ...job, state: 'failed', error: { code } }));
+    const fail = code =>
+      dispatch(imports.show(place, { ...job, state: 'failed', error: { code } }));
     if (files[index].size > LIMITS.fileBytes) {
       fail('file_too_large');
       continue;
@@ -48,13 +49,25 @@ export const addFiles = files => async (dispatch, getState) => {
       await keepFile(pathOf(place, job), files[index]);
       await dispatch(imports.put(place, { ...job, state: 'waiting' }));
     } catch (error) {
-      fail(['NotFoundError', 'NotReadableError'].includes(error?.name) ? 'file_unreadable' : 'storage_failed');
+      fail(
+        ['NotFoundError', 'NotReadableError'].includes(error?.name)
+          ? 'file_unreadable'
+          : 'storage_failed',
+      );
     }
   }
 };
 
 const requeue = (job, changes) => (dispatch, getState) =>
-  dispatch(imports.put(selectPlace(getState()), { ...job, state: 'waiting', attempts: 0, retryAt: 0, ...changes }));
+  dispatch(
+    imports.put(selectPlace(getState()), {
+      ...job,
+      state: 'waiting',
+      attempts: 0,
+      retryAt: 0,
+      ...changes,
+    }),
+  );
 
 export const retryImport = job => requeue(job);
 
@@ -62,6 +75,11 @@ export const chooseDocuments = (job, chosen) => requeue(job, { chosen });
 
 export const discardImports = jobs => async (dispatch, getState) => {
   const place = selectPlace(getState());
-  await dispatch(imports.remove(place, jobs.map(job => job.id)));
+  await dispatch(
+    imports.remove(
+      place,
+      jobs.map(job => job.id),
+    ),
+  );
   await Promise.all(jobs.map(job => eraseKeptFile(pathOf(place, job))));
 };

@@ -27,7 +27,10 @@ export function createKeptList(name) {
     initialState: {},
     reducers: {
       loaded(state, { payload: { place, items } }) {
-        state[place] = { ...Object.fromEntries(items.map(item => [item.id, item])), ...state[place] };
+        state[place] = {
+          ...Object.fromEntries(items.map(item => [item.id, item])),
+          ...state[place],
+        };
       },
       changed(state, { payload: { place, item } }) {
         state[place] ??= {};
@@ -45,7 +48,8 @@ export function createKeptList(name) {
   const selectById = state => state[name][selectPlace(state)] ?? NOTHING;
 
   listeners.startListening({
-    predicate: (_, state, before) => selectPlace(state) && selectPlace(state) !== selectPlace(before),
+    predicate: (_, state, before) =>
+      selectPlace(state) && selectPlace(state) !== selectPlace(before),
     async effect(_, { dispatch, getState }) {
       const place = selectPlace(getState());
       const names = (await storage.keys()).filter(each => each.startsWith(storedName(place, '')));
@@ -69,6 +73,8 @@ export function createKeptList(name) {
     },
     selectOne: (state, id) => selectById(state)[id],
     /** The current place's items, oldest first. */
-    selectAll: createSelector([selectById], byId => Object.values(byId).sort((a, b) => a.order - b.order)),
+    selectAll: createSelector([selectById], byId =>
+      Object.values(byId).sort((a, b) => a.order - b.order),
+    ),
   };
 }

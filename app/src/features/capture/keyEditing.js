@@ -5,7 +5,8 @@ const SEPARATORS = /[\s./-]/g;
 /** Too long a key is shown as too long, never cut: a cut one could pass as another document's. */
 const LONGEST_GROUPED = 60;
 
-export const isKeyLike = characters => /^(\d[A-Z\d]*)?$/.test(characters) && characters.length <= LONGEST_GROUPED;
+export const isKeyLike = characters =>
+  /^(\d[A-Z\d]*)?$/.test(characters) && characters.length <= LONGEST_GROUPED;
 
 export const charactersOf = text => text.replace(SEPARATORS, '').toUpperCase();
 
@@ -25,7 +26,9 @@ export function pasteKey(pasted) {
 export function editKey(before, after, caret, { forward = false } = {}) {
   const grown = after.length - before.length;
   if (Math.abs(grown) > 1) {
-    const pasted = [after.slice(Math.max(0, caret - grown), caret), after].find(text => readScan(text).ok);
+    const pasted = [after.slice(Math.max(0, caret - grown), caret), after].find(
+      text => readScan(text).ok,
+    );
     if (pasted) return pasteKey(pasted);
   }
 
@@ -33,7 +36,8 @@ export function editKey(before, after, caret, { forward = false } = {}) {
   let tail = charactersOf(after.slice(caret));
   if (!isKeyLike(head + tail)) {
     // A CF-e's QR code begins as a key, whose spaces must go when the rest of it follows.
-    const isCoupon = caret === after.length && after === `${before}|` && isKeyLike(charactersOf(before));
+    const isCoupon =
+      caret === after.length && after === `${before}|` && isKeyLike(charactersOf(before));
     const text = isCoupon ? head : after;
     return { text, caret: isCoupon ? text.length : caret };
   }

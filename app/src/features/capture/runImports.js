@@ -1,6 +1,11 @@
 import { eraseKeptFile, eraseKeptFolder, openKeptFile } from '../../platform/keptFiles';
 import { listeners } from '../../store/listeners';
-import { deviceDataErased, selectDocument, selectOnline, syncNow } from '../../store/slices/documents';
+import {
+  deviceDataErased,
+  selectDocument,
+  selectOnline,
+  syncNow,
+} from '../../store/slices/documents';
 import { saveCaptures } from '../outbox/actions';
 import { BACKOFF_MS } from '../outbox/engine/send';
 import { extractKeys, sendFile } from './api/files';
@@ -39,7 +44,8 @@ async function advance(job, place, { dispatch, getState }) {
   const file = await openKeptFile(pathOf(place, job), job);
   let { chosen } = job;
   if (!chosen && job.kind !== 'other') {
-    const showProgress = progress => dispatch(imports.show(place, { ...job, state: 'working', progress }));
+    const showProgress = progress =>
+      dispatch(imports.show(place, { ...job, state: 'working', progress }));
     chosen = await findCaptures(job, file, showProgress);
     if (chosen.length > 1) return { state: 'choosing', found: chosen };
   }
@@ -49,7 +55,11 @@ async function advance(job, place, { dispatch, getState }) {
   const keys = chosen?.map(capture => capture.accessKey);
   if (job.kind === 'picture') {
     const { saved } = await dispatch(saveCaptures(chosen));
-    const results = keys.map(accessKey => ({ ok: true, accessKey, created: saved.includes(accessKey) }));
+    const results = keys.map(accessKey => ({
+      ok: true,
+      accessKey,
+      created: saved.includes(accessKey),
+    }));
     return { state: 'done', outcome: outcomeOf(results) };
   }
   const results = await sendFile(companyId, file, keys);
@@ -65,7 +75,8 @@ async function advance(job, place, { dispatch, getState }) {
 /** Only a verdict on the file itself ends its job. After any other failure the file is kept. */
 function afterFailure({ attempts }, { status, code = 'internal', details }) {
   const error = { code, details };
-  if (status >= 400 && status < 500 && ![401, 408, 409, 429].includes(status)) return { state: 'failed', error };
+  if (status >= 400 && status < 500 && ![401, 408, 409, 429].includes(status))
+    return { state: 'failed', error };
   const wait = BACKOFF_MS[Math.min(attempts, BACKOFF_MS.length - 1)];
   return { state: 'waiting', error, attempts: attempts + 1, retryAt: Date.now() + wait };
 }
@@ -73,7 +84,9 @@ function afterFailure({ attempts }, { status, code = 'internal', details }) {
 const isReachable = state => selectOnline(state) && !state.session.expired;
 
 const selectWaiting = state =>
-  selectImports(state).filter(job => job.state === 'waiting' && (job.kind === 'picture' || isReachable(state)));
+  selectImports(state).filter(
+    job => job.state === 'waiting' && (job.kind === 'picture' || isReachable(state)),
+  );
 
 async function importWaiting(store) {
   const { dispatch, getState } = store;
@@ -87,8 +100,12 @@ async function importWaiting(store) {
     if (!getState().imports[place]?.[job.id]) continue;
     // Should this write fail, the file is imported again after a restart, which changes nothing.
     const next = { ...job, error: null, ...changes };
-    const written = await dispatch(imports.put(place, next)).then(() => true, () => false);
-    if (written && (next.state === 'done' || next.state === 'failed')) await eraseKeptFile(pathOf(place, job));
+    const written = await dispatch(imports.put(place, next)).then(
+      () => true,
+      () => false,
+    );
+    if (written && (next.state === 'done' || next.state === 'failed'))
+      await eraseKeptFile(pathOf(place, job));
   }
 }
 
@@ -97,14 +114,17 @@ let alarm;
 
 listeners.startListening({
   predicate: (action, state, before) =>
-    state.imports !== before.imports || isReachable(state) !== isReachable(before) || action.type === importsDue().type,
+    state.imports !== before.imports ||
+    isReachable(state) !== isReachable(before) ||
+    action.type === importsDue().type,
   async effect(_, store) {
     if (running) return;
     running = true;
     clearTimeout(alarm);
     await importWaiting(store).finally(() => (running = false));
     const times = selectWaiting(store.getState()).map(job => job.retryAt ?? 0);
-    if (times.length) alarm = setTimeout(() => store.dispatch(importsDue()), Math.min(...times) - Date.now());
+    if (times.length)
+      alarm = setTimeout(() => store.dispatch(importsDue()), Math.min(...times) - Date.now());
   },
 });
 
@@ -112,7 +132,8 @@ listeners.startListening({
 listeners.startListening({
   predicate: (_, state, before) => isReachable(state) && !isReachable(before),
   effect(_, { dispatch, getState }) {
-    for (const job of selectWaiting(getState())) dispatch(imports.show(selectPlace(getState()), { ...job, retryAt: 0 }));
+    for (const job of selectWaiting(getState()))
+      dispatch(imports.show(selectPlace(getState()), { ...job, retryAt: 0 }));
   },
 });
 

@@ -16,31 +16,52 @@ export const strings = {
     zoom: ['Zoom', 'Zoom'],
     photo: ['Take a photo', 'Tirar foto'],
     readingPhoto: ['Reading the photo', 'Lendo a foto'],
-    emptyPhoto: ['No access key in the photo. Flatten the sheet and try again', 'Nenhuma chave de acesso na foto. Alise a folha e tente de novo'],
+    emptyPhoto: [
+      'No access key in the photo. Flatten the sheet and try again',
+      'Nenhuma chave de acesso na foto. Alise a folha e tente de novo',
+    ],
     notAKey: ['This code holds no access key', 'Este código não tem chave de acesso'],
   },
   problems: {
     settings: ['Settings', 'Ajustes'],
     denied: {
       title: ['Camera access is off', 'O acesso à câmera está desativado'],
-      advice: ['The camera is needed to read barcodes and QR codes. Allow it in Settings, or type the key.', 'A câmera é necessária para ler códigos de barras e QR codes. Permita o acesso nos Ajustes ou digite a chave.'],
-      browserAdvice: ['The camera is needed to read barcodes and QR codes. Allow it in this site’s settings, beside the browser’s address bar, or type the key.', 'A câmera é necessária para ler códigos de barras e QR codes. Permita o acesso nas configurações do site, ao lado da barra de endereço, ou digite a chave.'],
+      advice: [
+        'The camera is needed to read barcodes and QR codes. Allow it in Settings, or type the key.',
+        'A câmera é necessária para ler códigos de barras e QR codes. Permita o acesso nos Ajustes ou digite a chave.',
+      ],
+      browserAdvice: [
+        'The camera is needed to read barcodes and QR codes. Allow it in this site’s settings, beside the browser’s address bar, or type the key.',
+        'A câmera é necessária para ler códigos de barras e QR codes. Permita o acesso nas configurações do site, ao lado da barra de endereço, ou digite a chave.',
+      ],
     },
     missing: {
       title: ['No camera found', 'Nenhuma câmera encontrada'],
-      advice: ['Connect one, or type the key. A USB or Bluetooth scanner works on this screen too.', 'Conecte uma ou digite a chave. Um leitor USB ou Bluetooth também funciona nesta tela.'],
+      advice: [
+        'Connect one, or type the key. A USB or Bluetooth scanner works on this screen too.',
+        'Conecte uma ou digite a chave. Um leitor USB ou Bluetooth também funciona nesta tela.',
+      ],
     },
     unavailable: {
       title: ['The camera did not start', 'A câmera não abriu'],
-      advice: ['Another app may be using it. Close that app and try again, or type the key.', 'Outro aplicativo pode estar usando a câmera. Feche-o e tente de novo, ou digite a chave.'],
+      advice: [
+        'Another app may be using it. Close that app and try again, or type the key.',
+        'Outro aplicativo pode estar usando a câmera. Feche-o e tente de novo, ou digite a chave.',
+      ],
     },
     insecure: {
       title: ['The camera needs a secure address', 'A câmera exige um endereço seguro'],
-      advice: ['Browsers allow it only over HTTPS. Open the panel’s https address, or type the key.', 'Os navegadores só a liberam por HTTPS. Abra o endereço https do painel ou digite a chave.'],
+      advice: [
+        'Browsers allow it only over HTTPS. Open the panel’s https address, or type the key.',
+        'Os navegadores só a liberam por HTTPS. Abra o endereço https do painel ou digite a chave.',
+      ],
     },
     decoder: {
       title: ['The barcode reader did not load', 'O leitor de códigos não carregou'],
-      advice: ['Check your connection and try again, or type the key.', 'Verifique sua conexão e tente de novo, ou digite a chave.'],
+      advice: [
+        'Check your connection and try again, or type the key.',
+        'Verifique sua conexão e tente de novo, ou digite a chave.',
+      ],
     },
   },
   batch: {
@@ -51,7 +72,10 @@ export const strings = {
   tray: {
     count: ['in the tray', 'na bandeja'],
     open: ['Tray ({{count}})', 'Bandeja ({{count}})'],
-    nothing: ['Show one sheet after another. Each read stays here until you save it, even if the app is closed.', 'Mostre uma folha após a outra. Cada leitura fica aqui até você salvar, mesmo que o aplicativo seja fechado.'],
+    nothing: [
+      'Show one sheet after another. Each read stays here until you save it, even if the app is closed.',
+      'Mostre uma folha após a outra. Cada leitura fica aqui até você salvar, mesmo que o aplicativo seja fechado.',
+    ],
     addedTitle: ['{{title}} added', '{{title}} na bandeja'],
     repeatedTitle: ['{{title}} is already in the tray', '{{title}} já estava na bandeja'],
     heldTitle: ['{{title}} was imported before', '{{title}} já consta nos documentos'],
@@ -64,7 +88,10 @@ export const strings = {
     collapse: ['Show the camera', 'Mostrar a câmera'],
     saveAll: ['Save all ({{count}})', 'Salvar todos ({{count}})'],
     unsaved_one: ['1 scanned document is not saved yet', '1 documento lido ainda não foi salvo'],
-    unsaved_other: ['{{count}} scanned documents are not saved yet', '{{count}} documentos lidos ainda não foram salvos'],
+    unsaved_other: [
+      '{{count}} scanned documents are not saved yet',
+      '{{count}} documentos lidos ainda não foram salvos',
+    ],
     review: ['Open the tray', 'Abrir a bandeja'],
   },
   counts: {
@@ -74,8 +101,14 @@ export const strings = {
     imported_other: ['{{count}} documents imported', '{{count}} documentos importados'],
     held_one: ['1 already imported', '1 já importado'],
     held_other: ['{{count}} already imported', '{{count}} já importados'],
-    completed_one: ['1 already imported, now with this file', '1 já importado, agora com este arquivo'],
-    completed_other: ['{{count}} already imported, now with this file', '{{count}} já importados, agora com este arquivo'],
+    completed_one: [
+      '1 already imported, now with this file',
+      '1 já importado, agora com este arquivo',
+    ],
+    completed_other: [
+      '{{count}} already imported, now with this file',
+      '{{count}} já importados, agora com este arquivo',
+    ],
     failed: ['{{count}} failed', '{{count}} com falha'],
   },
   manual: {
@@ -83,11 +116,17 @@ export const strings = {
     hint: ['Type or paste the access key', 'Digite ou cole a chave de acesso'],
     key: ['Access key', 'Chave de acesso'],
     placeholder: ['Type, paste or use a handheld scanner', 'Digite, cole ou use um leitor de mão'],
-    where: ['The key is printed in 11 groups of four', 'A chave vem impressa em 11 grupos de quatro'],
+    where: [
+      'The key is printed in 11 groups of four',
+      'A chave vem impressa em 11 grupos de quatro',
+    ],
     valid: ['Valid key', 'Chave válida'],
     noKey: ['No access key in this text', 'Nenhuma chave de acesso neste texto'],
     paste: ['Paste', 'Colar'],
-    nothingToPaste: ['Nothing to paste. Copy the key, or paste it straight into the field', 'Nada para colar. Copie a chave ou cole direto no campo'],
+    nothingToPaste: [
+      'Nothing to paste. Copy the key, or paste it straight into the field',
+      'Nada para colar. Copie a chave ou cole direto no campo',
+    ],
     clear: ['Clear', 'Limpar'],
     facts: ['Read from the key', 'O que a chave diz'],
   },
@@ -106,7 +145,10 @@ export const strings = {
   cautions: {
     unknown_state: ['No state has this key’s code.', 'Nenhum estado tem o código desta chave.'],
     impossible_month: ['The key’s month does not exist.', 'O mês da chave não existe.'],
-    invalid_issuer: ['The issuer is not a valid CNPJ or CPF.', 'O emitente não é um CNPJ ou CPF válido.'],
+    invalid_issuer: [
+      'The issuer is not a valid CNPJ or CPF.',
+      'O emitente não é um CNPJ ou CPF válido.',
+    ],
     compare: ['Compare the key with the printed one.', 'Compare a chave com a que está impressa.'],
     short: ['Check the key', 'Confira a chave'],
   },
@@ -116,22 +158,40 @@ export const strings = {
     photos: ['Choose photos', 'Escolher fotos'],
     photosHint: ['Read on this device, offline too', 'Lidas neste aparelho, mesmo sem conexão'],
     files: ['Choose files', 'Escolher arquivos'],
-    kinds: ['Image, PDF, XML or ZIP, up to 25 MB each', 'Imagem, PDF, XML ou ZIP, de até 25 MB cada'],
+    kinds: [
+      'Image, PDF, XML or ZIP, up to 25 MB each',
+      'Imagem, PDF, XML ou ZIP, de até 25 MB cada',
+    ],
     drop: ['Drop to import', 'Solte para importar'],
     queued: ['Waiting its turn', 'Na fila'],
     reading: ['Reading', 'Lendo'],
-    offline: ['Kept on this device. It will be imported when the connection returns', 'Guardado neste aparelho. Será importado quando a conexão voltar'],
-    retrying: ['{{reason}}. The file is kept, and will be tried again', '{{reason}}. O arquivo está guardado e haverá nova tentativa'],
+    offline: [
+      'Kept on this device. It will be imported when the connection returns',
+      'Guardado neste aparelho. Será importado quando a conexão voltar',
+    ],
+    retrying: [
+      '{{reason}}. The file is kept, and will be tried again',
+      '{{reason}}. O arquivo está guardado e haverá nova tentativa',
+    ],
     choose: ['This file holds {{count}} documents', 'Este arquivo tem {{count}} documentos'],
     importChosen: ['Import ({{count}})', 'Importar ({{count}})'],
     discard: ['Discard {{name}}', 'Descartar {{name}}'],
     imported_one: ['Imported {{name}}', 'Importado: {{name}}'],
     imported_other: ['{{count}} files imported', '{{count}} arquivos importados'],
-    completed: ['Already imported. The file is kept with the document', 'Já importado. O arquivo fica guardado com o documento'],
+    completed: [
+      'Already imported. The file is kept with the document',
+      'Já importado. O arquivo fica guardado com o documento',
+    ],
     onTheirWay_one: ['1 file is waiting to be imported', '1 arquivo aguarda importação'],
-    onTheirWay_other: ['{{count}} files are waiting to be imported', '{{count}} arquivos aguardam importação'],
+    onTheirWay_other: [
+      '{{count}} files are waiting to be imported',
+      '{{count}} arquivos aguardam importação',
+    ],
     needYou_one: ['1 file needs your attention', '1 arquivo precisa da sua atenção'],
-    needYou_other: ['{{count}} files need your attention', '{{count}} arquivos precisam da sua atenção'],
+    needYou_other: [
+      '{{count}} files need your attention',
+      '{{count}} arquivos precisam da sua atenção',
+    ],
     show: ['Show files', 'Ver arquivos'],
   },
 };

@@ -29,7 +29,13 @@ export const putInTray = (place, { id, order, capture }) => tray.put(place, { id
 export const addToTray = capture => (dispatch, getState) => {
   const earlier = selectRead(getState(), capture.accessKey);
   const order = earlier?.order ?? nextOrder();
-  return dispatch(putInTray(selectPlace(getState()), { id: capture.accessKey, order, capture: { ...capture, ...earlier?.capture } }));
+  return dispatch(
+    putInTray(selectPlace(getState()), {
+      id: capture.accessKey,
+      order,
+      capture: { ...capture, ...earlier?.capture },
+    }),
+  );
 };
 
 export const removeFromTray = keys => (dispatch, getState) =>
@@ -39,6 +45,11 @@ export const removeFromTray = keys => (dispatch, getState) =>
 export const saveReads = captures => async (dispatch, getState) => {
   const place = selectPlace(getState());
   const outcome = await dispatch(saveCaptures(captures));
-  await dispatch(tray.remove(place, captures.map(capture => capture.accessKey)));
+  await dispatch(
+    tray.remove(
+      place,
+      captures.map(capture => capture.accessKey),
+    ),
+  );
   return outcome;
 };

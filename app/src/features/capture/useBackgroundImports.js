@@ -10,7 +10,9 @@ export function useBackgroundImports() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const jobs = useSelector(selectImports);
-  const isWatched = useNavigationState(state => state.routes.some(route => route.name === 'FileImport'));
+  const isWatched = useNavigationState(state =>
+    state.routes.some(route => route.name === 'FileImport'),
+  );
 
   useEffect(() => {
     const done = jobs.filter(isFaultless);

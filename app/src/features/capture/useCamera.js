@@ -19,7 +19,9 @@ export function useCamera() {
 
   useEffect(() => {
     storage.read(ZOOM_SETTING).then(kept => kept && setZoom(kept));
-    const listener = AppState.addEventListener('change', state => setHidden(state === 'background'));
+    const listener = AppState.addEventListener('change', state =>
+      setHidden(state === 'background'),
+    );
     return () => listener.remove();
   }, []);
 

@@ -22,7 +22,10 @@ export function useReading({ onCapture, give, heldKey }) {
 
   useEffect(() => {
     lastKeyAt.current = Date.now();
-    const timer = setInterval(() => setStalled(Date.now() - lastKeyAt.current > PHOTO_AFTER_MS), 500);
+    const timer = setInterval(
+      () => setStalled(Date.now() - lastKeyAt.current > PHOTO_AFTER_MS),
+      500,
+    );
     return () => {
       clearInterval(timer);
       photo.current?.abort();
@@ -54,7 +57,9 @@ export function useReading({ onCapture, give, heldKey }) {
     setProgress(0);
     try {
       const file = await takePhoto();
-      const scans = await readPicture(file, { signal, onProgress: setProgress }).finally(() => erasePhoto(file));
+      const scans = await readPicture(file, { signal, onProgress: setProgress }).finally(() =>
+        erasePhoto(file),
+      );
       for (const scan of signal.aborted ? [] : scans) {
         // The sheet is still in view, and must not count as a repeat when the camera reads it too.
         stream.see(scan.key, Date.now());
@@ -62,7 +67,8 @@ export function useReading({ onCapture, give, heldKey }) {
       }
     } catch (error) {
       const found = error.details && !isNoise({ ...error.details, code: error.code });
-      if (!signal.aborted) give('bad', found ? describeError(error) : t('capture.camera.emptyPhoto'));
+      if (!signal.aborted)
+        give('bad', found ? describeError(error) : t('capture.camera.emptyPhoto'));
     } finally {
       setProgress(null);
     }

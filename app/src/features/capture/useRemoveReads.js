@@ -12,7 +12,8 @@ export function useRemoveReads() {
   const store = useStore();
   return reads => {
     const place = selectPlace(store.getState());
-    const undo = () => Promise.all(reads.map(read => dispatch(putInTray(place, read)))).catch(notify.error);
+    const undo = () =>
+      Promise.all(reads.map(read => dispatch(putInTray(place, read)))).catch(notify.error);
     dispatch(removeFromTray(reads.map(read => read.id))).catch(notify.error);
     const message = t('capture.tray.removed', { count: reads.length, title: titleOf(reads[0].id) });
     notify.info(message, { label: t('common.undo'), onPress: undo });

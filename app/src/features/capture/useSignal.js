@@ -1,4 +1,9 @@
-import { ImpactFeedbackStyle, impactAsync, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  ImpactFeedbackStyle,
+  impactAsync,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 

@@ -15,4 +15,5 @@ export const extractKeys = async file => (await upload('/documents/extract-key',
 
 /** One result for each document in the file. `keys` picks among those of a PDF. */
 export const sendFile = async (companyId, file, keys) =>
-  (await upload(`/companies/${companyId}/files`, file, keys && { accessKeys: keys.join(',') })).results;
+  (await upload(`/companies/${companyId}/files`, file, keys && { accessKeys: keys.join(',') }))
+    .results;

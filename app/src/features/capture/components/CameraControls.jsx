@@ -15,7 +15,12 @@ export function CameraBar({ title, torch, onTorch, style }) {
   const fill = on => ({ backgroundColor: on ? colors.paper : colors.glass });
   return (
     <View style={[styles.bar, { backgroundColor: colors.scrim }, style]}>
-      <IconButton icon="close" label={t('capture.camera.close')} style={fill(false)} onPress={useGoBack()} />
+      <IconButton
+        icon="close"
+        label={t('capture.camera.close')}
+        style={fill(false)}
+        onPress={useGoBack()}
+      />
       <View style={styles.titles}>
         <Text variant="title" role="heading" numberOfLines={1}>
           {title}
@@ -25,7 +30,15 @@ export function CameraBar({ title, torch, onTorch, style }) {
         </Text>
       </View>
       {onTorch ? (
-        <IconButton icon="flash" role="switch" aria-checked={torch} label={t('capture.camera.torch')} tone={torch ? 'page' : 'text'} style={fill(torch)} onPress={onTorch} />
+        <IconButton
+          icon="flash"
+          role="switch"
+          aria-checked={torch}
+          label={t('capture.camera.torch')}
+          tone={torch ? 'page' : 'text'}
+          style={fill(torch)}
+          onPress={onTorch}
+        />
       ) : (
         <View style={{ width: sizes.touch }} />
       )}
@@ -53,16 +66,40 @@ export function ZoomChoice({ zoom, onChange }) {
   return (
     <View role="radiogroup" aria-label={t('capture.camera.zoom')} style={styles.zooms}>
       {ZOOMS.map(each => (
-        <CameraButton key={each} role="radio" aria-checked={each === zoom} on={each === zoom} label={`${each.toLocaleString(i18n.language)}×`} onPress={() => onChange(each)} />
+        <CameraButton
+          key={each}
+          role="radio"
+          aria-checked={each === zoom}
+          on={each === zoom}
+          label={`${each.toLocaleString(i18n.language)}×`}
+          onPress={() => onChange(each)}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: sizes.gutter, paddingBottom: 8, zIndex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: 8,
+    zIndex: 1,
+  },
   titles: { flex: 1, alignItems: 'center' },
-  button: { minWidth: sizes.touch, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 6, borderRadius: 22, borderWidth: 1 },
+  button: {
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 6,
+    borderRadius: 22,
+    borderWidth: 1,
+  },
   wide: { paddingHorizontal: 16 },
   zooms: { flexDirection: 'row', gap: 8 },
 });

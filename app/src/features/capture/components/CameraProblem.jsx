@@ -27,7 +27,11 @@ export function CameraProblem({ problem, onRetry, children }) {
           ) : (
             <Button label={t('common.retry')} onPress={onRetry} />
           )}
-          <Button kind="second" label={t('capture.manual.name')} onPress={() => navigation.navigate('ManualKey')} />
+          <Button
+            kind="second"
+            label={t('capture.manual.name')}
+            onPress={() => navigation.navigate('ManualKey')}
+          />
         </ButtonRow>
       </View>
     </ScrollView>
@@ -35,7 +39,16 @@ export function CameraProblem({ problem, onRetry, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', gap: sizes.gap, padding: sizes.gutter },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: sizes.gap,
+    padding: sizes.gutter,
+  },
   text: { textAlign: 'center' },
   ways: { alignSelf: 'stretch', marginTop: 4 },
 });

@@ -45,7 +45,15 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
   const foot = beside || (camera.problem && !hasPanel) ? insets.bottom : size;
   return (
     <View style={[styles.stage, { backgroundColor: colors.page }]}>
-      <CameraPreview key={camera.attempt} ref={preview} active={camera.active} torch={camera.torch} zoom={camera.zoom} onCode={onCode} onStatus={camera.setStatus} />
+      <CameraPreview
+        key={camera.attempt}
+        ref={preview}
+        active={camera.active}
+        torch={camera.torch}
+        zoom={camera.zoom}
+        onCode={onCode}
+        onStatus={camera.setStatus}
+      />
       {camera.active && (
         <>
           <KeepAwake />
@@ -54,7 +62,12 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
           {insets.top > 0 && <StatusBar style="light" />}
         </>
       )}
-      <CameraBar title={title} torch={camera.torch} onTorch={camera.hasTorch && camera.toggleTorch} style={{ paddingTop: insets.top + 8, paddingLeft: insets.left + sizes.gutter }} />
+      <CameraBar
+        title={title}
+        torch={camera.torch}
+        onTorch={camera.hasTorch && camera.toggleTorch}
+        style={{ paddingTop: insets.top + 8, paddingLeft: insets.left + sizes.gutter }}
+      />
       {camera.problem ? (
         <View style={[styles.fill, { paddingBottom: foot, backgroundColor: colors.page }]}>
           <CameraProblem problem={camera.problem} onRetry={camera.retry}>
@@ -62,8 +75,17 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
           </CameraProblem>
         </View>
       ) : (
-        <View style={[styles.fill, styles.aim, { paddingBottom: foot + 8, marginLeft: insets.left }]}>
-          <View testID="guide" style={[styles.guide, edge && styles.lit, { borderColor: edge ?? colors.guide, boxShadow: `0 0 0 2000px ${colors.scrim}` }]} />
+        <View
+          style={[styles.fill, styles.aim, { paddingBottom: foot + 8, marginLeft: insets.left }]}
+        >
+          <View
+            testID="guide"
+            style={[
+              styles.guide,
+              edge && styles.lit,
+              { borderColor: edge ?? colors.guide, boxShadow: `0 0 0 2000px ${colors.scrim}` },
+            ]}
+          />
           <View style={styles.words}>
             {progress !== null && (
               <View style={styles.progress}>
@@ -72,18 +94,30 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
             )}
             {message || (
               <Text style={[styles.hint, { backgroundColor: colors.backdrop }]}>
-                {(progress !== null && t('capture.camera.readingPhoto')) || (offersPhoto && t('capture.camera.advice')) || hint}
+                {(progress !== null && t('capture.camera.readingPhoto')) ||
+                  (offersPhoto && t('capture.camera.advice')) ||
+                  hint}
               </Text>
             )}
           </View>
           <View style={styles.controls}>
             {camera.hasZoom && <ZoomChoice zoom={camera.zoom} onChange={camera.chooseZoom} />}
-            {offersPhoto && <CameraButton icon="camera" label={t('capture.camera.photo')} onPress={() => readPhoto(preview.current.takePhoto)} />}
+            {offersPhoto && (
+              <CameraButton
+                icon="camera"
+                label={t('capture.camera.photo')}
+                onPress={() => readPhoto(preview.current.takePhoto)}
+              />
+            )}
             {beside && ways}
           </View>
         </View>
       )}
-      {!beside && ways && <View style={[styles.controls, styles.ways, { bottom: insets.bottom + sizes.gutter }]}>{ways}</View>}
+      {!beside && ways && (
+        <View style={[styles.controls, styles.ways, { bottom: insets.bottom + sizes.gutter }]}>
+          {ways}
+        </View>
+      )}
     </View>
   );
 }
@@ -93,7 +127,12 @@ export function CameraStage({ panel, ...stage }) {
   const colors = useTheme();
   const { beside, size } = usePanelPlace();
   const { top, right } = useSafeAreaInsets();
-  const side = { width: size + right, paddingTop: top, paddingRight: right, backgroundColor: colors.page };
+  const side = {
+    width: size + right,
+    paddingTop: top,
+    paddingRight: right,
+    backgroundColor: colors.page,
+  };
   return (
     <View style={[styles.fill, beside && styles.row]}>
       <FixedPalette value="navy">
@@ -108,13 +147,46 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { flex: 1, overflow: 'hidden' },
-  foot: { position: 'absolute', top: '12%', left: 0, right: 0, bottom: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  aim: { alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 14, paddingTop: sizes.gap },
-  guide: { width: '100%', maxWidth: 640, aspectRatio: 2, flexShrink: 1, minHeight: 60, borderWidth: 3, borderRadius: 20 },
+  foot: {
+    position: 'absolute',
+    top: '12%',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  aim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingTop: sizes.gap,
+  },
+  guide: {
+    width: '100%',
+    maxWidth: 640,
+    aspectRatio: 2,
+    flexShrink: 1,
+    minHeight: 60,
+    borderWidth: 3,
+    borderRadius: 20,
+  },
   lit: { borderWidth: 7 },
   words: { minHeight: 64, maxWidth: 460, alignSelf: 'center', justifyContent: 'center', gap: 6 },
-  hint: { textAlign: 'center', paddingHorizontal: 14, paddingVertical: 6, borderRadius: sizes.radius },
+  hint: {
+    textAlign: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: sizes.radius,
+  },
   progress: { minWidth: 200 },
-  controls: { minHeight: sizes.touch, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  controls: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+  },
   ways: { position: 'absolute', left: sizes.gutter, right: sizes.gutter },
 });

@@ -13,12 +13,27 @@ export function DocumentChoice({ found, onChoose }) {
       {found.map(capture => {
         const checked = !unwanted[capture.accessKey];
         return (
-          <KeyRow key={capture.accessKey} capture={capture} role="checkbox" aria-checked={checked} onPress={() => setUnwanted({ ...unwanted, [capture.accessKey]: checked })}>
-            <Icon name={checked ? 'check-square' : 'square-o'} tone={checked ? 'accent' : 'muted'} size={22} style={{ width: 26 }} />
+          <KeyRow
+            key={capture.accessKey}
+            capture={capture}
+            role="checkbox"
+            aria-checked={checked}
+            onPress={() => setUnwanted({ ...unwanted, [capture.accessKey]: checked })}
+          >
+            <Icon
+              name={checked ? 'check-square' : 'square-o'}
+              tone={checked ? 'accent' : 'muted'}
+              size={22}
+              style={{ width: 26 }}
+            />
           </KeyRow>
         );
       })}
-      <Button label={t('capture.file.importChosen', { count: chosen.length })} disabled={!chosen.length} onPress={() => onChoose(chosen)} />
+      <Button
+        label={t('capture.file.importChosen', { count: chosen.length })}
+        disabled={!chosen.length}
+        onPress={() => onChoose(chosen)}
+      />
     </>
   );
 }

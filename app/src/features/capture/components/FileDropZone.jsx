@@ -27,7 +27,11 @@ export function FileDropZone({ children }) {
         <Modal transparent aria-label={t('capture.file.drop')}>
           <View style={[styles.cover, { backgroundColor: colors.backdrop }]}>
             <Card style={[styles.target, { borderColor: colors.accent }]}>
-              <EmptyState icon="download" title={t('capture.file.drop')} hint={t('capture.file.kinds')} />
+              <EmptyState
+                icon="download"
+                title={t('capture.file.drop')}
+                hint={t('capture.file.kinds')}
+              />
             </Card>
           </View>
         </Modal>

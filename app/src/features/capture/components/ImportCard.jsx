@@ -17,12 +17,18 @@ import { KeyRow } from './KeyRow';
 function standingOf(job, online, t) {
   const { state, error, outcome } = job;
   if (state === 'failed') return ['exclamation-circle', 'bad', describeError(error)];
-  if (state === 'choosing') return ['list-ul', 'accent', t('capture.file.choose', { count: job.found.length })];
+  if (state === 'choosing')
+    return ['list-ul', 'accent', t('capture.file.choose', { count: job.found.length })];
   if (state === 'done') {
     // A PDF or an XML for a document that is already held is still kept with it.
     const held = job.kind === 'picture' ? 'held' : 'completed';
-    const text = describeCounts({ imported: outcome.added, [held]: outcome.held, failed: outcome.failed }, t);
-    return isFaultless(job) ? ['check-circle', 'good', text] : ['exclamation-triangle', 'waiting', text];
+    const text = describeCounts(
+      { imported: outcome.added, [held]: outcome.held, failed: outcome.failed },
+      t,
+    );
+    return isFaultless(job)
+      ? ['check-circle', 'good', text]
+      : ['exclamation-triangle', 'waiting', text];
   }
   if (state === 'working') return [null, 'muted', t('capture.file.reading')];
   if (!online && job.kind !== 'picture') return ['clock-o', 'waiting', t('capture.file.offline')];
@@ -41,7 +47,12 @@ function Outcome({ outcome }) {
         </Text>
       ))}
       {outcome.keys.map(accessKey => (
-        <KeyRow key={accessKey} capture={{ accessKey }} markHeld={false} onPress={() => openDocument(accessKey)}>
+        <KeyRow
+          key={accessKey}
+          capture={{ accessKey }}
+          markHeld={false}
+          onPress={() => openDocument(accessKey)}
+        >
           <Icon name="angle-right" size={18} style={styles.chevron} />
         </KeyRow>
       ))}
@@ -64,7 +75,11 @@ export const ImportCard = memo(function ImportCard({ job }) {
     <Card style={styles.card}>
       <View style={styles.head}>
         <View style={styles.mark}>
-          {icon ? <Icon name={icon} tone={tone} size={20} /> : <ActivityIndicator aria-hidden color={colors.accent} />}
+          {icon ? (
+            <Icon name={icon} tone={tone} size={20} />
+          ) : (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          )}
         </View>
         <View style={styles.copy}>
           <Text variant="strong" numberOfLines={2}>
@@ -75,15 +90,28 @@ export const ImportCard = memo(function ImportCard({ job }) {
           </Text>
         </View>
         {(state === 'waiting' || state === 'choosing') && (
-          <IconButton icon="trash-o" label={t('capture.file.discard', { name: job.name })} onPress={() => act(discardImports([job]))} />
+          <IconButton
+            icon="trash-o"
+            label={t('capture.file.discard', { name: job.name })}
+            onPress={() => act(discardImports([job]))}
+          />
         )}
       </View>
       {state === 'working' && job.progress > 0 && <ProgressBar value={job.progress} label={text} />}
-      {state === 'waiting' && job.error && online && <Button kind="second" label={t('common.retry')} onPress={() => act(retryImport(job))} />}
-      {state === 'choosing' && <DocumentChoice found={job.found} onChoose={chosen => act(chooseDocuments(job, chosen))} />}
+      {state === 'waiting' && job.error && online && (
+        <Button kind="second" label={t('common.retry')} onPress={() => act(retryImport(job))} />
+      )}
+      {state === 'choosing' && (
+        <DocumentChoice found={job.found} onChoose={chosen => act(chooseDocuments(job, chosen))} />
+      )}
       {state === 'done' && <Outcome outcome={job.outcome} />}
       {state === 'failed' && job.error.code !== 'unsupported_model' && (
-        <Button kind="second" icon="keyboard-o" label={t('capture.manual.name')} onPress={() => navigation.navigate('ManualKey')} />
+        <Button
+          kind="second"
+          icon="keyboard-o"
+          label={t('capture.manual.name')}
+          onPress={() => navigation.navigate('ManualKey')}
+        />
       )}
     </Card>
   );

@@ -16,7 +16,12 @@ export function ImportSheet({ visible, onClose }) {
     ['camera', 'camera', open('Scanner')],
     ['file', 'file-o', hasTwoPickers ? open('FileImport') : pickFile],
     ['manual', 'keyboard-o', open('ManualKey')],
-    ['batch', 'clone', open('BatchScan'), unsaved > 0 && t('capture.tray.unsaved', { count: unsaved })],
+    [
+      'batch',
+      'clone',
+      open('BatchScan'),
+      unsaved > 0 && t('capture.tray.unsaved', { count: unsaved }),
+    ],
   ];
   return (
     <Sheet title={t('capture.import')} visible={visible} onClose={onClose}>

@@ -20,7 +20,11 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
 
   function edit(event) {
     const { text, inputType } = event.nativeEvent;
-    onChange(editKey(value.text, text, caretAfter(event), { forward: inputType === 'deleteContentForward' }));
+    onChange(
+      editKey(value.text, text, caretAfter(event), {
+        forward: inputType === 'deleteContentForward',
+      }),
+    );
   }
 
   // A browser's field of several lines has no submit of its own.
@@ -60,7 +64,13 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
         onBlur={() => setFocused(false)}
       />
       {value.text ? (
-        <IconButton icon="times-circle" tone="muted" label={t('capture.manual.clear')} style={styles.clear} onPress={() => onChange({ text: '', caret: 0 })} />
+        <IconButton
+          icon="times-circle"
+          tone="muted"
+          label={t('capture.manual.clear')}
+          style={styles.clear}
+          onPress={() => onChange({ text: '', caret: 0 })}
+        />
       ) : null}
     </Card>
   );
@@ -69,7 +79,17 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', justifyContent: 'space-between' },
   // Four groups to a line, and the card's edge shows the focus.
-  input: { maxWidth: 285, minHeight: 108, padding: 0, fontFamily: monospace, fontSize: 21, lineHeight: 36, textAlignVertical: 'top', outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    maxWidth: 285,
+    minHeight: 108,
+    padding: 0,
+    fontFamily: monospace,
+    fontSize: 21,
+    lineHeight: 36,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   blank: { fontSize: 16, lineHeight: 24 },
   clear: { position: 'absolute', right: 4, bottom: 4 },
 });

@@ -8,7 +8,13 @@ import { sizes } from '../../../theme';
 import { selectIssuerName } from '../describeKey';
 
 /** A document as its key tells it. Children go at its end; with `onPress` it is a control. */
-export function KeyRow({ capture: { accessKey, totalCents }, markHeld = true, warning, children, ...props }) {
+export function KeyRow({
+  capture: { accessKey, totalCents },
+  markHeld = true,
+  warning,
+  children,
+  ...props
+}) {
   const { model, number, issuerCnpj } = keyFields(accessKey);
   const issuerName = useSelector(state => selectIssuerName(state, accessKey));
   const held = useSelector(state => markHeld && Boolean(selectDocument(state, accessKey)));

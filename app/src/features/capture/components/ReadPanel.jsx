@@ -16,7 +16,9 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
   const { accessKey, issueDate, totalCents } = capture;
   const { issuerCnpj, uf, issueMonth, model, series, cautions } = checkKey(accessKey);
   const issuerName = useSelector(state => selectIssuerName(state, accessKey));
-  const headline = [issuerName, totalCents !== undefined && formatMoney(totalCents)].filter(Boolean);
+  const headline = [issuerName, totalCents !== undefined && formatMoney(totalCents)].filter(
+    Boolean,
+  );
   const serial = t(model === '59' ? 'capture.fields.device' : 'capture.fields.series', { series });
 
   return (
@@ -28,7 +30,12 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button kind="second" label={t('capture.camera.next')} disabled={saving} onPress={onNext} />
+          <Button
+            kind="second"
+            label={t('capture.camera.next')}
+            disabled={saving}
+            onPress={onNext}
+          />
           <Button label={t('common.save')} busy={saving} onPress={onSave} />
         </ButtonRow>
       }
@@ -39,7 +46,9 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
           {groupKey(accessKey)}
         </Text>
         <Text variant="caption" style={[styles.facts, { borderColor: colors.hairline }]}>
-          {[formatTaxId(issuerCnpj), uf, formatDay(issueDate ?? issueMonth), serial].filter(Boolean).join(' · ')}
+          {[formatTaxId(issuerCnpj), uf, formatDay(issueDate ?? issueMonth), serial]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </Card>
       <Cautions cautions={cautions} />

@@ -18,7 +18,12 @@ const TrayRow = memo(function TrayRow({ read }) {
   const isOdd = checkKey(read.id).cautions.length > 0;
   return (
     <KeyRow capture={read.capture} warning={isOdd && t('capture.cautions.short')}>
-      <IconButton icon="close" size={15} label={t('capture.tray.remove', { title: titleOf(read.id) })} onPress={() => remove([read])} />
+      <IconButton
+        icon="close"
+        size={15}
+        label={t('capture.tray.remove', { title: titleOf(read.id) })}
+        onPress={() => remove([read])}
+      />
     </KeyRow>
   );
 });
@@ -39,14 +44,38 @@ export function TrayPanel({ saving, onSave }) {
 
   const shape = beside ? styles.beside : [styles.sheet, { height: expanded ? '100%' : size }];
   return (
-    <View style={[shape, { backgroundColor: colors.page, borderColor: colors.hairline, paddingBottom: bottom }]}>
+    <View
+      style={[
+        shape,
+        { backgroundColor: colors.page, borderColor: colors.hairline, paddingBottom: bottom },
+      ]}
+    >
       <View style={styles.head}>
-        <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           <Text style={styles.count}>{reads.length}</Text> {t('capture.tray.count')}
         </Text>
-        {reads.length > 0 && <IconButton filled icon="trash-o" label={t('capture.tray.empty')} onPress={() => remove(reads)} />}
+        {reads.length > 0 && (
+          <IconButton
+            filled
+            icon="trash-o"
+            label={t('capture.tray.empty')}
+            onPress={() => remove(reads)}
+          />
+        )}
         {!beside && (
-          <IconButton filled icon={expanded ? 'chevron-down' : 'chevron-up'} size={15} label={t(expanded ? 'capture.tray.collapse' : 'capture.tray.expand')} onPress={() => setExpanded(!expanded)} />
+          <IconButton
+            filled
+            icon={expanded ? 'chevron-down' : 'chevron-up'}
+            size={15}
+            label={t(expanded ? 'capture.tray.collapse' : 'capture.tray.expand')}
+            onPress={() => setExpanded(!expanded)}
+          />
         )}
       </View>
       <FlatList
@@ -70,8 +99,22 @@ export function TrayPanel({ saving, onSave }) {
 
 const styles = StyleSheet.create({
   beside: { flex: 1 },
-  sheet: { width: '100%', maxWidth: 520, alignSelf: 'center', borderWidth: 1, borderBottomWidth: 0, borderTopLeftRadius: sizes.sheetRadius, borderTopRightRadius: sizes.sheetRadius },
-  head: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: sizes.sheetRadius,
+    borderTopRightRadius: sizes.sheetRadius,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 10,
+  },
   title: { flex: 1, lineHeight: 48 },
   count: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   rows: { gap: 8, paddingHorizontal: sizes.gutter },

@@ -10,7 +10,10 @@ export function TrayReminder({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useSelector(selectUnsavedCount);
-  const review = { label: t('capture.tray.review'), onPress: () => navigation.navigate('BatchScan') };
+  const review = {
+    label: t('capture.tray.review'),
+    onPress: () => navigation.navigate('BatchScan'),
+  };
   return (
     <>
       {count > 0 && (

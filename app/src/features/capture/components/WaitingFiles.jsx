@@ -17,7 +17,9 @@ export function WaitingFiles({ style }) {
   const show = { label: t('capture.file.show'), onPress: () => navigation.navigate('FileImport') };
   return (
     <Notice tone={stuck ? 'bad' : 'waiting'} action={show} style={style}>
-      {t(stuck ? 'capture.file.needYou' : 'capture.file.onTheirWay', { count: stuck || jobs.length })}
+      {t(stuck ? 'capture.file.needYou' : 'capture.file.onTheirWay', {
+        count: stuck || jobs.length,
+      })}
     </Notice>
   );
 }

@@ -22,7 +22,9 @@ export function BatchScanScreen() {
 
   function verdictOn(accessKey) {
     if (selectRead(store.getState(), accessKey)) return ['waiting', 'repeatedTitle'];
-    return selectDocument(store.getState(), accessKey) ? ['waiting', 'heldTitle'] : ['good', 'addedTitle'];
+    return selectDocument(store.getState(), accessKey)
+      ? ['waiting', 'heldTitle']
+      : ['good', 'addedTitle'];
   }
 
   async function onCapture(capture, { quiet }) {
@@ -52,6 +54,13 @@ export function BatchScanScreen() {
   }
 
   return (
-    <CameraStage title={t('capture.batch.name')} hint={t('capture.batch.aim')} signal={signal} give={give} onCapture={onCapture} panel={<TrayPanel saving={saving} onSave={saveAll} />} />
+    <CameraStage
+      title={t('capture.batch.name')}
+      hint={t('capture.batch.aim')}
+      signal={signal}
+      give={give}
+      onCapture={onCapture}
+      panel={<TrayPanel saving={saving} onSave={saveAll} />}
+    />
   );
 }

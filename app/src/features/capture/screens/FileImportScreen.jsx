@@ -21,12 +21,18 @@ function useOpenLoneDocument(jobs) {
   const dispatch = useDispatch();
   const openDocument = useOpenDocument();
   const focused = useIsFocused();
-  const lone = focused && jobs.length === 1 && isFaultless(jobs[0]) && jobs[0].outcome.keys.length === 1 && jobs[0];
+  const lone =
+    focused &&
+    jobs.length === 1 &&
+    isFaultless(jobs[0]) &&
+    jobs[0].outcome.keys.length === 1 &&
+    jobs[0];
 
   useEffect(() => {
     if (!lone) return;
     dispatch(discardImports([lone]));
-    if (lone.outcome.added) notify.success(t('capture.file.imported', { count: 1, name: lone.name }));
+    if (lone.outcome.added)
+      notify.success(t('capture.file.imported', { count: 1, name: lone.name }));
     else if (lone.kind === 'picture') notify.info(describeError({ code: 'already_imported' }));
     else notify.info(t('capture.file.completed'));
     openDocument(lone.outcome.keys[0], { replace: true });
@@ -47,7 +53,8 @@ function Tally({ jobs }) {
 }
 
 /** What needs the user comes first, so that one bad file among hundreds is seen. */
-const rankOf = job => (isFaultless(job) ? 2 : Number(job.state === 'waiting' || job.state === 'working'));
+const rankOf = job =>
+  isFaultless(job) ? 2 : Number(job.state === 'waiting' || job.state === 'working');
 
 export function FileImportScreen() {
   const { t } = useTranslation();
@@ -70,8 +77,20 @@ export function FileImportScreen() {
 
   const header = (
     <View style={styles.header}>
-      {hasTwoPickers && <MenuRow icon="photo" title={t('capture.file.photos')} hint={t('capture.file.photosHint')} onPress={fromPhotos} />}
-      <MenuRow icon="folder-open-o" title={t('capture.file.files')} hint={t('capture.file.kinds')} onPress={fromFiles} />
+      {hasTwoPickers && (
+        <MenuRow
+          icon="photo"
+          title={t('capture.file.photos')}
+          hint={t('capture.file.photosHint')}
+          onPress={fromPhotos}
+        />
+      )}
+      <MenuRow
+        icon="folder-open-o"
+        title={t('capture.file.files')}
+        hint={t('capture.file.kinds')}
+        onPress={fromFiles}
+      />
       {jobs.length > 1 && jobs.some(isFinished) && <Tally jobs={jobs} />}
     </View>
   );
@@ -89,6 +108,12 @@ export function FileImportScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', padding: sizes.gutter, gap: sizes.gap },
+  column: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    padding: sizes.gutter,
+    gap: sizes.gap,
+  },
   header: { gap: sizes.gap },
 });

@@ -5,7 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { Button, ButtonRow, Card, Column, Facts, Icon, notify, Screen, Text } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Column,
+  Facts,
+  Icon,
+  notify,
+  Screen,
+  Text,
+} from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { sizes } from '../../../theme';
 import { Cautions } from '../components/Cautions';
@@ -68,10 +78,21 @@ export function ManualKeyScreen() {
       {/* Save follows the form, and stays above the keyboard when the form does not fit. */}
       <View style={styles.form}>
         <Column style={styles.column}>
-          <KeyField ref={field} value={value} count={characters.length} letters={letters} invalid={Boolean(problem)} onChange={change} onSubmit={submit} />
+          <KeyField
+            ref={field}
+            value={value}
+            count={characters.length}
+            letters={letters}
+            invalid={Boolean(problem)}
+            onChange={change}
+            onSubmit={submit}
+          />
           {problem || scan.ok ? (
             <View role={problem ? 'alert' : 'status'} style={styles.verdict}>
-              <Icon name={problem ? 'exclamation-circle' : 'check-circle'} tone={problem ? 'bad' : 'good'} />
+              <Icon
+                name={problem ? 'exclamation-circle' : 'check-circle'}
+                tone={problem ? 'bad' : 'good'}
+              />
               <Text variant="strong" tone={problem ? 'bad' : 'good'} style={styles.form}>
                 {problem || t('capture.manual.valid')}
               </Text>
@@ -92,7 +113,12 @@ export function ManualKeyScreen() {
         </Column>
       </View>
       <View style={[styles.footer, { paddingBottom: bottom + sizes.gap }]}>
-        <Button label={t('common.save')} busy={saving} disabled={!scan.ok} onPress={() => submit(value.text)} />
+        <Button
+          label={t('common.save')}
+          busy={saving}
+          disabled={!scan.ok}
+          onPress={() => submit(value.text)}
+        />
       </View>
     </Screen>
   );
@@ -102,5 +128,11 @@ const styles = StyleSheet.create({
   form: { flexShrink: 1 },
   column: { paddingBottom: 4 },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  footer: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: sizes.gutter, paddingTop: 8 },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    paddingHorizontal: sizes.gutter,
+    paddingTop: 8,
+  },
 });

@@ -39,7 +39,11 @@ export function ScannerScreen() {
       if (current?.read.id === accessKey) return { ...current, read };
       return quiet ? current : { read, wasInTray };
     });
-    if (!quiet) give(wasInTray ? 'waiting' : 'good', t(wasInTray ? 'capture.tray.repeated' : 'capture.camera.read'));
+    if (!quiet)
+      give(
+        wasInTray ? 'waiting' : 'good',
+        t(wasInTray ? 'capture.tray.repeated' : 'capture.camera.read'),
+      );
   }
 
   function close() {
@@ -49,7 +53,11 @@ export function ScannerScreen() {
 
   const ways = (
     <>
-      <CameraButton icon="keyboard-o" label={t('capture.camera.type')} onPress={() => navigation.navigate('ManualKey')} />
+      <CameraButton
+        icon="keyboard-o"
+        label={t('capture.camera.type')}
+        onPress={() => navigation.navigate('ManualKey')}
+      />
       <CameraButton
         icon={unsaved ? 'inbox' : 'clone'}
         label={unsaved ? t('capture.tray.open', { count: unsaved }) : t('capture.batch.name')}
@@ -67,7 +75,17 @@ export function ScannerScreen() {
       heldKey={shown?.read.id}
       onCapture={onCapture}
       ways={!shown && ways}
-      panel={shown && <ReadPanel capture={shown.read.capture} saving={saving} onSave={() => save(shown.read.capture)} onNext={() => setShown(null)} onClose={close} />}
+      panel={
+        shown && (
+          <ReadPanel
+            capture={shown.read.capture}
+            saving={saving}
+            onSave={() => save(shown.read.capture)}
+            onNext={() => setShown(null)}
+            onClose={close}
+          />
+        )
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import { outboxChanged } from '../../../store/slices/outbox';
 import { pullCompany } from './pull';
 
 /** The waits after the first four attempts; the fifth is the last. */
-const BACKOFF_MS = [30_000, 120_000, 600_000, 600_000];
+export const BACKOFF_MS = [30_000, 120_000, 600_000, 600_000];
 export const MAX_ATTEMPTS = BACKOFF_MS.length + 1;
 
 export const goesToAuthority = ({ kind }) => kind === 'consult' || kind === 'event';

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, notify, Screen } from '../../../components';
 import { selectOperations } from '../../../store/slices/outbox';
 import { sizes } from '../../../theme';
+import { WaitingFiles } from '../../capture';
 import { retryOperations, selectObstacles } from '../actions';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { DiscardSheet } from '../components/DiscardSheet';
@@ -28,6 +29,7 @@ function Queue({ onDiscard, onRetry }) {
         ListHeaderComponent={
           <>
             <ConnectionBanner style={styles.above} />
+            <WaitingFiles style={styles.above} />
             {retriable.length > 1 && (
               <Button
                 label={t('outbox.retryAll')}
