@@ -8,6 +8,9 @@ import * as storage from '../../platform/storage';
 import { sessionChanged, SIGNED_OUT } from '../../store/slices/session';
 import { followOtherTab, leave, refreshSession, startSession } from './session';
 
+/** How soon a phone that stays open at the dock hears of a new certificate or role. */
+const REFRESH_MS = 60_000;
+
 /** Saves what the app needs to open offline, whenever it changes. */
 function mirrorToDisk({ getState, dispatch }) {
   let last = getState().session;
@@ -25,11 +28,12 @@ function mirrorToDisk({ getState, dispatch }) {
 /** Starts the session and keeps it true to the server and to other tabs. Gives the way to stop. */
 export function keepSession(store) {
   const { dispatch } = store;
-  const foreground = AppState.addEventListener('change', state => {
-    if (state === 'active') dispatch(refreshSession());
-  });
+  const refresh = () => AppState.currentState === 'active' && dispatch(refreshSession());
+  const foreground = AppState.addEventListener('change', refresh);
+  const timer = setInterval(refresh, REFRESH_MS);
   const stops = [
     () => foreground.remove(),
+    () => clearInterval(timer),
     store.subscribe(mirrorToDisk(store)),
     onSecretsChangedElsewhere(() => dispatch(followOtherTab())),
     // A plain expiry leaves the app usable. A removal or a deletion takes the documents away.

@@ -55,6 +55,7 @@ async function signedIn() {
   return launch();
 }
 
+afterAll(() => stop());
 beforeEach(async () => {
   mockKeychain.clear();
   await AsyncStorage.clear();

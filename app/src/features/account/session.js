@@ -123,6 +123,7 @@ export const deleteAccount = () => async dispatch => {
 /** After another tab has signed in or out, or renewed the tokens. */
 export const followOtherTab = () => async (dispatch, getState) => {
   const userId = (await readTokens())?.user.id;
+  if (getState().session.phase === 'starting') return;
   if (userId === selectUser(getState())?.id) return dispatch(sessionChanged({ expired: false }));
   dispatch(sessionChanged(SIGNED_OUT));
   if (userId) await dispatch(startSession());

@@ -4,6 +4,11 @@ import { Button, Column, EmptyState, Screen } from '../../../components';
 /** What the error boundary shows in place of a blank screen. */
 export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
+  function reopen() {
+    // In the panel, the address would lead straight back to the screen that failed.
+    globalThis.history?.replaceState(null, '', '/');
+    resetErrorBoundary();
+  }
   return (
     <Screen scroll={false}>
       <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
@@ -12,7 +17,7 @@ export function CrashScreen({ resetErrorBoundary }) {
           title={t('account.crash.title')}
           hint={t('account.crash.hint')}
         >
-          <Button label={t('account.crash.reopen')} onPress={() => resetErrorBoundary()} />
+          <Button label={t('account.crash.reopen')} onPress={reopen} />
         </EmptyState>
       </Column>
     </Screen>
