@@ -6,8 +6,12 @@ export const barWidths = text => bwip.raw('code128', text)[0].sbs;
 /** A generator of numbers from 0 to 1 that repeats for a seed. */
 export function seededRandom(seed) {
   let state = seed;
-  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+  return () => (state = (imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
 }
+
+// Under Jest each use of a global is slow, and these are used for every pixel.
+const { exp, floor, imul, round } = Math;
+const sine = Math.sin;
 
 const FINE = 8;
 
@@ -21,16 +25,16 @@ function printLabel(codes, { barHeight, inkGain, quiet, stacked }, random) {
   const [width, height] = [span + 100, depth + 140];
   const ink = new Uint8Array(width * height * FINE * FINE);
   const fill = (x, y, across, down, value = 1) => {
-    for (let row = Math.round(y * FINE); row < (y + down) * FINE; row++) {
+    for (let row = round(y * FINE); row < (y + down) * FINE; row++) {
       const from = row * width * FINE;
-      ink.fill(value, from + Math.round(x * FINE), from + Math.round((x + across) * FINE));
+      ink.fill(value, from + round(x * FINE), from + round((x + across) * FINE));
     }
   };
   for (let y = 4; y < height - 14; y += 13) {
     for (let x = 4; x < width - 10; x += 6) {
       if (random() < 0.15) continue;
       for (const side of [0, 3.5])
-        if (random() < 0.7) fill(x + side, y + 4 * Math.round(random()), 1, 5);
+        if (random() < 0.7) fill(x + side, y + 4 * round(random()), 1, 5);
       for (const level of [0, 4, 8]) if (random() < 0.5) fill(x, y + level, 4.5, 1);
     }
   }
@@ -60,7 +64,7 @@ export async function photographBarcodes(codes, faults = {}) {
     { barHeight: 40, inkGain: 0, quiet: 10, ...print },
     random,
   );
-  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
+  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), sine((angle * Math.PI) / 180)];
   const extent = (a, b) => Math.ceil((a * Math.abs(cos) + b * Math.abs(sin)) * scale * 1.1);
   const [width, height] = [extent(label.width, label.height), extent(label.height, label.width)];
   const shadeAt = (x, y) => {
@@ -68,15 +72,15 @@ export async function photographBarcodes(codes, faults = {}) {
     const along = dx * cos + dy * sin;
     const depth = 1 + (keystone * along) / label.width;
     const v = (dy * cos - dx * sin) / depth + bow * ((2 * along) / label.width) ** 2;
-    const u = along / depth + lean * v + ripple * Math.sin(along / 25 + v / 60);
-    const column = Math.floor((u + label.width / 2) * FINE);
-    const row = Math.floor((v + label.height / 2) * FINE);
+    const u = along / depth + lean * v + ripple * sine(along / 25 + v / 60);
+    const column = floor((u + label.width / 2) * FINE);
+    const row = floor((v + label.height / 2) * FINE);
     const inked =
       column >= 0 && column < label.width * FINE && label.ink[row * label.width * FINE + column];
-    return (inked ? 35 : 235) * (1 - shadow / (1 + Math.exp(-along / 6)));
+    return (inked ? 35 : 235) * (1 - shadow / (1 + exp(-along / 6)));
   };
   let shades = new Uint8Array(width * height).map((_, i) => {
-    const [x, y] = [i % width, Math.floor(i / width)];
+    const [x, y] = [i % width, floor(i / width)];
     const sum = shadeAt(x, y + 0.25) + shadeAt(x + 0.25, y + 0.75);
     return (sum + shadeAt(x + 0.5, y) + shadeAt(x + 0.75, y + 0.5)) / 4;
   });

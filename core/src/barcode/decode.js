@@ -12,7 +12,7 @@ import {
 
 const FEWEST_BARS = 12;
 const MOST_SYMBOLS = 90;
-const STARTS_TRIED = 4;
+const FALSE_STARTS = 4;
 
 /** The least likeness of a start or stop, of any one symbol, and of the last few together. */
 const EDGE_LIKENESS = 0.83;
@@ -50,7 +50,7 @@ function findStarts(line, falls) {
     }
     if (best.module) found.push(best);
   }
-  return found.sort((a, b) => b.fit - a.fit).slice(0, STARTS_TRIED);
+  return found.sort((a, b) => b.fit - a.fit);
 }
 
 /** How far, in modules, a symbol must slide from `at` to match `template` best. */
@@ -126,7 +126,7 @@ function follow(line, start) {
 
 /**
  * Reads a row of shades from its beginning to its end. Gives the `texts` of the barcodes that it
- * crosses, and the most symbols that were followed in one `trail`, even if it broke off.
+ * crosses, and the most symbols in one `trail` that came to nothing.
  */
 export function decodeProfile(profile) {
   const falls = findFalls(profile);
@@ -134,13 +134,15 @@ export function decodeProfile(profile) {
   const line = createScanLine(profile);
   const reads = [];
   let trail = 0;
+  let falseStarts = 0;
   for (const start of findStarts(line, falls)) {
     if (reads.some(({ from, to }) => start.at >= from && start.at <= to)) continue;
     const { values, whole, fit, from, to } = follow(line, start);
-    if (!(fit >= SURE_LIKENESS)) continue;
-    trail = Math.max(trail, values.length);
-    const text = whole && spell(values);
+    const sure = fit >= SURE_LIKENESS;
+    const text = sure && whole && spell(values);
     if (text) reads.push({ text, from, to });
+    else if (sure) trail = Math.max(trail, values.length);
+    if (!text && ++falseStarts === FALSE_STARTS) break;
   }
   return { texts: reads.sort((a, b) => a.from - b.from).map(read => read.text), trail };
 }

@@ -7,6 +7,11 @@ const POINTS = 16;
 const LEAST_CONTRAST = 5;
 const LEAST_ALIGNMENT = 0.55;
 const LEAST_DENSITY = 0.3;
+
+/** In a screenshot an edge is one pixel wide, so even bars have few points on their edges. */
+const CRISP_ALIGNMENT = 0.995;
+const CRISP_DENSITY = 0.1;
+
 const FEWEST_TILES = 6;
 const LEAST_PROMISE = 5;
 
@@ -67,7 +72,7 @@ export function measureTileRow({ data, width }, tiles, row) {
     const cos2 = (xx - yy) / aligned;
     // A ruled line is as aligned as bars are, but few of the points fall on its edges.
     const density = (2 * strength * strength) / (POINTS * energy * (1 + Math.abs(cos2)));
-    if (density < LEAST_DENSITY) continue;
+    if (density < (aligned > CRISP_ALIGNMENT * energy ? CRISP_DENSITY : LEAST_DENSITY)) continue;
     const tile = row * columns + column;
     tiles.cos2[tile] = cos2;
     tiles.sin2[tile] = (2 * xy) / aligned;
@@ -153,6 +158,7 @@ function describePatch({ columns, size, step, alignment }, { members, facing }) 
     length: last - first + size,
     height,
     step,
+    crisp: weights > 0.7 * members.length,
     promise: weights * Math.min(1, height / (2 * size)),
   };
 }

@@ -31,26 +31,37 @@ function averageBand(sliceAt, [first, last]) {
   return profile;
 }
 
+/** Bars that a screen or a fax snapped to whole pixels look right again once they are blurred. */
+function soften(profile) {
+  for (let pass = 0; pass < 4; pass++) {
+    let previous = profile[0];
+    for (let i = 1; i < profile.length - 1; i++) {
+      const shade = profile[i];
+      profile[i] = (previous + 2 * shade + profile[i + 1]) / 4;
+      previous = shade;
+    }
+  }
+}
+
 /**
  * The checksum lets one misreading in 103 through, so a text counts only when two bands that share
  * no row of the picture both give it.
  */
-function* readPatch(picture, patch, progress) {
-  const sliceAt = straighten(picture, patch);
-  if (!sliceAt) return [];
+function* readBands(sliceAt, softened, progress) {
   const sightings = [];
   const agreed = new Set();
   let longestTrail = 0;
   let upsideDown = false;
   for (const [tried, band] of BANDS.entries()) {
-    if (tried === BANDS_ON_TRUST && longestTrail < PROMISING_TRAIL) break;
+    if (tried === BANDS_ON_TRUST && !sightings.length && longestTrail < PROMISING_TRAIL) break;
     yield progress;
     const profile = averageBand(sliceAt, band);
+    if (softened) soften(profile);
     let read = decodeProfile(upsideDown ? profile.reverse() : profile);
     if (!read.texts.length) {
       const turned = decodeProfile(profile.reverse());
       if (turned.texts.length) upsideDown = !upsideDown;
-      read = { texts: turned.texts, trail: Math.max(read.trail, turned.trail) };
+      if (turned.texts.length || turned.trail > read.trail) read = turned;
     }
     longestTrail = Math.max(longestTrail, read.trail);
     for (const text of read.texts) {
@@ -58,9 +69,18 @@ function* readPatch(picture, patch, progress) {
       if (sightings.some(other => other.text === text && isApart(other.band))) agreed.add(text);
       sightings.push({ text, band });
     }
+    // A long trail beside a text that was read may be the other half of a CF-e key.
+    if (read.trail >= PROMISING_TRAIL) continue;
     if (agreed.size && sightings.every(({ text }) => agreed.has(text))) break;
   }
   return [...agreed];
+}
+
+function* readPatch(picture, patch, progress) {
+  const sliceAt = straighten(picture, patch);
+  if (!sliceAt) return [];
+  const texts = yield* readBands(sliceAt, false, progress);
+  return texts.length || !patch.crisp ? texts : yield* readBands(sliceAt, true, progress);
 }
 
 /** Adds what it reads to `texts`, and yields the share done wherever it can be paused. */

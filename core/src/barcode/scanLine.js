@@ -25,11 +25,26 @@ export function createScanLine(profile) {
   return { length, sample };
 }
 
+/** Halfway down the steep part, since a shadow's edge may lead into the fall with a gentle slope. */
+function middleOfFall(profile, peak, trough) {
+  let steepest = peak;
+  const dropAt = i => profile[i] - profile[i + 1];
+  for (let i = peak + 1; i < trough; i++) if (dropAt(i) > dropAt(steepest)) steepest = i;
+  const top = Math.max(peak, steepest - Math.max(4, trough - steepest));
+  const half = (profile[top] + profile[trough]) / 2;
+  let above = trough - 1;
+  while (profile[above] < half) above--;
+  return above + 0.5 + (profile[above] - half) / dropAt(above);
+}
+
 /** The places where the shade falls from a light peak to a dark trough: where bars may begin. */
 export function findFalls(profile) {
   let change = 0;
-  for (let i = 4; i < profile.length; i++) change += Math.abs(profile[i] - profile[i - 4]);
-  const threshold = (0.35 * change) / profile.length;
+  for (let i = 4; i < profile.length; i++) {
+    change += Math.abs(profile[i] - profile[i - 4]) / (profile[i] + profile[i - 4] + 1);
+  }
+  // A share of the light, and not an amount, so that it holds in a shadow too.
+  const share = Math.min(0.15, (0.6 * change) / profile.length);
   const falls = [];
   let peak = 0;
   let trough = -1;
@@ -37,14 +52,11 @@ export function findFalls(profile) {
     const shade = profile[i];
     if (trough < 0) {
       if (shade >= profile[peak]) peak = i;
-      else if (shade < profile[peak] - threshold) trough = i;
+      else if (shade < profile[peak] * (1 - share)) trough = i;
     } else if (shade < profile[trough]) {
       trough = i;
-    } else if (shade > profile[trough] + threshold) {
-      const half = (profile[peak] + profile[trough]) / 2;
-      let above = trough - 1;
-      while (profile[above] < half) above--;
-      falls.push(above + 0.5 + (profile[above] - half) / (profile[above] - profile[above + 1]));
+    } else if (shade * (1 - share) > profile[trough]) {
+      falls.push(middleOfFall(profile, peak, trough));
       peak = i;
       trough = -1;
     }

@@ -8,7 +8,8 @@ const isKeyless = page => page.verdict.code === 'no_key' && page.role !== 'forei
 /** A till receipt has its title on the first page and its key on the last. */
 function pagesLeadingTo(pages, index) {
   for (let first = index - 1; first >= 0 && isKeyless(pages[first]); first--) {
-    if (pages[first].isReceipt) return Array.from({ length: index - first }, (_, i) => first + i);
+    if (pages[first].isReceipt && !pages[first].continues)
+      return Array.from({ length: index - first }, (_, i) => first + i);
   }
   return [];
 }

@@ -55,6 +55,10 @@ function bearsNumber(text, { scan, from, to }) {
   return new RegExp(`(?<!\\d)0*${scan.number}(?!\\d)`).test(rest);
 }
 
+/** The manuals put the key under its label and over the words "Consulta de autenticidade". */
+const isInKeyBox = (text, { labelled, to }) =>
+  labelled && /^\s*consult/i.test(text.slice(to, to + 20));
+
 function ownKeys(text, { role, models }) {
   if (role === 'foreign') return [];
   const printed = findPrintedKeys(text);
@@ -80,7 +84,7 @@ export function readPageText(text) {
   const keys = [...new Set(own.map(found => found.key))];
   const isProven = found =>
     found.scan.ok
-      ? paper.role !== 'form' || bearsNumber(text, found)
+      ? paper.role !== 'form' || isInKeyBox(text, found) || bearsNumber(text, found)
       : found.scan.code === 'unsupported_model';
   const [, sheet, sheets] =
     text.match(/\b(?:folha|fl|p.gina)[.:\s]*(\d+)\s*(?:\/|de)\s*(\d+)/i) ?? [];

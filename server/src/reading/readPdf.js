@@ -26,11 +26,14 @@ function looksLikeForm({ data, width, height }) {
   return changes >= 30;
 }
 
+/** Digits printed as a key are a key, even if they happen to pass for a bank slip's. */
+const printedVerdict = page => ({ ...pickKeys(page.keys), lookalike: undefined });
+
 /** The barcodes have the last word. Where none gives a key, the printed digits stand. */
 function settle(page, texts) {
   page.texts.push(...texts);
   const scanned = pickKeys(page.texts);
-  page.verdict = scanned.ok || !page.keys.length ? scanned : pickKeys(page.keys);
+  page.verdict = scanned.ok || !page.keys.length ? scanned : printedVerdict(page);
 }
 
 async function lookAtPage(pdf, index, page) {
@@ -55,7 +58,7 @@ export const readPdf = (bytes, hasTime) =>
   withPdf(bytes, async pdf => {
     const pages = Array.from({ length: pdf.pageCount }, (_, index) => {
       const page = readPageText(pdf.textOf(index));
-      return { ...page, texts: [], verdict: pickKeys(page.keys) };
+      return { ...page, texts: [], verdict: printedVerdict(page) };
     });
     const doubtful = [...pages.entries()].filter(
       ([, page]) => !page.sure && page.role !== 'foreign',

@@ -3,35 +3,60 @@ import { createRequire } from 'node:module';
 import { prepareZXingModule, readBarcodes as readWithZxing } from 'zxing-wasm/reader';
 import { pickKeys, readBarcodes } from '#core';
 import { MOST_PIXELS, retouch } from './pictures.js';
+import { CURLS, uncurl } from './uncurl.js';
 
 // Left to itself, zxing-wasm would download its engine.
 const engine = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: readFileSync(engine) } });
 
-async function zxing({ data, width, height }, options) {
+/** Retouches that bring out a QR code: for one that is small or blurred, dim, or grainy. */
+const SECOND_LOOKS = [
+  { scale: 2, change: image => image.sharpen({ sigma: 3, m1: 2, m2: 2 }) },
+  { scale: 1, change: image => image.blur(0.8).normalise() },
+  { scale: 2, change: image => image.blur(1.2) },
+];
+
+/** Enlarging more than this takes seconds, and a picture so big rarely lacks pixels. */
+const MOST_ENLARGED = MOST_PIXELS / 1.5;
+const MOST_UNCURLED = 2;
+
+function zxing({ data, width, height }, options) {
   // As a PGM file the pixels go in as they are; the other way in takes four bytes for each.
   const file = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), data]);
-  const codes = await readWithZxing(file, { textMode: 'Plain', tryInvert: false, ...options });
-  return codes.map(code => code.text);
+  return readWithZxing(file, {
+    formats: ['QRCode'],
+    textMode: 'Plain',
+    tryInvert: false,
+    ...options,
+  });
 }
+
+const textsOf = codes => codes.filter(code => code.isValid).map(code => code.text);
 
 /** The texts of the Code 128 barcodes and QR codes in a picture. */
 export async function scanPicture(picture) {
   const stock = await zxing(picture, { formats: ['Code128', 'QRCode'] });
-  return [...stock, ...(await readBarcodes(picture))];
+  return [...textsOf(stock), ...(await readBarcodes(picture))];
 }
 
-const SECOND_LOOKS = [{ scale: 2, blur: 1 }];
+async function* secondLooks(picture) {
+  for (const { scale, change } of SECOND_LOOKS) {
+    if (scale > 1 && picture.data.length * scale * scale > MOST_ENLARGED) continue;
+    yield await retouch(picture, image => change(image.resize({ width: picture.width * scale })));
+  }
+  const seen = await zxing(picture, { returnErrors: true });
+  const unread = seen.filter(code => !code.isValid).slice(0, MOST_UNCURLED);
+  for (const curl of CURLS)
+    for (const { position } of unread) yield uncurl(picture, position, curl);
+}
 
-/** Looks again for a QR code, in retouched copies, until one holds a key or time runs short. */
+/** Looks again for a QR code, in altered copies, until one holds a key or time runs short. */
 export async function scanHarder(picture, hasTime) {
   const texts = [];
-  for (const { scale, blur } of SECOND_LOOKS) {
-    if (!hasTime() || pickKeys(texts).ok) break;
-    if (picture.data.length * scale * scale > MOST_PIXELS) continue;
-    const width = Math.ceil(picture.width * scale);
-    const copy = await retouch(picture, image => image.resize({ width }).blur(blur));
-    texts.push(...(await zxing(copy, { formats: ['QRCode'] })));
+  if (!hasTime()) return texts;
+  for await (const copy of secondLooks(picture)) {
+    texts.push(...textsOf(await zxing(copy)));
+    if (pickKeys(texts).ok || !hasTime()) break;
   }
   return texts;
 }
