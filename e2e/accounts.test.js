@@ -1,4 +1,5 @@
 import { composeKey } from '#core';
+import { assignPlan } from '../server/src/plans/index.js';
 import { signUp, signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { joinCompany, linkMailedTo } from '../testing/members.js';
 import { button, DESKTOP, shown, tab } from './support/browser.js';
@@ -261,4 +262,39 @@ test('someone with no company can delete their account from the picker', async (
   await field(page, 'Type DELETE to confirm').fill('DELETE');
   await button(page, 'Delete account for good').click();
   await shown(page, 'This account was deleted');
+});
+
+test('someone who is signed in accepts an invitation and lands in that company', async () => {
+  const guest = await signUpWithCompany(panel.url);
+  const { api, company } = await signUpWithCompany(panel.url, { name: 'Second Shop' });
+  const { link } = await succeeded(
+    api.post(`/companies/${company.id}/invitations`, { email: guest.email, role: 'admin' }),
+  );
+  const { page } = await panel.open({ account: guest, path: link });
+  await field(page, 'Your password').fill(guest.password);
+  await button(page, 'Accept invitation').click();
+  await shown(page, EMPTY);
+  await button(page, /Second Shop/).click();
+  await button(page, /^Comércio Demo Ltda/).click();
+  await shown(page, EMPTY);
+  await shown(page, COMPANY);
+});
+
+test("Settings warns when the month's documents pass the plan's allowance", async () => {
+  const account = await signUpWithCompany(panel.url);
+  await assignPlan(panel.server.services.db, account.email, 'basic');
+  for (let number = 1; number <= 201; number++) await account.capture(composeKey({ number }));
+  const { page } = await panel.open({ account, path: '/panel/settings' });
+  await shown(page, '201 of 200');
+  await shown(page, /over the allowance\. Nothing is lost or locked/);
+});
+
+test('a crash shows a way back in place of a blank screen', async () => {
+  const account = await signUpWithCompany(panel.url);
+  const { page, faults } = await panel.open({ account });
+  await page.route('**/companies/*/plan', route => route.fulfill({ json: { name: 'unreadable' } }));
+  await tab(page, 'Settings').click();
+  await button(page, 'Reopen the app').click();
+  await shown(page, EMPTY);
+  expect(faults.splice(0)).toEqual([expect.stringContaining('TypeError')]);
 });

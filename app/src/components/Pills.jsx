@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One choice among short `options` of `{ value, label }`. */
-export function Pills({ label, options, value, onChange }) {
+export function Pills({ label, options, value, onChange, pillStyle }) {
   const colors = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -21,7 +21,7 @@ export function Pills({ label, options, value, onChange }) {
               role="radio"
               aria-checked={checked}
               onPress={() => onChange(option.value)}
-              style={[styles.pill, look]}
+              style={[styles.pill, look, pillStyle]}
             >
               <Text variant={checked ? 'strong' : 'body'} tone={checked ? 'onButton' : 'text'}>
                 {option.label}

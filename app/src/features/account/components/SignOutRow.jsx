@@ -4,13 +4,21 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmSheet, MenuRow, notify } from '../../../components';
 import { selectPendingCount } from '../../../store/slices/outbox';
 import { selectUser } from '../../../store/slices/session';
+import { isFinished, selectImports } from '../../capture/imports';
+import { selectUnsavedCount } from '../../capture/tray';
 import { signOut } from '../session';
+
+/** Queued operations, files on their way in, and batch scans that are not saved yet. */
+const selectUnsentCount = state =>
+  selectPendingCount(state) +
+  selectImports(state).filter(job => !isFinished(job)).length +
+  selectUnsavedCount(state);
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const email = useSelector(selectUser)?.email;
-  const unsent = useSelector(selectPendingCount);
+  const unsent = useSelector(selectUnsentCount);
   const [asking, setAsking] = useState(false);
   const leave = () => {
     setAsking(false);

@@ -51,7 +51,13 @@ export function AddCompanySheet({ visible, onClose }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormPills form={form} name="uf" label={t('companies.state')} options={STATE_OPTIONS} />
+      <FormPills
+        form={form}
+        name="uf"
+        label={t('companies.state')}
+        options={STATE_OPTIONS}
+        pillStyle={{ minWidth: 48, paddingHorizontal: 8 }}
+      />
     </Sheet>
   );
 }
