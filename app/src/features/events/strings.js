@@ -63,8 +63,8 @@ export const strings = {
     ],
     justification: ['Justification', 'Justificativa'],
     count: [
-      '{{length}} of {{min}} to {{max}} characters',
-      '{{length}} de {{min}} a {{max}} caracteres',
+      '{{length}}/{{max}} · at least {{min}} characters',
+      '{{length}}/{{max}} · mínimo de {{min}} caracteres',
     ],
     eligible: [
       'Applies to {{eligible}} of the {{total}} selected documents.',
@@ -98,8 +98,8 @@ export const strings = {
       'A consulta aguarda até {{time}}, para respeitar os limites da Sefaz.',
     ],
     event: [
-      'The event is not confirmed yet. The next try is waiting until {{time}}.',
-      'O evento ainda não foi confirmado. A próxima tentativa aguarda até {{time}}.',
+      'The event has no answer yet. The next try is waiting until {{time}}.',
+      'O evento ainda não teve resposta. A próxima tentativa aguarda até {{time}}.',
     ],
     content: [
       'The download of this NF-e’s content is waiting until {{time}}. It needs nothing from you.',

@@ -44,7 +44,7 @@ export function CertificateScreen() {
       ) : (
         <Notice icon="lock">{t('events.certificate.askAdmin')}</Notice>
       )}
-      {isAdmin && isSandbox && (!check.ok || check.expiresSoon) ? (
+      {isAdmin && isSandbox && !check.ok ? (
         <Button
           kind="second"
           icon="flask"
