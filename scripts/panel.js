@@ -11,6 +11,9 @@ const NOT_SOURCES =
 const VENDORED = {
   'zxing/index.js': 'zxing-wasm/dist/iife/reader/index.js',
   'zxing/zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
+  'pdfjs/pdf.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
+  'pdfjs/worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'pdfjs/fonts': 'pdfjs-dist/standard_fonts',
 };
 
 function sourcesIn(folder) {
@@ -34,7 +37,7 @@ export function ensurePanel() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
   console.error('Building the panel. This takes up to a minute.');
   for (const [name, source] of Object.entries(VENDORED)) {
-    cpSync(`node_modules/${source}`, `app/public/vendor/${name}`);
+    cpSync(`node_modules/${source}`, `app/public/vendor/${name}`, { recursive: true });
   }
   expo(['export', '--platform', 'web']);
   writeFileSync(STAMP, digest);

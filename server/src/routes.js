@@ -10,6 +10,7 @@ import { hostRoutes } from './host/routes.js';
 import { memberRoutes } from './members/routes.js';
 import { planRoutes } from './plans/routes.js';
 import { readingRoutes } from './reading/routes.js';
+import { sharingRoutes } from './sharing/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
 /** The whole API. Each entry carries its access rule and schemas; see http/mountRoute.js. */
@@ -26,5 +27,6 @@ export const routes = [
   ...eventRoutes,
   ...feedRoutes,
   ...fileRoutes,
+  ...sharingRoutes,
   ...syncRoutes,
 ];

@@ -58,7 +58,12 @@ const COLUMNS = {
 };
 
 // Brazilian Excel splits on semicolons, and reads UTF-8 only after a byte order mark.
-const DIALECT = { delimiter: ';', record_delimiter: 'windows', escape_formulas: true };
+const DIALECT = {
+  delimiter: ';',
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  quoted_match: /[\r\n]/,
+};
 
 export const indexHeading = () => `\ufeff${stringify([Object.keys(COLUMNS)], DIALECT)}`;
 

@@ -9,6 +9,7 @@ import { routes } from '../routes.js';
 const RULES = {
   public: [
     'GET /health',
+    'GET /exports/:ticket',
     'POST /auth/sign-up',
     'POST /auth/sign-in',
     'POST /auth/refresh',
@@ -34,6 +35,10 @@ const RULES = {
     'POST /companies/:companyId/documents',
     'POST /companies/:companyId/files',
     'GET /companies/:companyId/changes',
+    'GET /companies/:companyId/export',
+    'POST /companies/:companyId/export-links',
+    'GET /documents/:documentId/pdf',
+    'GET /documents/:documentId/xml',
     'GET /documents/:documentId',
     'PATCH /documents/:documentId',
     'POST /documents/:documentId/consult',
