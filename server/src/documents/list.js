@@ -1,14 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import {
-  checkKey,
-  KEY_LENGTH,
-  MANIFESTATIONS,
-  MODEL_NAMES,
-  MODELS,
-  searchTerms,
-  STATUSES,
-} from '#core';
+import { checkKey, MANIFESTATIONS, MODEL_NAMES, MODELS, searchTerms, STATUSES } from '#core';
 import { isPostgres } from '../db/engine.js';
 
 /** A parameter left blank, as in `?type=&status=`, filters nothing. */
@@ -36,41 +28,46 @@ export const listQuery = z.object({
   limit: optional(z.coerce.number().int().min(1).max(500)),
 });
 
-/** The months in the range that the company has documents from, found by one index seek each. */
-function monthsHeld(companyId, { from = '0000-00', to = '9999-99' }) {
-  const earliest = bound => sql`(select min("issueMonth") from documents
-    where "companyId" = ${companyId} and "deletedAt" is null and "issueMonth" ${bound})`;
-  return sql`(with recursive months (held) as (
-      select ${earliest(sql`>= ${from.slice(0, 7)}`)}
-      union all select ${earliest(sql`> held`)} from months where held < ${to.slice(0, 7)})
-    select held from months where held <= ${to.slice(0, 7)})`;
+/** SQLite is quickest given each month that has documents, which one index seek apiece finds. */
+function monthIsWithin(db, companyId, { from = '0000-00', to = '9999-99' }) {
+  const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
+  if (isPostgres(db)) return sql`"issueMonth" between ${first} and ${last}`;
+  const earliest = bound => sql`(select min(issueMonth) from documents
+    where companyId = ${companyId} and deletedAt is null and issueMonth ${bound})`;
+  return sql`issueMonth in (with recursive months (held) as (
+      select ${earliest(sql`>= ${first}`)}
+      union all select ${earliest(sql`> held`)} from months where held < ${last})
+    select held from months where held <= ${last})`;
 }
 
 /** Until a document's day is known, its month is all that a range asks of it. */
 const dayIs = (eb, operator, day) => eb('issueDate', 'is', null).or('issueDate', operator, day);
 
-const conditions = (
-  eb,
-  companyId,
-  { type, status, manifestation, bookmarked, q, from, to, cursor },
-) =>
-  [
-    eb('companyId', '=', companyId),
-    eb('deletedAt', 'is', null),
-    type && eb('model', '=', type),
-    status && eb('status', '=', status),
-    manifestation && eb('manifestation', '=', manifestation),
-    bookmarked !== undefined && eb('bookmarked', '=', Number(bookmarked)),
-    (from || to) && eb('issueMonth', 'in', monthsHeld(companyId, { from, to })),
-    from && dayIs(eb, '>=', from),
-    to && dayIs(eb, '<=', to),
-    cursor && eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...cursor)),
-    ...searchTerms(q).map(term =>
-      term.length === KEY_LENGTH && checkKey(term.toUpperCase()).ok
-        ? eb('accessKey', '=', term.toUpperCase())
-        : eb('searchText', 'like', `%${term}%`),
-    ),
-  ].filter(Boolean);
+function hasTerm(db, term) {
+  const key = term.toUpperCase();
+  if (checkKey(key).ok) return sql`"accessKey" = ${key}`;
+  // With LIKE, PostgreSQL expects few matches and reads the whole table instead of the index.
+  return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}("searchText", ${term}) > 0`;
+}
+
+const conditions =
+  (db, companyId, { type, status, manifestation, bookmarked, q, from, to, cursor }) =>
+  eb =>
+    eb.and(
+      [
+        eb('companyId', '=', companyId),
+        eb('deletedAt', 'is', null),
+        type && eb('model', '=', type),
+        status && eb('status', '=', status),
+        manifestation && eb('manifestation', '=', manifestation),
+        bookmarked !== undefined && eb('bookmarked', '=', Number(bookmarked)),
+        (from || to) && monthIsWithin(db, companyId, { from, to }),
+        from && dayIs(eb, '>=', from),
+        to && dayIs(eb, '<=', to),
+        cursor && eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...cursor)),
+        ...searchTerms(q).map(term => hasTerm(db, term)),
+      ].filter(Boolean),
+    );
 
 /** SQLite knows nothing of which values are rare, so it is told the filter that usually narrows most. */
 function source(db, { type, status, manifestation, bookmarked, from, to }) {
@@ -87,8 +84,8 @@ function source(db, { type, status, manifestation, bookmarked, from, to }) {
 /** One page of a company's documents, newest capture first: `{ rows, nextCursor }`. */
 export async function listDocuments(db, companyId, { limit = 50, ...filters }) {
   // Asking for ids alone lets both engines answer from an index, however many rows are passed over.
-  const where = eb => eb.and(conditions(eb, companyId, filters));
-  const ids = sql`(select id from ${source(db, filters)} where ${where}
+  const ids = sql`(select id from ${source(db, filters)}
+    where ${conditions(db, companyId, filters)}
     order by "createdAt" desc, id desc limit ${limit + 1})`;
   const found = await db
     .selectFrom('documents')
