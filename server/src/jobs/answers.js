@@ -8,13 +8,12 @@ export const ANSWER_WAIT_MS = 10_000;
 const CONTENT_WAIT_MS = 2500;
 const OTHER_PROCESSES_MS = 200;
 
+export const documentById = (db, id) =>
+  db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+
 /** Brings `consulting` and `waitingUntil` in line with the document's jobs, and gives its row. */
 export async function showProgress(db, documentId) {
-  const document = await db
-    .selectFrom('documents')
-    .selectAll()
-    .where('id', '=', documentId)
-    .executeTakeFirstOrThrow();
+  const document = await documentById(db, documentId);
   const jobs = await db
     .selectFrom('jobs')
     .select(['kind', 'runAt', 'resting'])

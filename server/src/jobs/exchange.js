@@ -1,7 +1,7 @@
 import { brasiliaDay, checkCertificate } from '#core';
 import { certificateOf, identityOf } from '../certificates/store.js';
 import { isoTime } from '../clock.js';
-import { showProgress } from './answers.js';
+import { documentById, showProgress } from './answers.js';
 import { addMark, anHourOn, nextOpening, removeMark } from './pacing.js';
 import { changeJob, finishJob, postponeJob, underLease } from './queue.js';
 
@@ -70,31 +70,23 @@ async function settle(kind, step, { certificate, silence, mark }, answer) {
   return kind.blocked ? kind.blocked(step, answer) : { at: anHourOn(clock), tries: job.tries - 1 };
 }
 
-export async function exchange(services, kind, job) {
-  const inStep = work =>
-    underLease(services.db, job, async held => {
-      const document = job.documentId
-        ? await held.db
-            .selectFrom('documents')
-            .selectAll()
-            .where('id', '=', job.documentId)
-            .executeTakeFirstOrThrow()
-        : null;
-      const afterCommit = [];
-      const result = await work({ ...services, ...held, document, afterCommit });
-      return { result, afterCommit };
-    }).then(async done => {
-      for (const task of done?.afterCommit ?? []) await task();
-      return done?.result;
-    });
+/** One transaction of a job. Its `step` is the services, the rows it is about, and `afterCommit`. */
+async function inStep(services, job, work) {
+  const afterCommit = [];
+  const result = await underLease(services.db, job, async held => {
+    const document = job.documentId && (await documentById(held.db, job.documentId));
+    return work({ ...services, ...held, document, afterCommit });
+  });
+  for (const task of afterCommit) task();
+  return result;
+}
 
-  const booked = await inStep(step => book(kind, step));
+export async function exchange(services, kind, job) {
+  const booked = await inStep(services, job, step => book(kind, step));
   if (!booked) return;
-  const { step, certificate, prepared } = booked;
-  const answer = await kind.ask(
-    { ...step, db: null },
-    identityOf(services.vault, certificate),
-    prepared,
+  const identity = identityOf(services.vault, booked.certificate);
+  const answer = await kind.ask({ ...booked.step, db: null }, identity, booked.prepared);
+  await inStep(services, job, async step =>
+    conclude(step, await settle(kind, step, booked, answer)),
   );
-  await inStep(async step => conclude(step, await settle(kind, step, booked, answer)));
 }
