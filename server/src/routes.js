@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { certificateRoutes } from './certificates/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { consultationRoutes } from './consultation/routes.js';
+import { demoRoutes } from './demo/routes.js';
 import { documentRoutes } from './documents/routes.js';
 import { eventRoutes } from './events/routes.js';
 import { feedRoutes } from './feed/routes.js';
@@ -20,6 +21,7 @@ export const routes = [
   ...companyRoutes,
   ...memberRoutes,
   ...planRoutes,
+  ...demoRoutes,
   ...readingRoutes,
   ...documentRoutes,
   ...certificateRoutes,

@@ -18,6 +18,9 @@ const RULES = {
     'POST /auth/reset/complete',
     'POST /invitations/describe',
     'POST /invitations/accept',
+    'POST /demo',
+    'GET /demo/samples',
+    'GET /demo/samples.pdf',
   ],
   user: [
     'GET /account',

@@ -71,26 +71,23 @@ function revoke(tokens) {
 
 /**
  * Signs in through any route that answers with tokens. The company picker follows, unless the reply
- * names a company, `straightIn` asks for the first one, or the same user was already in one.
+ * names a company, or the same user was already in one.
  */
-export const enterThrough =
-  (path, body, { straightIn = false } = {}) =>
-  async (dispatch, getState) => {
-    const reply = await postAnonymously(path, body);
-    if (!reply?.user) throw new Refusal('unreachable');
-    const previous = await readTokens();
-    await saveTokens(reply);
-    revoke(previous);
-    const before = getState().session;
-    const returning = before.user?.id === reply.user.id;
-    // The last user's screens must not go on with this user's token while the companies load.
-    if (before.user && !returning) dispatch(sessionChanged(SIGNED_OUT));
+export const enterThrough = (path, body) => async (dispatch, getState) => {
+  const reply = await postAnonymously(path, body);
+  if (!reply?.user) throw new Refusal('unreachable');
+  const previous = await readTokens();
+  await saveTokens(reply);
+  revoke(previous);
+  const before = getState().session;
+  const returning = before.user?.id === reply.user.id;
+  // The last user's screens must not go on with this user's token while the companies load.
+  if (before.user && !returning) dispatch(sessionChanged(SIGNED_OUT));
 
-    const session = await fetchSession(reply.user);
-    const first = straightIn ? session.companies[0]?.id : null;
-    const companyId = reply.companyId ?? first ?? (returning ? before.companyId : null);
-    dispatch(sessionChanged({ ...session, companyId }));
-  };
+  const session = await fetchSession(reply.user);
+  const companyId = reply.companyId ?? (returning ? before.companyId : null);
+  dispatch(sessionChanged({ ...session, companyId }));
+};
 
 /** Sync erases the cached documents when the user changes, and keeps their unsent work. */
 export const leave =

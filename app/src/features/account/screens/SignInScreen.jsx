@@ -23,7 +23,7 @@ export function SignInScreen({ navigation }) {
       blame: { wrong_credentials: 'password' },
     },
   );
-  const demo = useAction(() => dispatch(enterThrough('/demo', {}, { straightIn: true })));
+  const demo = useAction(() => dispatch(enterThrough('/demo', {})));
 
   if (choosesServer && (!address || changingServer))
     return <ServerForm current={address} onDone={() => setChangingServer(false)} />;
