@@ -69,13 +69,15 @@ async function* archiveChunks(services, company, month) {
   const archive = createArchive({ authority, date: new Date(clock.now()), byMonth: !month });
 
   for await (const [row, files] of documentsWithFiles(db, company.id, month)) {
-    const content = { pdf: await pdfIfAny(services, row), events: [], others: [] };
+    const pdf = await pdfIfAny(services, row);
+    const content = { pdf: pdf?.bytes, events: [], others: [] };
     for (const { fileId, kind } of files) {
       const bytes = await readFile(db, fileId);
       if (fileId === row.xmlFileId) content.xml = bytes;
       else content[kind === 'event' ? 'events' : 'others'].push(bytes);
     }
-    const document = { ...row, pdfKind: pdfKindOf(row), hasXml: Boolean(row.xmlFileId) };
+    const pdfKind = pdf?.pdfKind ?? pdfKindOf(row);
+    const document = { ...row, pdfKind, hasXml: Boolean(row.xmlFileId) };
     const chunks = archive.add(document, content);
     if (chunks.length) yield Buffer.concat(chunks);
     // SQLite and the drawing are synchronous, so other requests get their turn here.

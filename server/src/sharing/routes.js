@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { documentFileName, FILE_TYPES, Refusal } from '#core';
-import { pdfKindOf, pdfVersionOf, xmlVersionOf } from '../documents/present.js';
+import { pdfVersionOf, xmlVersionOf } from '../documents/present.js';
 import { readFile } from '../files/store.js';
 import { exported, exportName, sendExport } from './export.js';
 import { openExportLink, sealExportLink } from './exportLinks.js';
@@ -13,9 +13,9 @@ const period = z.object({
     .optional(),
 });
 
-function sendFile({ response, installation, document }, extension, bytes, version) {
-  const named = { ...document, pdfKind: pdfKindOf(document) };
-  response.attachment(documentFileName(named, extension, installation.authority));
+function sendFile({ response, installation, document }, extension, { bytes, pdfKind }, version) {
+  const name = documentFileName({ ...document, pdfKind }, extension, installation.authority);
+  response.attachment(name);
   // Not through Express, which would declare a charset that an XML may not be in.
   response.setHeader('Content-Type', FILE_TYPES[extension]);
   response.set({ 'Content-Length': bytes.length, 'File-Version': version }).end(bytes);
@@ -39,7 +39,8 @@ export const sharingRoutes = [
     async handle(call) {
       const { db, document } = call;
       if (!document.xmlFileId) throw new Refusal('xml_unavailable');
-      sendFile(call, 'xml', await readFile(db, document.xmlFileId), xmlVersionOf(document));
+      const bytes = await readFile(db, document.xmlFileId);
+      sendFile(call, 'xml', { bytes }, xmlVersionOf(document));
     },
   },
   {
