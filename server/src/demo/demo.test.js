@@ -31,6 +31,7 @@ test('each demo is a company of its own, with a certificate and documents that t
       'authorized',
       'pending',
       'authorized',
+      'authorized',
       'cancelled',
     ]);
   }
