@@ -1,7 +1,3 @@
-import { execSync } from 'node:child_process';
+import { ensurePanel } from './panel.js';
 
-execSync('npx expo export --platform web', {
-  cwd: 'app',
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
-});
+ensurePanel();

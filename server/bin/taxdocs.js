@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { Refusal } from '#core';
 import { runCommand } from '../src/host/cli.js';
 import { SetupError } from '../src/host/setupError.js';
 
@@ -9,6 +10,7 @@ try {
   await runCommand(process.argv.slice(2), process.env);
 } catch (error) {
   // A failed system call, such as a folder that cannot be written, explains itself.
-  console.error(error instanceof SetupError || error.syscall ? error.message : error);
+  const isExpected = error instanceof SetupError || error instanceof Refusal || error.syscall;
+  console.error(isExpected ? error.message : error);
   process.exit(1);
 }

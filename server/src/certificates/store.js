@@ -84,3 +84,19 @@ export async function issueTestCertificate(services, company) {
     isTest: true,
   });
 }
+
+/** Erases the certificates whose columns match, with their files. */
+export async function removeCertificates(db, match = {}) {
+  const chosen = column =>
+    db
+      .selectFrom('certificates')
+      .select(column)
+      .where(eb => eb.and(match));
+  await db
+    .updateTable('companies')
+    .set({ certificateId: null })
+    .where('certificateId', 'in', chosen('id'))
+    .execute();
+  await db.deleteFrom('files').where('id', 'in', chosen('storagePath')).execute();
+  await db.deleteFrom('certificates').where('id', 'in', chosen('id')).execute();
+}

@@ -1,10 +1,20 @@
 import { parseArgs } from 'node:util';
 import { readSettings } from '../settings.js';
+import { backup, restore } from './commands/backup.js';
+import { goLive } from './commands/goLive.js';
+import { createFirstKey, replaceKey } from './commands/keys.js';
+import { setPlan } from './commands/plan.js';
 import { start } from './commands/start.js';
 import { SetupError } from './setupError.js';
 
 const COMMANDS = {
   start: { run: start, flags: ['lan'], about: 'Serve the API and the panel (the default)' },
+  backup: { run: backup, operands: ['file'], about: 'Save the database, even while it is in use' },
+  restore: { run: restore, operands: ['file'], flags: ['replace'], about: 'Bring a backup back' },
+  'go-live': { run: goLive, about: 'Carry a trial into production' },
+  plan: { run: setPlan, operands: ['email', 'plan'], about: 'Give an account a plan' },
+  'create-key': { run: createFirstKey, about: 'Write an encryption key, as PostgreSQL needs' },
+  'replace-key': { run: replaceKey, about: 'Go on without a lost key, erasing the certificates' },
 };
 
 const synopsis = (name, { operands = [], flags = [] }) =>

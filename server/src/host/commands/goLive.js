@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { removeCertificates } from '../../certificates/store.js';
+import { changeDocument } from '../../documents/records.js';
+import { refreshContent } from '../../files/content.js';
+import { installationOf } from '../installation.js';
+import { SetupError } from '../setupError.js';
+import { assertStopped, withExistingDatabase } from './database.js';
+
+const UNJUDGED = {
+  status: 'pending',
+  protocol: null,
+  manifestation: 'none',
+  disputed: false,
+  lastConsultedAt: null,
+  verdict: null,
+  verdictAt: null,
+  authorizedAt: null,
+  authorityCode: null,
+  authorityMessage: null,
+  authorityDigest: null,
+  notAParty: false,
+  consulting: false,
+  waitingUntil: null,
+};
+
+const UNREAD = {
+  issuerName: null,
+  issueDate: null,
+  totalCents: null,
+  recipientName: null,
+  recipientCnpj: null,
+};
+
+/** The authority never describes a consumer coupon: its date and total came from its QR code. */
+const mayHoldInvention = ({ model, verdict, xmlFileId }) =>
+  !['65', '59'].includes(model) && Boolean(verdict || xmlFileId);
+
+async function dropTrialRows(db) {
+  const filesOf = comparison =>
+    db.selectFrom('documentFiles').select('fileId').where('origin', comparison, 'imported');
+  await db
+    .deleteFrom('files')
+    .where('id', 'in', filesOf('!='))
+    .where('id', 'not in', filesOf('='))
+    .execute();
+  for (const table of ['documentFiles', 'events']) {
+    await db.deleteFrom(table).where('origin', '!=', 'imported').execute();
+  }
+  for (const table of ['jobs', 'pacingMarks', 'feedCursors', 'idempotentReplies']) {
+    await db.deleteFrom(table).execute();
+  }
+  await removeCertificates(db, { isTest: 1 });
+  await db.updateTable('certificates').set({ acceptedAt: null }).execute();
+  // The real feed clashes with other software that reads it, so it must be chosen anew.
+  await db.updateTable('companies').set({ receiveAutomatically: 0, feedNotice: null }).execute();
+}
+
+async function carryOver(db) {
+  await dropTrialRows(db);
+  const documents = await db.selectFrom('documents').selectAll().execute();
+  for (const document of documents) {
+    const fields = { ...UNJUDGED, ...(mayHoldInvention(document) && UNREAD) };
+    await refreshContent(db, await changeDocument(db, document, fields));
+  }
+  // A new identity keeps devices from replaying their trial work in production.
+  await db
+    .updateTable('installation')
+    .set({ authority: 'production', databaseId: randomUUID(), epoch: randomUUID() })
+    .execute();
+  return documents.length;
+}
+
+/** Accounts, keys and imported files stay, as pending. All that the trial's authority said goes. */
+export async function goLive(settings) {
+  await assertStopped(settings);
+  const count = await withExistingDatabase(settings, async db => {
+    if ((await installationOf(db)).authority === 'production') {
+      throw new SetupError('This database is in production already. Nothing changed.');
+    }
+    return db.transaction().execute(carryOver);
+  });
+  for (const name of ['sandbox.db', 'sandbox.db-journal']) {
+    rmSync(path.join(settings.DATA_DIR, name), { force: true });
+  }
+  console.log(`The database is now in production. Documents kept, as pending: ${count}.`);
+  console.log('Start the server with AUTHORITY=production and AUTHORITY_CA_FILE.');
+}
