@@ -1,5 +1,5 @@
 export const strings = {
-  switchCompany: ['{{name}}: switch company', '{{name}}: trocar de empresa'],
+  switchCompany: ['Switch company', 'Trocar de empresa'],
   scan: ['Scan', 'Escanear'],
   import: ['Import', 'Importar'],
   search: ['Key, issuer or number', 'Chave, emitente ou número'],

@@ -23,7 +23,8 @@ export function CompanyHeader() {
   return (
     <Header back={false}>
       <Touchable
-        aria-label={t('documents.switchCompany', { name: company.name })}
+        testID="company-switch"
+        accessibilityHint={t('documents.switchCompany')}
         onPress={() => navigation.navigate('Companies')}
         style={styles.company}
       >

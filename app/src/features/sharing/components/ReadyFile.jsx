@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, Card, Disc, Notice, Text } from '../../../components';
+import { Failure, useAction } from '../../../forms';
+import { saveFile, shareFile } from '../../../platform/handOver';
+import { sizes } from '../../../theme';
+
+/** A file that was put together, with Share and Save. With `shareAtOnce` the sheet opens unasked. */
+export function ReadyFile({ file, hint, shareAtOnce }) {
+  const { t } = useTranslation();
+  const [outcome, setOutcome] = useState(null);
+  const { run, failure } = useAction(async handOver => setOutcome(await handOver(file)));
+  const arrived = useEffectEvent(() => shareAtOnce && run(shareFile));
+  useEffect(() => {
+    arrived();
+  }, [file]);
+
+  return (
+    <>
+      <Card style={styles.file}>
+        <Disc icon={file.name.endsWith('.pdf') ? 'file-pdf-o' : 'file-archive-o'} />
+        <View style={styles.copy}>
+          <Text variant="strong">{file.name}</Text>
+          {hint ? <Text variant="caption">{hint}</Text> : null}
+        </View>
+      </Card>
+      {outcome ? <Notice>{t(`sharing.outcome.${outcome}`)}</Notice> : null}
+      <Failure error={failure} />
+      <ButtonRow>
+        <Button kind="second" label={t('sharing.save')} onPress={() => run(saveFile)} />
+        <Button icon="share-alt" label={t('sharing.share')} onPress={() => run(shareFile)} />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: { flexDirection: 'row', alignItems: 'center', gap: sizes.gap, padding: 14 },
+  copy: { flex: 1 },
+});

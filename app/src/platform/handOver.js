@@ -1,0 +1,86 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+/*
+ * A file is `{ name, type }` with its `bytes`, or its `uri` if it is on disk. Each action resolves
+ * to what the user should be told, "saved" or "downloaded", or to nothing: the system does not say
+ * whether a shared file was sent.
+ */
+
+const UTIS = {
+  'application/pdf': 'com.adobe.pdf',
+  'application/xml': 'public.xml',
+  'application/zip': 'public.zip-archive',
+};
+const DISMISSED = ['ERR_PRINT_INCOMPLETE', 'ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const KEPT_MS = 24 * 3_600_000;
+
+const folder = () => new Directory(Paths.cache, 'outgoing');
+
+/** The app that receives a file may read it much later, so only yesterday's are cleared. */
+function outgoing(name) {
+  folder().create({ idempotent: true });
+  for (const file of folder().list()) {
+    if (file.lastModified < Date.now() - KEPT_MS) file.delete();
+  }
+  return new File(folder(), name);
+}
+
+/** The file on disk, under the name that the receiver will see. */
+export function onDisk({ name, bytes, uri }) {
+  if (uri) return new File(uri);
+  const file = outgoing(name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  return file;
+}
+
+function unlessDismissed(error) {
+  if (!DISMISSED.includes(error.code)) throw error;
+}
+
+export async function shareFile(file) {
+  await shareAsync(onDisk(file).uri, {
+    mimeType: file.type,
+    UTI: UTIS[file.type],
+    dialogTitle: file.name,
+  });
+}
+
+export async function printFile(file) {
+  await printAsync({ uri: onDisk(file).uri }).catch(unlessDismissed);
+}
+
+/** Copies the file into a folder of the user's choice, beside any of the same name. */
+export async function saveFile(file) {
+  const chosen = await Directory.pickDirectoryAsync().catch(unlessDismissed);
+  if (!chosen) return undefined;
+  // On Android an entry's name is only known from the end of its address.
+  const taken = chosen.list().map(entry => decodeURIComponent(entry.uri).split(/[/:]/).pop());
+  let { name } = file;
+  for (let copy = 2; taken.includes(name); copy++) name = file.name.replace(/\.\w+$/, ` ${copy}$&`);
+
+  let source = onDisk(file);
+  if (name !== file.name) {
+    const renamed = outgoing(name);
+    await source.copy(renamed, { overwrite: true });
+    source = renamed;
+  }
+  await source.copy(chosen);
+  return 'saved';
+}
+
+/** Streams a large file to disk, and gives it ready to share or save. */
+export async function downloadLarge({ url, name, type }, { signal, onBytes }) {
+  const { uri } = await File.downloadFileAsync(url, outgoing(name), {
+    idempotent: true,
+    signal,
+    onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+  });
+  return { name, type, uri };
+}
+
+export function eraseOutgoing() {
+  if (folder().exists) folder().delete();
+}

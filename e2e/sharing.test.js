@@ -1,0 +1,235 @@
+import { readFile } from 'node:fs/promises';
+import { composeKey } from '#core';
+import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
+import { giveCertificate } from '../testing/authority.js';
+import { readPdf } from '../testing/readPdf.js';
+import { readIndex, readZip } from '../testing/readZip.js';
+import { sampleXmlBytes } from '../testing/sampleXml.js';
+import { button, DESKTOP, sharedFile, shown, tab } from './support/browser.js';
+import { cachedFiles, waitForCache } from './support/cache.js';
+import { card, longPress } from './support/list.js';
+import { setUpPanel } from './support/panel.js';
+
+const panel = setUpPanel();
+const PDF_ROUTE = /\/documents\/[\w-]+\/pdf$/;
+
+// The sandbox limits how often one key is asked about, whoever asks.
+let lastCode = 0;
+
+/** A company with an authorized NF-e for each number, and a device that shows them. */
+async function openWith(numbers, { items = 2, ...options } = {}) {
+  const account = await signUpWithCompany(panel.url);
+  await giveCertificate(account);
+  const add = async number => {
+    const xml = sampleXmlBytes(composeKey({ number, code: ++lastCode }), {
+      items,
+      recipientCnpj: account.company.cnpj,
+    });
+    const [{ id }] = (
+      await succeeded(account.api.upload(`/companies/${account.company.id}/files`, xml))
+    ).results;
+    return { ...(await succeeded(account.api.post(`/documents/${id}/consult`))), xml };
+  };
+  const documents = [];
+  for (const number of numbers) documents.push(await add(number));
+  return { ...(await panel.open({ account, ...options })), account, documents, add };
+}
+
+async function downloaded(page, act) {
+  const [download] = await Promise.all([page.waitForEvent('download'), act()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/** Waits until the viewer has drawn a page with ink on it. */
+const drawnPage = page =>
+  page.waitForFunction(() => {
+    const canvas = document.querySelector('[role=document] canvas');
+    return canvas
+      ?.getContext('2d')
+      .getImageData(0, 0, canvas.width, canvas.height)
+      .data.some((value, at) => at % 4 === 0 && value < 60);
+  });
+
+async function select(page, [first, ...others]) {
+  await longPress(card(page, first));
+  for (const number of others) await card(page, number).click();
+  await button(page, 'Share').click();
+}
+
+test('Acceptance check 12: Share opens the share sheet with the PDF attached', async () => {
+  const { page, documents } = await openWith([48213]);
+  await card(page, 48213).click();
+  await button(page, 'Share PDF').click();
+  const file = await sharedFile(page);
+  expect(file).toMatchObject({
+    name: 'NF-e 48213 Metalurgica Exemplo (sandbox).pdf',
+    type: 'application/pdf',
+  });
+  expect((await readPdf(file.bytes)).text).toMatch(/DANFE[^]*Produto de teste 2/);
+
+  await button(page, 'Share XML').click();
+  expect((await sharedFile(page, 1)).bytes).toEqual(documents[0].xml);
+});
+
+test('a browser with no share sheet downloads the PDF, and says so', async () => {
+  const { page } = await openWith([1], { shareSheet: false });
+  await card(page, 1).click();
+  const { name, bytes } = await downloaded(page, () => button(page, 'Share PDF').click());
+  await shown(page, /so it was downloaded/);
+  expect(name).toBe('NF-e 1 Metalurgica Exemplo (sandbox).pdf');
+  expect((await downloaded(page, () => button(page, 'Download').click())).bytes).toEqual(bytes);
+});
+
+test('offline, a PDF that was fetched ahead views, zooms, prints and shares', async () => {
+  const { page, context } = await openWith([2], { items: 90 });
+  await waitForCache(page, 2);
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(entry => /bundlers/.test(entry.name)),
+  );
+  while (!page.workers().some(worker => worker.url().includes('pdfjs')))
+    await page.waitForTimeout(50);
+  await page.waitForTimeout(1000);
+  await context.setOffline(true);
+
+  await card(page, 2).click();
+  await button(page, 'View PDF').click();
+  await drawnPage(page);
+  await shown(page, /Page 1 of [2-9]/);
+  const viewer = page.getByRole('document', { name: 'PDF of NF-e Nº 2' });
+  await button(page, 'Zoom in').click();
+  expect(await viewer.evaluate(pages => pages.scrollWidth / pages.clientWidth)).toBeGreaterThan(
+    1.3,
+  );
+  await viewer.evaluate(pages => pages.scrollTo(0, pages.scrollHeight));
+  await shown(page, /Page (\d) of \1/);
+
+  await button(page, 'Share').click();
+  const { bytes } = await sharedFile(page);
+  await page.evaluate(() => {
+    const printing = frame => ({
+      print: async () => (window.printed = (await (await fetch(frame.src)).blob()).size),
+    });
+    Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
+      get() {
+        return printing(this);
+      },
+    });
+  });
+  await button(page, 'Print').click();
+  expect(await (await page.waitForFunction(() => window.printed)).jsonValue()).toBe(bytes.length);
+});
+
+test('a download that is cut is not cached, and a PDF that the device lacks says why', async () => {
+  const { page, context, add } = await openWith([]);
+  await shown(page, '0 documents');
+  await context.route(PDF_ROUTE, async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.body()).subarray(0, 900),
+      headers: response.headers(),
+    });
+  });
+  await add(3);
+  await card(page, 3).getByText('Authorized').click();
+  await button(page, 'Share PDF').click();
+  await shown(page, 'Not saved on this device yet. Connect to get it');
+  expect((await cachedFiles(page)).filter(name => name.includes('_pdf_'))).toEqual([]);
+
+  await context.unroute(PDF_ROUTE);
+  await button(page, 'Share PDF').click();
+  expect((await readPdf((await sharedFile(page)).bytes)).text).toContain('DANFE');
+});
+
+test('the cached copy is replaced when the document is cancelled, and erased at sign-out', async () => {
+  const {
+    page,
+    context,
+    account,
+    documents: [{ id, accessKey }],
+  } = await openWith([4]);
+  await waitForCache(page, 2);
+  panel.server.services.sandbox.cancel(accessKey);
+  const { pdfVersion } = await succeeded(account.api.post(`/documents/${id}/consult`));
+  while (!(await cachedFiles(page)).some(name => name.endsWith(pdfVersion)))
+    await page.waitForTimeout(50);
+  expect(await cachedFiles(page)).toHaveLength(2);
+
+  await context.setOffline(true);
+  await card(page, 4).click();
+  await button(page, 'Share PDF').click();
+  const { name, bytes } = await sharedFile(page);
+  expect(name).toContain('cancelado');
+  expect((await readPdf(bytes)).text).toMatch(/CANCELAD/);
+
+  await context.setOffline(false);
+  await button(page, 'Back').click();
+  await tab(page, 'Settings').click();
+  await button(page, /Sign out/).click();
+  await waitForCache(page, 0);
+});
+
+test('offline, several documents go as one PDF, in the order of the list', async () => {
+  const { page, context } = await openWith([11, 12, 13]);
+  await waitForCache(page, 6);
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(entry => /bundlers/.test(entry.name)),
+  );
+  await context.setOffline(true);
+  await select(page, [11, 13, 12]);
+  await button(page, /One PDF/).click();
+  await shown(page, '3 of 3 included');
+  await button(page.getByRole('dialog'), 'Share').click();
+  const { pages } = await readPdf((await sharedFile(page)).bytes);
+  expect(pages.map(text => Number(/000\.000\.0(\d\d)/.exec(text.text ?? text)[1]))).toEqual([
+    13, 12, 11,
+  ]);
+});
+
+test('the ZIP has PDFs, XMLs and an index, and says which document was left out and why', async () => {
+  const { page, account, documents } = await openWith([21, 22]);
+  await account.capture(composeKey({ number: 23 }));
+  await select(page, [23, 22, 21]);
+  await button(page, /ZIP for accounting/).click();
+  for (const text of ['2 of 3 included', 'NF-e Nº 23 · PDF', 'Available after authorization'])
+    await shown(page, text);
+  expect(await page.evaluate(() => window.sharedFiles.length)).toBe(0);
+
+  const zip = readZip((await downloaded(page, () => button(page, 'Save to files').click())).bytes);
+  const index = readIndex(zip);
+  expect(index.map(row => [row.Número, row.PDF])).toEqual([
+    ['23', 'FALTA'],
+    ['22', 'Completo'],
+    ['21', 'Completo'],
+  ]);
+  expect(Buffer.from(zip[index[2]['Arquivo XML']])).toEqual(documents[0].xml);
+});
+
+test('putting a file together can be cancelled', async () => {
+  const { page, context, add } = await openWith([]);
+  await shown(page, '0 documents');
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await context.route(PDF_ROUTE, route => held.then(() => route.continue()));
+  await add(31);
+  await card(page, 31).getByText('Authorized').waitFor();
+  await select(page, [31]);
+  await button(page, /One PDF/).click();
+  await button(page, 'Cancel').click();
+  release();
+  await waitForCache(page, 2);
+  await button(page, /One PDF/).waitFor();
+  expect(await page.evaluate(() => window.sharedFiles.length)).toBe(0);
+});
+
+test('a month goes to the accountant from Settings', async () => {
+  const { page, account } = await openWith([41, 42], { viewport: DESKTOP });
+  await account.capture(composeKey({ number: 43, issueMonth: '2026-12' }));
+  await shown(page, '3 documents');
+  await tab(page, 'Settings').click();
+  await button(page, /Export for accounting/).click();
+  await shown(page, '1 document · 1 without XML');
+  const { name, bytes } = await downloaded(page, () => button(page, /01\/2027/).click());
+  expect(name).toBe('Documentos Comercio Demo 2027-01 (sandbox).zip');
+  expect(readIndex(readZip(bytes)).map(row => row.Número)).toEqual(['41', '42']);
+});
