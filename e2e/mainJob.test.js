@@ -1,9 +1,10 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
 import sharp from 'sharp';
 import { composeKey } from '#core';
 import { signUpWithCompany } from '../testing/apiClient.js';
 import { giveCertificate } from '../testing/authority.js';
 import { corpusManifest, describeWithOutsideFiles, readOutside } from '../testing/outsideFiles.js';
-import { pagePicture, scanPdf } from '../testing/readPdf.js';
+import { scanPdf } from '../testing/readPdf.js';
 import { sampleXmlBytes } from '../testing/sampleXml.js';
 import { printXml } from '../server/src/printing/index.js';
 import { button, sharedFile, shown } from './support/browser.js';
@@ -14,8 +15,13 @@ const panel = setUpPanel();
 
 /** The top right of a DANFE, as a camera held over its barcode sees it. */
 async function closeUp(pdf) {
-  const picture = sharp(await pagePicture(pdf, { width: 2400 }));
-  return picture.extract({ left: 1120, top: 0, width: 1280, height: 720 }).png().toBuffer();
+  const file = await (await PDFiumLibrary.init()).loadDocument(Uint8Array.from(pdf));
+  const { data, width, height } = await file.getPage(0).render({ scale: 4, render: 'bitmap' });
+  const picture = sharp(Buffer.from(data), { raw: { width, height, channels: 4 } });
+  return picture
+    .extract({ left: width - 1280, top: 0, width: 1280, height: 720 })
+    .png()
+    .toBuffer();
 }
 
 /** From the paper to the share sheet, by taps alone. Gives the shared PDF, read back. */

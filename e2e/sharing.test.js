@@ -181,9 +181,7 @@ test('offline, several documents go as one PDF, in the order of the list', async
   await shown(page, '3 of 3 included');
   await button(page.getByRole('dialog'), 'Share').click();
   const { pages } = await readPdf((await sharedFile(page)).bytes);
-  expect(pages.map(text => Number(/000\.000\.0(\d\d)/.exec(text.text ?? text)[1]))).toEqual([
-    13, 12, 11,
-  ]);
+  expect(pages.map(({ text }) => Number(/000\.000\.0(\d\d)/.exec(text)[1]))).toEqual([13, 12, 11]);
 });
 
 test('the ZIP has PDFs, XMLs and an index, and says which document was left out and why', async () => {
