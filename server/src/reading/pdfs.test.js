@@ -137,6 +137,14 @@ describe('the pages of each document', () => {
     expect(await pagesIn(danfe(OWN, 'Folha 1/2'), prose, prose)).toEqual([[OWN, [0, 1]]]);
   });
 
+  test('a form that lacks its later sheets does not swallow the documents after it', async () => {
+    const pages = [danfe(OWN, 'Folha 1/3'), danfe(OTHER, 'Folha 1/2'), danfe(OTHER, 'Folha 2/2')];
+    expect(await pagesIn(...pages)).toEqual([
+      [OWN, [0]],
+      [OTHER, [1, 2]],
+    ]);
+  });
+
   test('a till receipt runs from its title to its key', async () => {
     const title = { lines: ['Documento Auxiliar da Nota Fiscal de Consumidor Eletrônica'] };
     const end = {

@@ -53,13 +53,29 @@ async function lookAgain(pdf, index, page, hasTime) {
   if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(picture, hasTime));
 }
 
-/** Reads every page's text, and then draws only the pages whose text left a doubt. */
+/** Where the first and last sheets of a long form bear one key, those between them need no reading. */
+function readTexts(pdf) {
+  const pages = [];
+  const pageAt = index => (pages[index] ??= readPageText(pdf.textOf(index)));
+  for (let index = 0; index < pdf.pageCount; index++) {
+    const first = pageAt(index);
+    const end = index + first.sheetsLeft;
+    if (!first.sure || end <= index + 1 || end >= pdf.pageCount) continue;
+    const last = pageAt(end);
+    if (!last.sure || last.keys[0] !== first.keys[0] || last.sheetsLeft !== 0) continue;
+    pages.fill(last, index + 1, end);
+  }
+  return pages;
+}
+
+/** Reads the text, and then draws only the pages whose text left a doubt. */
 export const readPdf = (bytes, hasTime) =>
   withPdf(bytes, async pdf => {
-    const pages = Array.from({ length: pdf.pageCount }, (_, index) => {
-      const page = readPageText(pdf.textOf(index));
-      return { ...page, texts: [], verdict: printedVerdict(page) };
-    });
+    const pages = readTexts(pdf).map(page => ({
+      ...page,
+      texts: [],
+      verdict: printedVerdict(page),
+    }));
     const doubtful = [...pages.entries()].filter(
       ([, page]) => !page.sure && page.role !== 'foreign',
     );

@@ -35,8 +35,10 @@ const textsOf = codes => codes.filter(code => code.isValid).map(code => code.tex
 
 /** The texts of the Code 128 barcodes and QR codes in a picture. */
 export async function scanPicture(picture) {
-  const stock = await zxing(picture, { formats: ['Code128', 'QRCode'] });
-  return [...textsOf(stock), ...(await readBarcodes(picture))];
+  const own = await readBarcodes(picture);
+  // zxing's search for bars is slow, and seldom adds to ours.
+  const options = own.length ? { tryRotate: false } : { formats: ['Code128', 'QRCode'] };
+  return [...own, ...textsOf(await zxing(picture, options))];
 }
 
 async function* secondLooks(picture) {
