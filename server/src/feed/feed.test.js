@@ -3,11 +3,12 @@ import path from 'node:path';
 import { composeKey } from '#core';
 import { succeeded } from '../../../testing/apiClient.js';
 import { passTime, useAuthority } from '../../../testing/authority.js';
+import { describeWithOutsideFiles, readOutside } from '../../../testing/outsideFiles.js';
 import { sampleXml } from '../../../testing/sampleXml.js';
 import { certificateOf, identityOf } from '../certificates/store.js';
 import { receiveItem } from '../consultation/verdicts.js';
 import { HOUR, MINUTE } from '../jobs/pacing.js';
-import { readDistributedItem } from '../sefaz/replies.js';
+import { readDistributedItem, readDistributionReply } from '../sefaz/replies.js';
 
 const world = useAuthority();
 const NFE_FEED = 'NFeDistribuicaoDFe';
@@ -33,6 +34,13 @@ const documentsOf = async ({ api, company }) =>
   (await succeeded(api.get(`/companies/${company.id}/documents?limit=100`))).items;
 const companyOf = async ({ api }) => (await api.get('/companies')).body.items[0];
 const answersTo = account => account.calls('Distribuicao').map(call => call.cStat);
+
+function file({ company }, items) {
+  const { services } = world.server;
+  return services.db.transaction().execute(async db => {
+    for (const item of items) await receiveItem({ ...services, db, company }, item);
+  });
+}
 
 // A feed left on would take the faults that the next test asks for.
 afterEach(() =>
@@ -89,17 +97,13 @@ test('a scanned CT-e gets its XML from the feed, and a deleted one stays deleted
 
 test("events on the company's own sales, and notices of passage, create no document", async () => {
   const account = await world.open();
-  const { services } = world.server;
   const sale = composeKey({ number: 1, issuerCnpj: account.company.cnpj });
   const items = [
     `<procEventoNFe><evento><infEvento><chNFe>${sale}</chNFe><tpEvento>210200</tpEvento></infEvento></evento></procEventoNFe>`,
     `<resEvento><chNFe>${composeKey({ number: 9001 })}</chNFe><tpEvento>610500</tpEvento></resEvento>`,
     `<resEvento><chNFe>${composeKey({ number: 9002 })}</chNFe><tpEvento>110111</tpEvento></resEvento>`,
   ].map(xml => readDistributedItem('nfe', Buffer.from(xml)));
-  await services.db.transaction().execute(async db => {
-    for (const item of items)
-      await receiveItem({ ...services, db, company: account.company }, item);
-  });
+  await file(account, items);
   expect(await documentsOf(account)).toMatchObject([{ number: 9002, status: 'cancelled' }]);
 });
 
@@ -185,5 +189,25 @@ test('an account whose certificate the authority never accepted does not keep th
   expect(await companyOf(stranger)).toMatchObject({
     receiveAutomatically: false,
     feedNotice: 'feed_held_elsewhere',
+  });
+});
+
+describeWithOutsideFiles('a lot recorded from the real service', () => {
+  test('is filed with its summary and its whole NF-e', async () => {
+    const account = await world.open({ certificate: false });
+    const xml = readOutside('authority/replies/nfe-dist-138-mixed-lot.xml').toString();
+    const { items } = readDistributionReply('nfe', xml);
+    await file(account, items);
+    const documents = await documentsOf(account);
+    for (const kind of ['summary', 'document']) {
+      const { accessKey, protocol } = items.find(item => item.kind === kind);
+      expect(documents.find(document => document.accessKey === accessKey)).toMatchObject({
+        status: 'authorized',
+        protocol,
+        issuerName: expect.any(String),
+        totalCents: expect.any(Number),
+        ...(kind === 'document' && { pdfKind: 'full', xmlCheck: 'verified' }),
+      });
+    }
   });
 });

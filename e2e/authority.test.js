@@ -1,0 +1,186 @@
+import { generateCnpj } from '@brazilian-utils/brazilian-utils/generate-cnpj';
+import { composeKey, formatDay, formatTaxId, groupKey } from '#core';
+import { makeTestCertificate } from '../sandbox/src/index.js';
+import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
+import { giveCertificate } from '../testing/authority.js';
+import { scanPdf } from '../testing/readPdf.js';
+import { sampleXml } from '../testing/sampleXml.js';
+import { button, sharedFile, shown } from './support/browser.js';
+import { cameraVideo } from './support/camera.js';
+import { setUpPanel } from './support/panel.js';
+
+const panel = setUpPanel();
+const DAY_MS = 86_400_000;
+
+let lastNumber = 0;
+const nextKey = model => composeKey({ model, number: ++lastNumber });
+const sandbox = () => panel.server.services.sandbox;
+const choice = (page, name) => page.getByRole('radio', { name: new RegExp(`^\\W*${name}`) });
+const eventsSentBy = ({ company }) =>
+  sandbox().calls.filter(call => call.cnpj === company.cnpj && call.service.includes('Evento'));
+
+async function newAccount({ certificate = true } = {}) {
+  const account = await signUpWithCompany(panel.url, { cnpj: generateCnpj() });
+  if (certificate) await giveCertificate(account);
+  return account;
+}
+
+/** Opens the detail of a document of a new account, consulted beforehand if `authorized`. */
+async function openDetail({ model, authorized, certificate, ...device } = {}) {
+  const account = await newAccount({ certificate });
+  const { id, accessKey } = await account.capture(nextKey(model));
+  if (authorized) await succeeded(account.api.post(`/documents/${id}/consult`));
+  const opened = await panel.open({ account, path: `/panel/document/${accessKey}`, ...device });
+  await shown(opened.page, authorized ? 'Authorized' : 'Pending');
+  return { ...opened, account, stored: () => succeeded(account.api.get(`/documents/${id}`)) };
+}
+
+test('Acceptance check 6: Consult authorizes a pending NF-e, shows its protocol and enables View PDF', async () => {
+  const { page, stored } = await openDetail();
+  await shown(page, 'Available after authorization');
+  expect(await button(page, 'View PDF').isDisabled()).toBe(true);
+  await button(page, 'Consult').click();
+  await shown(page, 'Authorized');
+  await shown(page, (await stored()).protocol);
+  expect(await button(page, 'View PDF').isEnabled()).toBe(true);
+});
+
+test('Acceptance check 7: "Operation not performed" is blocked with a 10-character justification', async () => {
+  const { page, account, stored } = await openDetail({ authorized: true });
+  await button(page, 'Manifest').click();
+  await choice(page, 'Confirm operation').waitFor();
+  expect(await page.getByRole('radio', { checked: true }).count()).toBe(0);
+  expect(await button(page, 'Submit').isDisabled()).toBe(true);
+
+  await choice(page, 'Operation not performed').click();
+  await page.getByLabel('Justification').fill('Não chegou');
+  await button(page, 'Submit').click();
+  await shown(page, 'The justification needs at least 15 characters');
+  expect((await stored()).events).toEqual([]);
+  expect(eventsSentBy(account)).toEqual([]);
+
+  await button(page, 'Close').click();
+  await button(page, 'Keep writing').click();
+  await page.getByLabel('Justification').fill('Não chegou à nossa doca');
+  await button(page, 'Submit').click();
+  await shown(page, 'Not performed');
+  expect(await button(page, 'Manifest').count()).toBe(0);
+});
+
+test('Acceptance check 8: a disagreement on a CT-e is accepted and marks it disputed, and an NF-e offers none', async () => {
+  const { page, account, stored } = await openDetail({ model: '57', authorized: true });
+  expect(await button(page, 'Manifest').count()).toBe(0);
+  await button(page, 'Disagreement').click();
+  await page.getByLabel('Justification').fill('Frete cobrado acima do contratado');
+  await button(page, 'Submit').click();
+  await shown(page, 'Disputed');
+  await shown(page, 'Accepted');
+  await shown(page, new RegExp(account.email));
+  expect(await stored()).toMatchObject({ disputed: true, events: [{ state: 'accepted' }] });
+
+  const nfe = await openDetail({ authorized: true });
+  await button(nfe.page, 'Manifest').waitFor();
+  expect(await button(nfe.page, 'Disagreement').count()).toBe(0);
+});
+
+test('Acceptance check 11: Consult with no certificate prompts to upload one, and works once it is there', async () => {
+  const { page, account, stored } = await openDetail({ certificate: false });
+  await button(page, 'Consult').click();
+  await shown(page, 'Upload a digital certificate in Settings');
+  await button(page, 'Open certificate settings').click();
+
+  const { cnpj } = account.company;
+  const { pfx, password } = await makeTestCertificate({
+    cnpj,
+    validUntil: Date.now() + 20 * DAY_MS,
+  });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, /Choose the certificate file/).click(),
+  ]);
+  await chooser.setFiles({ name: 'a1.pfx', mimeType: 'application/x-pkcs12', buffer: pfx });
+  await page.getByLabel('Certificate password').fill('not this one');
+  await button(page, 'Upload certificate').click();
+  await shown(page, 'Wrong password for this certificate');
+  await page.getByLabel('Certificate password').fill(password);
+  await button(page, 'Upload certificate').click();
+  await shown(page, /expires in 20 days/);
+  await shown(page, formatTaxId(cnpj));
+  const [{ certificate }] = (await succeeded(account.api.get('/companies'))).items;
+  await shown(page, formatDay(certificate.validUntil));
+  expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(
+    password,
+  );
+
+  expect((await stored()).status).toBe('pending');
+  await button(page, 'Back').click();
+  await button(page, 'Consult').click();
+  await shown(page, 'Authorized');
+});
+
+test('Scan, Consult, Aware yields the full DANFE with no file imported', async () => {
+  const account = await newAccount();
+  const xml = sampleXml(nextKey(), { recipientCnpj: account.company.cnpj, items: 3 });
+  const key = sandbox().load(xml, { authorizedAt: Date.now() });
+  const { page } = await panel.open({ account, camera: await cameraVideo([key]) });
+  await button(page, 'Scan').click();
+  await button(page, 'Save').click();
+  await button(page, 'Consult').click();
+  await shown(page, 'Metalúrgica Exemplo Ltda');
+  await button(page, 'Manifest').click();
+  await choice(page, 'Aware of operation').click();
+  await button(page, 'Submit').click();
+  await shown(page, /The PDF is the full DANFE/);
+
+  await button(page, 'Share PDF').click();
+  const { text, barcodes } = await scanPdf((await sharedFile(page)).bytes);
+  for (const printed of ['DANFE', 'Produto de teste 3', '370,35', groupKey(key)]) {
+    expect(text).toContain(printed);
+  }
+  expect(barcodes).toContain(key);
+});
+
+test('an event made offline shows as queued, not as registered, until the authority accepts it', async () => {
+  const { page, context } = await openDetail({ authorized: true });
+  await context.setOffline(true);
+  await button(page, 'Manifest').click();
+  await choice(page, 'Confirm operation').click();
+  await button(page, 'Submit').click();
+  await shown(page, 'Queued');
+  expect(await page.getByText(/^(Confirmed|Accepted)$/).count()).toBe(0);
+  await context.setOffline(false);
+  await shown(page, 'Confirmed');
+  await shown(page, 'Accepted');
+});
+
+test('a block shows until when the document waits, and an outage keeps the last verdict in sight', async () => {
+  const { page, stored } = await openDetail({ authorized: true, timezoneId: 'UTC' });
+  sandbox().fault({ service: 'NFeConsultaProtocolo4', kind: 'down', times: 3 });
+  await button(page, 'Consult').click();
+  await shown(page, /Last answer: Authorized/);
+  expect(await button(page, 'View PDF').isEnabled()).toBe(true);
+
+  sandbox().fault({ service: 'NFeConsultaProtocolo4', kind: 'reply', cStat: 656 });
+  await button(page, 'Consult').click();
+  const notice = await shown(page, /waiting until/);
+  expect(await notice.textContent()).toContain((await stored()).waitingUntil.slice(11, 16));
+});
+
+test('with a test certificate and automatic receiving on, a CT-e that nobody scanned appears', async () => {
+  const account = await newAccount({ certificate: false });
+  const xml = sampleXml(nextKey('57'), {
+    recipientCnpj: account.company.cnpj,
+    issuerName: 'Transportes Rio Doce',
+  });
+  sandbox().load(xml, { authorizedAt: Date.now() });
+  const { page } = await panel.open({ account, path: '/panel/receiving' });
+  await button(page, 'Open certificate settings').click();
+  await button(page, 'Use a test certificate').click();
+  await shown(page, 'Valid until');
+  await button(page, 'Back').click();
+  const name = /Receive documents automatically/;
+  await page.getByRole('switch', { name, checked: false }).click();
+  await page.getByRole('switch', { name, checked: true }).waitFor();
+  await button(page, 'Back').click();
+  await shown(page, 'Transportes Rio Doce');
+});
