@@ -39,7 +39,7 @@ export const strings = {
     failed: ['Failed', 'Falhou'],
     rejected: ['Rejected', 'Recusado'],
   },
-  document: ['{{model}} no. {{number}}', '{{model}} nº {{number}}'],
+  document: ['{{model}} Nº {{number}}', '{{model}} Nº {{number}}'],
   formerCompany: ['A company that you have left', 'Uma empresa da qual você saiu'],
   heldHint: [
     'Goes after the earlier work on this document.',
