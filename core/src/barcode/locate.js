@@ -40,6 +40,7 @@ export function createTiles({ width, height }, step) {
     cos2: perTile(),
     sin2: perTile(),
     alignment: perTile(),
+    density: perTile(),
   };
 }
 
@@ -77,6 +78,7 @@ export function measureTileRow({ data, width }, tiles, row) {
     tiles.cos2[tile] = cos2;
     tiles.sin2[tile] = (2 * xy) / aligned;
     tiles.alignment[tile] = aligned / energy;
+    tiles.density[tile] = density;
   }
 }
 
@@ -85,6 +87,17 @@ function reachOf(cos2, sin2) {
   const angle = Math.atan2(sin2, cos2) / 2;
   const [x, y] = [Math.round(2 * Math.cos(angle)), Math.round(2 * Math.sin(angle))];
   return [1, 0, -1, 0, 0, 1, 0, -1, x, y, -x, -y];
+}
+
+/** A crisp ruled line passes for sparse bars, but has none beside it. Left in, it joins patches up. */
+function markRuledLines({ columns, cos2, alignment, density }) {
+  const marks = new Uint8Array(alignment.length);
+  for (let tile = 0; tile < marks.length; tile++) {
+    if (density[tile] === 0 || density[tile] >= LEAST_DENSITY) continue;
+    const across = cos2[tile] > 0 ? 1 : columns;
+    if (!(Math.min(alignment[tile - across], alignment[tile + across]) > 0.95)) marks[tile] = 1;
+  }
+  return marks;
 }
 
 function growPatch(tiles, seed, taken) {
@@ -166,7 +179,7 @@ function describePatch({ columns, size, step, alignment }, { members, facing }) 
 /** The patches of measured tiles that could be barcodes, the most promising first. */
 export function findPatches(tiles) {
   const { alignment } = tiles;
-  const taken = new Uint8Array(alignment.length);
+  const taken = markRuledLines(tiles);
   const patches = [];
   for (const seedAlignment of [0.92, 0.75]) {
     for (let tile = 0; tile < alignment.length; tile++) {

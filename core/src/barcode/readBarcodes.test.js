@@ -77,7 +77,7 @@ describe('the still reader', () => {
       rowOf,
     );
     const withGoodRows = count => {
-      const rows = Array.from({ length: 193 }, (_, y) => (y >= 50 && y < 50 + count ? good : bad));
+      const rows = Array.from({ length: 193 }, (_, y) => (y < count ? good : bad));
       return readBarcodes({ data: Uint8Array.from(rows.flat()), width: good.length, height: 193 });
     };
     expect(await withGoodRows(21)).toEqual([]);

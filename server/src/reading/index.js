@@ -1,7 +1,8 @@
 import { Refusal } from '#core';
 import { kindOfFile } from './fileKind.js';
 
-const WORKERS = 2;
+/** A worker with a large picture holds about 130 MB; a second would take the server past 400 MB. */
+const WORKERS = 1;
 const IDLE_MS = 20_000;
 
 /** Both count from the call, so that an answer comes before the app gives up at 15 s. */
@@ -22,7 +23,7 @@ async function startPool() {
   });
 }
 
-/** Reads PDFs and images in worker threads, which start with the first file and end when idle. */
+/** Reads PDFs and images in a worker thread, which starts with the first file and ends when idle. */
 export function createReader({ waitMs = WAIT_MS, totalMs = TOTAL_MS } = {}) {
   let pool;
 
