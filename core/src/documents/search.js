@@ -4,9 +4,9 @@ import { foldForSearch } from '../formats.js';
  * The text that search terms are looked for in. A space marks each place where a short number may
  * start: the key, its last group, the issuer's CNPJ, the document's number and the issuer's name.
  */
-export function searchTextOf({ accessKey, number, issuerName }, fold = foldForSearch) {
+export function searchTextOf({ accessKey, number, issuerName }) {
   const key = accessKey.toLowerCase();
-  return ` ${key} ${key.slice(-4)} ${key.slice(6, 11)} ${number} ${fold(issuerName ?? '')}`;
+  return ` ${key} ${key.slice(-4)} ${key.slice(6, 11)} ${number} ${foldForSearch(issuerName ?? '')}`;
 }
 
 /** What a document's search text must all contain. Terms hold only a-z, digits and that space. */
@@ -19,19 +19,29 @@ export function searchTerms(query = '') {
   return terms.filter(Boolean);
 }
 
-const searchTexts = new WeakMap();
 const foldedNames = new Map();
 
 // Folding is the slow part of a first search, and a company has few issuers for its documents.
 function foldName(name) {
-  if (!foldedNames.has(name)) foldedNames.set(name, foldForSearch(name));
-  return foldedNames.get(name);
+  let folded = foldedNames.get(name);
+  if (folded === undefined) foldedNames.set(name, (folded = foldForSearch(name)));
+  return folded;
 }
 
-function rememberedSearchText(document) {
-  let text = searchTexts.get(document);
-  if (!text) searchTexts.set(document, (text = searchTextOf(document, foldName)));
-  return text;
+/** As if the term were looked for in `searchTextOf`, without building that text for every document. */
+function termTest(term) {
+  const text = term.trim();
+  const upper = text.toUpperCase();
+  if (text === term) {
+    return ({ accessKey, issuerName }) =>
+      accessKey.includes(upper) || foldName(issuerName ?? '').includes(text);
+  }
+  return ({ accessKey, number, issuerName }) =>
+    accessKey.startsWith(text) ||
+    accessKey.startsWith(text, 40) ||
+    accessKey.startsWith(text, 6) ||
+    String(number).startsWith(text) ||
+    foldName(issuerName ?? '').startsWith(text);
 }
 
 /** Until a document's day is known, it is within any range that touches its month. */
@@ -48,7 +58,7 @@ export function filterDocuments(
   documents,
   { type, status, manifestation, bookmarked, q, from, to },
 ) {
-  const terms = searchTerms(q);
+  const tests = searchTerms(q).map(termTest);
   return documents.filter(
     document =>
       (!type || document.model === type) &&
@@ -56,6 +66,6 @@ export function filterDocuments(
       (!manifestation || document.manifestation === manifestation) &&
       (!bookmarked || document.bookmarked) &&
       (!(from || to) || isWithin(document, from, to)) &&
-      terms.every(term => rememberedSearchText(document).includes(term)),
+      tests.every(passes => passes(document)),
   );
 }

@@ -111,9 +111,10 @@ test('the API and the device choose the same documents for any filters', async (
     item.accessKey,
     String(item.number),
     item.issuerCnpj,
+    item.accessKey.slice(-4),
   ];
   const q = fc
-    .tuple(one(items.flatMap(texts)), fc.nat(50))
+    .tuple(one(items.flatMap(texts)), fc.oneof(fc.nat(6), fc.nat(50)))
     .map(([text, end]) => text.slice(0, end));
   const sometimes = value => fc.oneof({ arbitrary: fc.constant(''), weight: 2 }, value);
   const filters = {
