@@ -86,6 +86,9 @@ export function createScanStream() {
       return scan;
     },
 
+    /** When the camera last saw a key, new or not. */
+    lastKeyAt: () => lastKey.at,
+
     /** For a key that could not be taken just now: its next sighting is news again. */
     forget: key => inView.delete(key),
   };

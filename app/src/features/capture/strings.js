@@ -10,7 +10,6 @@ export const strings = {
     read: ['Access key read', 'Chave de acesso lida'],
     opening: ['Opening the document', 'Abrindo o documento'],
     next: ['Scan next', 'Ler próximo'],
-    type: ['Type the key', 'Digitar a chave'],
     close: ['Close the camera', 'Fechar a câmera'],
     torch: ['Torch', 'Lanterna'],
     zoom: ['Zoom', 'Zoom'],

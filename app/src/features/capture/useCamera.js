@@ -6,7 +6,7 @@ import * as storage from '../../platform/storage';
 const ZOOM_SETTING = 'scanner/zoom';
 
 /** At 20 cm, where every phone can focus, this about fills the guide with a DANFE's barcode. */
-const FIRST_ZOOM = 1.5;
+const FIRST_ZOOM = 2;
 
 /** The camera's controls, and whether it should be running at all. */
 export function useCamera() {

@@ -17,24 +17,20 @@ export function useReading({ onCapture, give, heldKey }) {
   const [stream] = useState(createScanStream);
   const [stalled, setStalled] = useState(false);
   const [progress, setProgress] = useState(null);
-  const lastKeyAt = useRef(0);
   const photo = useRef(null);
 
   useEffect(() => {
-    lastKeyAt.current = Date.now();
-    const timer = setInterval(
-      () => setStalled(Date.now() - lastKeyAt.current > PHOTO_AFTER_MS),
-      500,
-    );
+    const openedAt = Date.now();
+    const isStalled = () => Date.now() - Math.max(openedAt, stream.lastKeyAt()) > PHOTO_AFTER_MS;
+    const timer = setInterval(() => setStalled(isStalled()), 500);
     return () => {
       clearInterval(timer);
       photo.current?.abort();
     };
-  }, []);
+  }, [stream]);
 
   function take(scan, source) {
     if (!scan.ok) return give(scan.half ? 'info' : 'bad', describeError(scan));
-    lastKeyAt.current = Date.now();
     onCapture(captureOf(scan, source), { quiet: scan.quiet });
   }
 

@@ -5,7 +5,7 @@ import { Icon, IconButton, Text, Touchable, useGoBack } from '../../../component
 import { selectCompany } from '../../../store/slices/session';
 import { sizes, useTheme } from '../../../theme';
 
-const ZOOMS = [1, 1.5, 2, 3];
+const ZOOMS = [1, 2, 3];
 
 /** The bar over the camera. It names the company, since that is where each read will go. */
 export function CameraBar({ title, torch, onTorch, style }) {
@@ -62,7 +62,7 @@ export function CameraButton({ icon, label, on = false, ...props }) {
 }
 
 export function ZoomChoice({ zoom, onChange }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('capture.camera.zoom')} style={styles.zooms}>
       {ZOOMS.map(each => (
@@ -71,7 +71,7 @@ export function ZoomChoice({ zoom, onChange }) {
           role="radio"
           aria-checked={each === zoom}
           on={each === zoom}
-          label={`${each.toLocaleString(i18n.language)}×`}
+          label={`${each}×`}
           onPress={() => onChange(each)}
         />
       ))}

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notice, ProgressBar, Text } from '../../../components';
+import { Column, MenuRow, Notice, ProgressBar, Text } from '../../../components';
 import { CameraPreview } from '../../../platform/CameraPreview';
 import { HandheldScanner } from '../../../platform/HandheldScanner';
 import { FixedPalette, sizes, useTheme } from '../../../theme';
@@ -45,15 +45,18 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
   const foot = beside || (camera.problem && !hasPanel) ? insets.bottom : size;
   return (
     <View style={[styles.stage, { backgroundColor: colors.page }]}>
-      <CameraPreview
-        key={camera.attempt}
-        ref={preview}
-        active={camera.active}
-        torch={camera.torch}
-        zoom={camera.zoom}
-        onCode={onCode}
-        onStatus={camera.setStatus}
-      />
+      {/* The picture ends at the panel, so that its centre, where the camera focuses, is in the guide. */}
+      <View style={[StyleSheet.absoluteFill, !beside && { bottom: size - sizes.sheetRadius }]}>
+        <CameraPreview
+          key={camera.attempt}
+          ref={preview}
+          active={camera.active}
+          torch={camera.torch}
+          zoom={camera.zoom}
+          onCode={onCode}
+          onStatus={camera.setStatus}
+        />
+      </View>
       {camera.active && (
         <>
           <KeepAwake />
@@ -76,7 +79,7 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
         </View>
       ) : (
         <View
-          style={[styles.fill, styles.aim, { paddingBottom: foot + 8, marginLeft: insets.left }]}
+          style={[styles.fill, styles.aim, { paddingBottom: foot + 4, marginLeft: insets.left }]}
         >
           <View
             testID="guide"
@@ -109,20 +112,27 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
                 onPress={() => readPhoto(preview.current.takePhoto)}
               />
             )}
-            {beside && ways}
+            {beside &&
+              ways?.map(({ icon, title: label, onPress }) => (
+                <CameraButton key={icon} icon={icon} label={label} onPress={onPress} />
+              ))}
           </View>
         </View>
       )}
-      {!beside && ways && (
-        <View style={[styles.controls, styles.ways, { bottom: insets.bottom + sizes.gutter }]}>
-          {ways}
+      {!beside && ways && !camera.problem && (
+        <View style={[styles.ways, { height: size, backgroundColor: colors.page }]}>
+          <Column>
+            {ways.map(way => (
+              <MenuRow key={way.icon} {...way} />
+            ))}
+          </Column>
         </View>
       )}
     </View>
   );
 }
 
-/** The camera with its guide and controls, `ways` as further buttons, and a `panel` for the reads. */
+/** The camera with its guide and controls, `ways` to other screens, and a `panel` for the reads. */
 export function CameraStage({ panel, ...stage }) {
   const colors = useTheme();
   const { beside, size } = usePanelPlace();
@@ -188,5 +198,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
-  ways: { position: 'absolute', left: sizes.gutter, right: sizes.gutter },
+  ways: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 6,
+    borderTopLeftRadius: sizes.sheetRadius,
+    borderTopRightRadius: sizes.sheetRadius,
+  },
 });

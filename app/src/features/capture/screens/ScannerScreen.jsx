@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { describeError } from '../../../i18n/describeError';
 import { selectDocument } from '../../../store/slices/documents';
-import { CameraButton } from '../components/CameraControls';
 import { CameraStage } from '../components/CameraStage';
 import { ReadPanel } from '../components/ReadPanel';
 import { addToTray, selectRead, selectUnsavedCount } from '../tray';
@@ -51,20 +50,20 @@ export function ScannerScreen() {
     setShown(null);
   }
 
-  const ways = (
-    <>
-      <CameraButton
-        icon="keyboard-o"
-        label={t('capture.camera.type')}
-        onPress={() => navigation.navigate('ManualKey')}
-      />
-      <CameraButton
-        icon={unsaved ? 'inbox' : 'clone'}
-        label={unsaved ? t('capture.tray.open', { count: unsaved }) : t('capture.batch.name')}
-        onPress={() => navigation.dispatch(StackActions.replace('BatchScan'))}
-      />
-    </>
-  );
+  const ways = [
+    {
+      icon: unsaved ? 'inbox' : 'clone',
+      title: unsaved ? t('capture.tray.open', { count: unsaved }) : t('capture.batch.name'),
+      hint: unsaved ? t('capture.tray.unsaved', { count: unsaved }) : t('capture.batch.hint'),
+      onPress: () => navigation.dispatch(StackActions.replace('BatchScan')),
+    },
+    {
+      icon: 'keyboard-o',
+      title: t('capture.manual.name'),
+      hint: t('capture.manual.hint'),
+      onPress: () => navigation.navigate('ManualKey'),
+    },
+  ];
 
   return (
     <CameraStage
@@ -74,7 +73,7 @@ export function ScannerScreen() {
       give={give}
       heldKey={shown?.read.id}
       onCapture={onCapture}
-      ways={!shown && ways}
+      ways={shown ? null : ways}
       panel={
         shown && (
           <ReadPanel
