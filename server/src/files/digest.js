@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { DOMParser } from '@xmldom/xmldom';
 import { C14nCanonicalization, findAncestorNs } from 'xml-crypto';
-import { decodeXml, parseXml } from '../xml/tree.js';
+import { parseDom } from '../xml/dom.js';
+import { parseXml } from '../xml/tree.js';
 import { contentNodes } from './readXml.js';
 
 const XMLNS = /^xmlns(:|$)/;
@@ -18,10 +18,15 @@ function tidyCopy(owner, node, namespace) {
   return element;
 }
 
-const digestOf = (element, ancestorNamespaces = []) =>
-  createHash('sha1')
-    .update(new C14nCanonicalization().process(element, { ancestorNamespaces }))
-    .digest('base64');
+function digestOf(element, ancestorNamespaces = []) {
+  try {
+    const canonical = new C14nCanonicalization().process(element, { ancestorNamespaces });
+    return createHash('sha1').update(canonical).digest('base64');
+  } catch {
+    // What has no canonical form, such as an undeclared prefix, cannot have been signed.
+    return 'none';
+  }
+}
 
 /**
  * The digests that the issuer's signature would hold for this content: as saved, and with its
@@ -29,7 +34,7 @@ const digestOf = (element, ancestorNamespaces = []) =>
  */
 export function digestsOf(bytes) {
   const [content] = contentNodes(parseXml(bytes));
-  const owner = new DOMParser().parseFromString(decodeXml(bytes).trimStart(), 'text/xml');
+  const owner = parseDom(bytes);
   const { parentNode: saved } = Array.from(owner.getElementsByTagNameNS('*', 'ide')).find(
     ide => ide.parentNode.localName === content.name,
   );

@@ -7,9 +7,12 @@ import {
   describeWithOutsideFiles,
   readOutside,
 } from '../../../testing/outsideFiles.js';
+import { readPdf } from '../../../testing/readPdf.js';
+import { pdfOf } from '../../../testing/samplePdfs.js';
 import { sampleXml, sampleXmlBytes } from '../../../testing/sampleXml.js';
 import { startTestServer } from '../../../testing/server.js';
 import { changeDocument, findDocument } from '../documents/records.js';
+import { printXml } from '../printing/index.js';
 import { attachXml, refreshContent } from './attach.js';
 import { readFile } from './store.js';
 
@@ -94,6 +97,21 @@ test('a lot gives each of its documents', async () => {
     `<lote>${keys.map(key => withoutDeclaration(sampleXml(key))).join('')}</lote>`,
   );
   expect(results.map(result => result.accessKey)).toEqual(keys);
+});
+
+test('a PDF is kept with each of its documents that the user chose, and gives way to the XML', async () => {
+  const keys = [1, 2, 3].map(number => composeKey({ model: '59', number }));
+  const pdf = await pdfOf(...(await Promise.all(keys.map(key => printXml(sampleXmlBytes(key))))));
+  const results = await importAll(pdf, { accessKeys: keys.slice(1).join(',') });
+  expect(results.map(result => result.accessKey)).toEqual(keys.slice(1));
+  expect(await documentOf(results[0])).toMatchObject({ source: 'pdf', pdfKind: 'imported' });
+
+  const { pages } = await readPdf(
+    await succeeded(account.api.get(`/documents/${results[0].id}/pdf`)),
+  );
+  expect(pages).toHaveLength(1);
+  expect(pages[0].text.replaceAll(' ', '')).toContain(keys[1]);
+  expect(await imported(sampleXmlBytes(keys[1]))).toMatchObject({ pdfKind: 'full' });
 });
 
 test('a ZIP reports on each file, and a bad one does not stop the rest', async () => {

@@ -1,7 +1,8 @@
-import { DOMParser, XMLSerializer } from '@xmldom/xmldom';
+import { XMLSerializer } from '@xmldom/xmldom';
 import { checkKey, parseCents, Refusal } from '#core';
 import { readDocument } from '../printing/reading/document.js';
-import { child, decodeXml, descendant, parseXml, textAt } from '../xml/tree.js';
+import { parseDom } from '../xml/dom.js';
+import { child, descendant, parseXml, textAt } from '../xml/tree.js';
 import { readEvent } from './readEvent.js';
 
 const CONTENT_NAMES = ['infNFe', 'infCte', 'infCFe'];
@@ -121,7 +122,7 @@ export function readXml(bytes) {
 
 /** The documents of a lot, each as an XML of its own with its protocol where it has one. */
 export function splitLot(bytes) {
-  const lot = new DOMParser().parseFromString(decodeXml(bytes).trimStart(), 'text/xml');
+  const lot = parseDom(bytes);
   return Array.from(lot.getElementsByTagNameNS('*', 'ide'))
     .filter(ide => CONTENT_NAMES.includes(ide.parentNode.localName))
     .map(ide => {

@@ -8,7 +8,7 @@ import { onceOnly } from './idempotency.js';
 const readJson = promisify(express.json({ limit: '100kb' }));
 const readUpload = promisify(
   multer({
-    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 4096 },
+    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 65_536 },
     defParamCharset: 'utf8',
   }).single('file'),
 );
