@@ -1,6 +1,7 @@
 import { Refusal } from '#core';
 import { userOfToken } from '../accounts/sessions.js';
 import { checkDeviceScope } from '../sync/deviceScope.js';
+import { isRepeat } from './idempotency.js';
 
 /** The company with the user's `role` in it. To anyone else it does not exist. */
 export async function companyForMember(db, userId, companyId) {
@@ -34,8 +35,11 @@ export async function authorize(services, route, request) {
   if (route.access === 'user') return { user };
 
   const { companyId, documentId } = request.params;
+  // An event whose reply was lost must not look refused because the document was deleted since.
+  const evenDeleted =
+    route.evenDeleted || (documentId && (await isRepeat(services.db, user, request)));
   const subject = documentId
-    ? await documentForMember(services.db, user.id, documentId, route)
+    ? await documentForMember(services.db, user.id, documentId, { evenDeleted })
     : { company: await companyForMember(services.db, user.id, companyId) };
   if (route.access !== 'member' && subject.company.role !== 'admin')
     throw new Refusal('admin_only');

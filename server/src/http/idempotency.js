@@ -40,6 +40,20 @@ async function claim({ db, clock, user, company }, key, request) {
 /** Makes sure that a request still on its way with this key does nothing. False if it has been served. */
 export const retireKey = (call, key) => claim(call, key, RETIRED);
 
+const targetOf = request => `${request.method} ${request.path}`;
+
+/** Whether this very write has been served, and so will only get its reply again. */
+export async function isRepeat(db, user, request) {
+  const key = request.get('idempotency-key');
+  if (!key) return false;
+  const earlier = await db
+    .selectFrom('idempotentReplies')
+    .select('key')
+    .where(eb => eb.and({ userId: user.id, key, request: targetOf(request) }))
+    .executeTakeFirst();
+  return Boolean(earlier);
+}
+
 /**
  * Runs a write once for each Idempotency-Key. The key is claimed and its reply kept in the write's
  * own transaction, so a repeat either sees the reply or finds that nothing happened.
@@ -50,7 +64,7 @@ export async function onceOnly({ db, clock, user, company, request, response }, 
   if (key.length > 200)
     throw new Refusal('invalid_request', { reason: 'Idempotency-Key is over 200 characters' });
 
-  const target = `${request.method} ${request.path}`;
+  const target = targetOf(request);
   const mine = eb => eb.and({ userId: user.id, key });
 
   if (!(await claim({ db, clock, user, company }, key, target))) {

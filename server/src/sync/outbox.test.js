@@ -124,6 +124,19 @@ test('work still leaves when the server fails to list changes', async () => {
   expect([device.operations(), device.documents()]).toMatchObject([[], [{ syncState: 'synced' }]]);
 });
 
+test('an event whose reply was lost is not shown as rejected after a colleague deletes the document', async () => {
+  const { id } = await account.capture(first);
+  await device.sync();
+  const queued = await device.dispatch(app.queueEvents([first], aware));
+  faults.inject({ method: 'POST', loseReply: true });
+  await finish();
+  await account.api.delete(`/documents/${id}`);
+  clock.advance(30_000);
+  await finish();
+  expect(device.operations()).toEqual([]);
+  expect(await device.dispatch(app.awaitOutcomes(queued))).toMatchObject([{ ok: true }]);
+});
+
 test('a double tap saves once', async () => {
   expect(await Promise.all([capture(first, first), capture(first)])).toEqual([
     { saved: [first], alreadyHeld: [] },
