@@ -6,7 +6,7 @@ import { danfe } from './forms/danfe.js';
 import { danfeNfce } from './forms/danfeNfce.js';
 import { sampleCodesSheet } from './forms/sampleCodes.js';
 import { summarySheet } from './forms/summary.js';
-import { markedPages } from './imported.js';
+import { markedPages } from './imported/markedPages.js';
 import { readDocument } from './reading/document.js';
 
 /*

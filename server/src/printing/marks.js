@@ -1,8 +1,8 @@
 import { framed, gap, prose, stack } from './layout/blocks.js';
 
 // Pale enough that black text and bars stay readable over them, in colour or in grey.
-const RED = [1, 0.8, 0.8];
-const GREY = [0.86, 0.86, 0.86];
+const RED = [1, 0.83, 0.83];
+const GREY = [0.88, 0.88, 0.88];
 const BANNER_RED = [1, 0.88, 0.88];
 const BANNER_GREY = [0.93, 0.93, 0.93];
 

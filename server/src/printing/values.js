@@ -58,5 +58,5 @@ export const named = (name, value) => (value ? `${name}: ${value}` : '');
 /** The name of a code, or the code itself when the list lacks it. */
 export const nameOf = (names, code = '') => (Object.hasOwn(names, code) ? names[code] : code);
 
-/** The schemas forbid line breaks in free text, so issuers write a semicolon for one. */
-export const freeText = (text = '') => text.replace(/;(?!;)/g, ';\n');
+/** The schemas forbid line breaks, so issuers write a semicolon, with no space after it, for one. */
+export const freeText = (text = '') => text.replace(/^;+/, '').replace(/;(?![; ])/g, ';\n');

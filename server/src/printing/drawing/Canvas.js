@@ -68,13 +68,15 @@ export class Canvas {
 
   /** Large pale lines along the diagonal, beneath everything else. */
   watermark(lines) {
-    const angle = Math.min(Math.atan2(this.height, this.width), 1);
+    // On a till roll the mark stays near the top, clear of the QR.
+    const height = Math.min(this.height, this.width * 1.6);
+    const angle = Math.atan2(height, this.width);
     const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-    const length = Math.min(this.width / cos, this.height / sin) * (0.8 - 0.05 * lines.length);
+    const length = Math.hypot(this.width, height) * (0.68 - 0.04 * lines.length);
     const sizes = lines.map(({ text }) => Math.min(length / widthOf(text, 1, true), length / 7));
     const turn = [cos, sin, -sin, cos].map(each => each.toFixed(4)).join(' ');
     let baseline = sizes.reduce((sum, size) => sum + size, 0) * 0.65;
-    this.#background += `q ${turn} ${this.#point(this.width / 2, this.height / 2)} cm\n`;
+    this.#background += `q ${turn} ${this.#point(this.width / 2, height * 0.55)} cm\n`;
     lines.forEach(({ text, color }, i) => {
       baseline -= sizes[i];
       const origin = `${tenths(-widthOf(text, sizes[i], true) / 2)} ${tenths(baseline)}`;

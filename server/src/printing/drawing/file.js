@@ -5,7 +5,7 @@ import { BOLD, REGULAR } from './text.js';
 /** A PDF with no dates in it, so that the same input gives the same bytes. */
 export async function newPdf(title) {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  if (title) pdf.setTitle(title, { showInWindowTitleBar: true });
+  pdf.setTitle(title, { showInWindowTitleBar: true });
   pdf.setLanguage('pt-BR');
   return pdf;
 }

@@ -81,7 +81,10 @@ export function chargesSection({ charges, totals }) {
     { title: 'NOME', least: 84 },
     { title: 'VALOR', least: 50, align: 'right' },
   ];
-  const entries = charges.map(each => [each.xNome ?? '', decimal(each.vComp)]);
+  const entries = charges.map(each => [
+    joined(' ', each.xNome, each.leg && `(item ${each.leg})`),
+    decimal(each.vComp),
+  ]);
   const total = (title, value) => field(title, amount(value), 110, { bold: true, align: 'right' });
   return section(
     'COMPONENTES DO VALOR DA PRESTAÇÃO DO SERVIÇO',
@@ -162,7 +165,7 @@ function citedTable(entries, options) {
   ];
   const rows = entries.map(([kind, text, each]) => [
     kind,
-    each.key ? groupKey(each.key) : text,
+    joined('\n', each.key && groupKey(each.key), text),
     citedNumber(each),
   ]);
   return tableAcross(2, columns, rows, WIDTH, options);

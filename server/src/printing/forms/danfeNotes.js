@@ -1,5 +1,5 @@
 import { groupKey } from '#core';
-import { decimal, freeText, isNonZero, joined, named, taxId } from '../values.js';
+import { decimal, freeText, isNonZero, joined, named, nameOf, taxId } from '../values.js';
 import { paymentName } from './payments.js';
 
 const REFERENCES = {
@@ -29,7 +29,7 @@ function referenceLine({ kind, key, nNF, serie, CNPJ, CPF, nECF, nCOO }) {
     nECF && `ECF ${nECF}`,
     nCOO && `COO ${nCOO}`,
   );
-  return named(REFERENCES[kind] ?? 'Documento referenciado', groupKey(key) || onPaper);
+  return named(nameOf(REFERENCES, kind), groupKey(key) || onPaper);
 }
 
 /** The issuer's own text, then what the XML holds that has no box on the form. */

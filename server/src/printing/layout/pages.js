@@ -38,10 +38,8 @@ export function paginate({ paper, stub, header, body, firstFoot, footer, waterma
   }
   return contents.map((content, i) => {
     const room = paper.trimmed ? content.height : roomOn(paper, footer);
-    const page = new Canvas(
-      paper.width,
-      Math.round((paper.height - roomOn(paper, footer) + room) * 100) / 100,
-    );
+    const unused = roomOn(paper, footer) - room;
+    const page = new Canvas(paper.width, paper.height - Math.floor(unused));
     page.sheet = `${i + 1}/${contents.length}`;
     page.isAlone = contents.length === 1;
     if (watermarks.length > 0) page.watermark(watermarks);

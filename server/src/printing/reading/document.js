@@ -1,6 +1,6 @@
 import { Refusal } from '#core';
 import { child, parseXml } from '../../xml/tree.js';
-import { authorityMoment, joined, moment, nameOf, named } from '../values.js';
+import { authorityMoment, joined, moment, named } from '../values.js';
 import { readCoupon } from './coupon.js';
 import { readInvoice } from './invoice.js';
 import { NOBODY, readParty, texts } from './nodes.js';
@@ -76,7 +76,7 @@ export function readDocument(xml, marks) {
     issuer: readParty(child(info, 'emit')) ?? NOBODY,
     isTest: ide.tpAmb === '2',
     emissionType: ide.tpEmis,
-    contingency: ide.tpEmis in CONTINGENCIES ? nameOf(CONTINGENCIES, ide.tpEmis) : null,
+    contingency: CONTINGENCIES[Number(ide.tpEmis)],
     contingencyNote: joined(
       '. ',
       named('Entrada em contingência', moment(ide.dhCont)),

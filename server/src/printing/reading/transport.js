@@ -18,7 +18,7 @@ function readPayer(info) {
   const ide = child(info, 'ide');
   const own = child(info, 'toma') ?? child(ide, 'toma4') ?? child(ide, 'toma04');
   const role = texts(own ?? child(ide, 'toma3') ?? child(ide, 'toma03')).toma;
-  return { payerRole: role, payer: readParty(own ?? child(info, ROLES[role] ?? 'toma')) };
+  return { payerRole: role, payer: readParty(own ?? child(info, ROLES[Number(role)] ?? 'toma')) };
 }
 
 /** The documents of the cargo, which layouts before 2.00 kept under the sender. */
@@ -109,7 +109,12 @@ export function readTransport(info, parent) {
     measures: allTexts(normal, 'infCarga/infQ'),
     service: { ...texts(normal, 'infServico'), ...texts(normal, 'infServico/infQ') },
     legs: children(info, 'det').map(each => ({ ...texts(each), position: each.attributes.nItem })),
-    charges: [...allTexts(info, 'vPrest/Comp'), ...allTexts(info, 'det/Comp')],
+    charges: [
+      ...allTexts(info, 'vPrest/Comp'),
+      ...children(info, 'det').flatMap(leg =>
+        allTexts(leg, 'Comp').map(each => ({ ...each, leg: leg.attributes.nItem })),
+      ),
+    ],
     totals,
     total: totals.vTPrest,
     icms: variant(taxes, 'ICMS'),

@@ -1,0 +1,63 @@
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { Refusal } from '#core';
+import { Canvas } from '../drawing/Canvas.js';
+import { addStream, embedFonts, newPdf, savePdf } from '../drawing/file.js';
+import { A4 } from '../layout/pages.js';
+import { pageMarks } from '../marks.js';
+import { addOperators, reduceToContent } from './content.js';
+import { viewOf, written } from './geometry.js';
+
+const MARGIN = 12;
+
+/** Shrinks the page's content just enough to clear a band for the notices, and stamps them. */
+function stamp(pdf, page, marks, fonts) {
+  const view = viewOf(page);
+  // Scans are often saved at one point to a pixel, so the marks are scaled with the page.
+  const shortSide = Math.min(view.width, view.height);
+  const zoom = Math.max(shortSide / A4.width, Math.min(shortSide / 200, 1));
+  const canvas = new Canvas(view.width / zoom, view.height / zoom);
+  const { banners, footer, watermarks } = pageMarks(marks, {}, canvas.width - 2 * MARGIN);
+  const [above, below] = [banners, footer].map(({ height }) => height && height + MARGIN);
+  if (above + below === 0) return;
+  if (watermarks.length > 0) canvas.watermark(watermarks);
+  banners.draw(canvas, MARGIN, MARGIN, banners.height);
+  footer.draw(canvas, MARGIN, canvas.height - below, footer.height);
+
+  const { context } = pdf;
+  const overlay = addStream(pdf, Buffer.concat([Buffer.from('/Tint gs\n'), canvas.toBytes()]), {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [0, 0, canvas.width, canvas.height],
+    Matrix: [zoom, 0, 0, zoom, 0, 0],
+    // Darkening only: the mark shows on a scan's white, and what is black stays black.
+    Resources: { Font: fonts, ExtGState: { Tint: { BM: 'Multiply' } } },
+  });
+  const scale = Math.max(1 - (above + below) / canvas.height, 0.5);
+  const shrink = [scale, 0, 0, scale, (view.width * (1 - scale)) / 2, below * zoom];
+  addOperators(
+    page.node,
+    `q ${written(shrink)} cm ${written(view.upright)} cm ${written(view.clip)} re W n\n`,
+    `\nQ ${page.node.newXObject('Marks', overlay)} Do\n`,
+  );
+  for (const box of ['MediaBox', 'CropBox']) {
+    page.node.set(PDFName.of(box), context.obj([0, 0, view.width, view.height]));
+  }
+  page.node.set(PDFName.of('Rotate'), context.obj(0));
+}
+
+export async function markedPages(bytes, indexes, marks) {
+  try {
+    // The empty password opens a file that has only an owner's password.
+    const source = await PDFDocument.load(bytes, { password: '', updateMetadata: false });
+    const wanted = [...new Set(indexes)];
+    for (const index of wanted) reduceToContent(source.getPage(index));
+    // The file's own title may name another of its documents.
+    const pdf = await newPdf('Documento fiscal');
+    const fonts = embedFonts(pdf);
+    for (const page of await pdf.copyPages(source, wanted))
+      stamp(pdf, pdf.addPage(page), marks, fonts);
+    return await savePdf(pdf);
+  } catch (error) {
+    throw new Refusal(/password/i.test(error.message) ? 'pdf_locked' : 'pdf_broken');
+  }
+}
