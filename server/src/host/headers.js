@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
 import helmet from 'helmet';
 
 const SELF = "'self'";
@@ -28,3 +30,7 @@ export const securityHeaders = () =>
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+
+/** Brotli's usual window costs megabytes for each reply in flight; this one is 128 kB. */
+export const compressReplies = () =>
+  compression({ brotli: { params: { [constants.BROTLI_PARAM_LGWIN]: 17 } } });

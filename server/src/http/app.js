@@ -1,7 +1,6 @@
-import compression from 'compression';
 import express from 'express';
 import { Refusal } from '#core';
-import { securityHeaders } from '../host/headers.js';
+import { compressReplies, securityHeaders } from '../host/headers.js';
 import { panelRouter } from '../panel.js';
 import { routes } from '../routes.js';
 import { errorHandler } from './errorHandler.js';
@@ -9,7 +8,7 @@ import { mountRoute } from './mountRoute.js';
 
 export function createApp(services) {
   const app = express().disable('x-powered-by').disable('etag');
-  app.set('trust proxy', services.settings.TRUST_PROXY).use(securityHeaders(), compression());
+  app.set('trust proxy', services.settings.TRUST_PROXY).use(securityHeaders(), compressReplies());
   for (const route of routes) mountRoute(app, route, services);
   app.use(panelRouter());
   app.use(() => {
