@@ -10,6 +10,7 @@ import { followOtherTab, leave, refreshSession, startSession } from './session';
 
 /** How soon a phone that stays open at the dock hears of a new certificate or role. */
 const REFRESH_MS = 60_000;
+const SESSION_VERSION = 1;
 
 /** Saves what the app needs to open offline, whenever it changes. */
 function mirrorToDisk({ getState, dispatch }) {
@@ -21,7 +22,8 @@ function mirrorToDisk({ getState, dispatch }) {
     const { user, server, companies, companyId } = session;
     if (before.user && before.user.id !== user?.id) dispatch(remote.util.resetApiState());
     // On a full disk the last copy stays, and the outbox tells the user about the space.
-    if (user) storage.write({ session: { user, server, companies, companyId } }).catch(() => {});
+    const stored = { version: SESSION_VERSION, user, server, companies, companyId };
+    if (user) storage.write({ session: stored }).catch(() => {});
   };
 }
 

@@ -5,6 +5,8 @@ import { selectScope } from '../../store/scope';
 import { deviceDataErased } from '../../store/slices/documents';
 
 const NOTHING = {};
+/** Stored with each item, so that a later release knows what to convert. */
+const VERSION = 1;
 
 /** One user's work for one company, or null. */
 export function selectPlace(state) {
@@ -65,7 +67,7 @@ export function createKeptList(name) {
     /** Shows the item at once, and resolves when it is on disk. */
     put: (place, item) => dispatch => {
       dispatch(actions.changed({ place, item }));
-      return storage.write({ [storedName(place, item.id)]: item });
+      return storage.write({ [storedName(place, item.id)]: { ...item, version: VERSION } });
     },
     remove: (place, ids) => dispatch => {
       dispatch(actions.removed({ place, ids }));
