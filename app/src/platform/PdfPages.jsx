@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import Pdf from 'react-native-pdf';
 import { onDisk } from './handOver';
 
@@ -7,8 +7,21 @@ export const prepareViewer = async () => {};
 
 const FIT_WIDTH = 0;
 
+/** Always a local file: the library's own downloads would carry no token, and trust any certificate. */
+function sourceOf(file) {
+  try {
+    return { source: { uri: onDisk(file).uri } };
+  } catch (failure) {
+    return { failure };
+  }
+}
+
 export function PdfPages({ file, zoom, label, background, onPage, onError }) {
-  const source = useMemo(() => ({ uri: onDisk(file).uri }), [file]);
+  const { source, failure } = useMemo(() => sourceOf(file), [file]);
+  useEffect(() => {
+    if (failure) onError(failure);
+  }, [failure, onError]);
+  if (failure) return null;
   return (
     <Pdf
       accessibilityLabel={label}

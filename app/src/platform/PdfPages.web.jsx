@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 const VENDOR = '/vendor/pdfjs';
 const GAP = 12;
@@ -117,12 +117,25 @@ export function PdfPages({ file, zoom, label, background, onPage, onError }) {
     };
   }, [file]);
 
-  function tellPage({ currentTarget: { scrollTop, scrollHeight, clientHeight } }) {
+  // Zooming keeps in view what was at the top of the window, in its middle.
+  const anchor = useRef({ across: 0.5, down: 0 });
+  useLayoutEffect(() => {
+    const view = scroller.current;
+    const { across, down } = anchor.current;
+    view.scrollTo(across * view.scrollWidth - view.clientWidth / 2, down * view.scrollHeight);
+  }, [zoom]);
+
+  function scrolled({ currentTarget: view }) {
+    const { scrollTop, scrollHeight, clientHeight } = view;
+    anchor.current = {
+      across: (view.scrollLeft + view.clientWidth / 2) / view.scrollWidth,
+      down: scrollTop / scrollHeight,
+    };
+    // The line that counts moves down the window as it scrolls, so the first and last pages get it too.
     const share = scrollTop / Math.max(1, scrollHeight - clientHeight);
-    onPage({
-      page: 1 + Math.round(Math.min(1, Math.max(0, share)) * (pages.length - 1)),
-      pages: pages.length,
-    });
+    const line = view.getBoundingClientRect().top + share * clientHeight;
+    const begun = [...view.children].filter(page => page.getBoundingClientRect().top <= line);
+    onPage({ page: Math.max(1, begun.length), pages: pages.length });
   }
 
   const widthOf = page =>
@@ -133,7 +146,7 @@ export function PdfPages({ file, zoom, label, background, onPage, onError }) {
       role="document"
       aria-label={label}
       tabIndex={0}
-      onScroll={tellPage}
+      onScroll={scrolled}
       style={{ flex: '1 1 0', overflow: 'auto', scrollbarGutter: 'stable', background }}
     >
       {room > 0 &&

@@ -1,10 +1,11 @@
+import { Refusal } from '@taxdocs/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 /*
  * A file is `{ name, type }` with its `bytes`, or its `uri` if it is on disk. Each action resolves
- * to what the user should be told, "saved" or "downloaded", or to nothing: the system does not say
+ * to what the user should be told, such as "saved", or to nothing: the system does not say
  * whether a shared file was sent.
  */
 
@@ -18,22 +19,31 @@ const KEPT_MS = 24 * 3_600_000;
 
 const folder = () => new Directory(Paths.cache, 'outgoing');
 
-/** The app that receives a file may read it much later, so only yesterday's are cleared. */
+let handedOver = 0;
+
+/**
+ * The app that receives a file may read it much later, and two documents can have one name. So each
+ * file gets a folder of its own, named after the time, and only yesterday's are cleared.
+ */
 function outgoing(name) {
-  folder().create({ idempotent: true });
-  for (const file of folder().list()) {
-    if (file.lastModified < Date.now() - KEPT_MS) file.delete();
+  const own = new Directory(folder(), `${Date.now()}-${handedOver++}`);
+  own.create({ intermediates: true });
+  for (const other of folder().list()) {
+    if (parseInt(other.name, 10) < Date.now() - KEPT_MS) other.delete();
   }
-  return new File(folder(), name);
+  return new File(own, name);
 }
 
 /** The file on disk, under the name that the receiver will see. */
 export function onDisk({ name, bytes, uri }) {
   if (uri) return new File(uri);
-  const file = outgoing(name);
-  file.create({ overwrite: true });
-  file.write(bytes);
-  return file;
+  try {
+    const file = outgoing(name);
+    file.write(bytes);
+    return file;
+  } catch {
+    throw new Refusal('storage_failed');
+  }
 }
 
 function unlessDismissed(error) {
@@ -64,7 +74,7 @@ export async function saveFile(file) {
   let source = onDisk(file);
   if (name !== file.name) {
     const renamed = outgoing(name);
-    await source.copy(renamed, { overwrite: true });
+    await source.copy(renamed);
     source = renamed;
   }
   await source.copy(chosen);
@@ -73,12 +83,18 @@ export async function saveFile(file) {
 
 /** Streams a large file to disk, and gives it ready to share or save. */
 export async function downloadLarge({ url, name, type }, { signal, onBytes }) {
-  const { uri } = await File.downloadFileAsync(url, outgoing(name), {
-    idempotent: true,
-    signal,
-    onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
-  });
-  return { name, type, uri };
+  const file = outgoing(name);
+  try {
+    await File.downloadFileAsync(url, file, {
+      signal,
+      onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+    });
+    return { name, type, uri: file.uri };
+  } catch {
+    // Android leaves behind the part that it had written.
+    if (file.exists) file.delete();
+    throw new Refusal('download_failed');
+  }
 }
 
 export function eraseOutgoing() {

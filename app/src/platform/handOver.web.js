@@ -15,12 +15,15 @@ export async function saveFile(file) {
 export async function shareFile(file) {
   const content = { files: [asFile(file)] };
   if (navigator.canShare?.(content)) {
+    const tapExpired = navigator.userActivation?.isActive === false;
     try {
       await navigator.share(content);
       return undefined;
     } catch (error) {
-      // The user closed the sheet, or one is open. Otherwise the browser refuses this file's type.
+      // The user closed the sheet, or one is open.
       if (error.name === 'AbortError' || error.name === 'InvalidStateError') return undefined;
+      // The file took too long for the tap to count. Otherwise the browser refuses its type.
+      if (tapExpired) return 'tapAgain';
     }
   }
   await saveFile(file);

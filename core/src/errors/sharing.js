@@ -16,6 +16,11 @@ export const sharingErrors = {
     'O documento mudou depois que o PDF foi salvo neste aparelho. Conecte-se para baixar o atual',
   ],
   pdf_damaged: [422, 'This PDF could not be read', 'Não foi possível ler este PDF'],
+  download_failed: [
+    503,
+    'The download did not finish. Check your connection and the free space on this device',
+    'O download não terminou. Verifique sua conexão e o espaço livre neste aparelho',
+  ],
   nothing_to_export: [404, 'No documents in this period', 'Nenhum documento neste período'],
   export_link_expired: [
     410,

@@ -1,6 +1,8 @@
 import { listCached, readCached, removeCached, writeCached } from '../../platform/fileCache';
 
 export const CACHE_BYTES = 200 * 1024 * 1024;
+/** Most files are a few kB, and a phone lists them one by one at each start. */
+export const CACHE_FILES = 3000;
 
 // A copy is named scope_company_key_extension_version, so a changed document never finds its old one.
 const stemOf = ({ scope, companyId, accessKey, extension }) =>
@@ -40,7 +42,8 @@ export async function saveCopy(place, version, bytes) {
   const held = await entries();
   const oldestFirst = [...held.values()].sort((a, b) => a.savedAt - b.savedAt);
   const evicted = [];
-  for (let size = sizeOf(oldestFirst) + bytes.length; size > CACHE_BYTES && oldestFirst.length;) {
+  let size = sizeOf(oldestFirst) + bytes.length;
+  while (oldestFirst.length && (size > CACHE_BYTES || oldestFirst.length >= CACHE_FILES)) {
     size -= oldestFirst[0].size;
     evicted.push(oldestFirst.shift().name);
   }
@@ -49,14 +52,15 @@ export async function saveCopy(place, version, bytes) {
   held.set(name, { name, size: bytes.length, savedAt: Date.now() });
 }
 
-export const cacheSize = async () => sizeOf([...(await entries()).values()]);
-
-/** What is held for a company, as `{ accessKey, extension, version }`. */
+/** What is held for a company, as `{ accessKey, extension, version, size }`. */
 export async function copiesOf({ scope, companyId }) {
-  return [...(await entries()).keys()]
-    .filter(name => name.startsWith(`${scope}_${companyId}_`))
-    .map(name => name.split('_'))
-    .map(([, , accessKey, extension, version]) => ({ accessKey, extension, version }));
+  const prefix = `${scope}_${companyId}_`;
+  return [...(await entries()).values()]
+    .filter(({ name }) => name.startsWith(prefix))
+    .map(({ name, size }) => {
+      const [accessKey, extension, version] = name.slice(prefix.length).split('_');
+      return { accessKey, extension, version, size };
+    });
 }
 
 /** From the store's own listing, which has what other tabs saved too. */

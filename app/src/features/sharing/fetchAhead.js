@@ -9,25 +9,25 @@ import {
 } from '../../store/slices/documents';
 import { selectOnline } from '../../store/slices/outbox';
 import { prepareBundling } from './bundle';
-import { CACHE_BYTES, cacheSize, copiesOf, eraseCopies, removeCopies } from './cache';
+import { CACHE_BYTES, copiesOf, eraseCopies, removeCopies } from './cache';
 import { loadBytes, selectShelf, versionOf } from './files';
 
 const RECENT = 50;
 const BOOKMARKED = 500;
 const SETTLE_MS = 400;
-/** Fetching ahead stops here, so that it never pushes out a PDF that the user opened. */
-const AHEAD_BYTES = CACHE_BYTES * 0.75;
+/** Recent and bookmarked files may take this much, which leaves the rest to those the user opened. */
+const AHEAD_BYTES = CACHE_BYTES / 2;
 
 /** The files worth having that the device lacks. Copies of changed documents come first. */
 async function missingFiles(state) {
   const shelf = selectShelf(state);
   const outdated = [];
-  const current = new Set();
-  for (const { accessKey, extension, version } of await copiesOf(shelf)) {
+  const current = new Map();
+  for (const { accessKey, extension, version, size } of await copiesOf(shelf)) {
     const document = selectDocument(state, accessKey);
     const wanted = document && versionOf(document, extension);
     if (!wanted) await removeCopies({ ...shelf, accessKey, extension });
-    else if (wanted === version) current.add(accessKey + extension);
+    else if (wanted === version) current.set(accessKey + extension, size);
     else outdated.push({ document, extension, replaces: true });
   }
 
@@ -39,11 +39,13 @@ async function missingFiles(state) {
   // The XML too, so that the ZIP for accounting is whole offline.
   const ahead = ['pdf', 'xml']
     .flatMap(extension => [...likely].map(document => ({ document, extension })))
-    .filter(
-      ({ document, extension }) =>
-        versionOf(document, extension) && !current.has(document.accessKey + extension),
-    );
-  return { missing: [...outdated, ...ahead], hasPdfs: printable.length > 0 };
+    .filter(({ document, extension }) => versionOf(document, extension));
+  const sizeHeld = ({ document, extension }) => current.get(document.accessKey + extension) ?? 0;
+  return {
+    missing: [...outdated, ...ahead.filter(file => !sizeHeld(file))],
+    heldBytes: ahead.reduce((sum, file) => sum + sizeHeld(file), 0),
+    hasPdfs: printable.length > 0,
+  };
 }
 
 async function fetchAhead(_, { cancelActiveListeners, delay, pause, dispatch, getState }) {
@@ -52,12 +54,13 @@ async function fetchAhead(_, { cancelActiveListeners, delay, pause, dispatch, ge
   const state = getState();
   if (!selectDocumentsLoaded(state) || !selectOnline(state) || state.session.expired) return;
 
-  const { missing, hasPdfs } = await pause(missingFiles(state));
+  const { missing, heldBytes, hasPdfs } = await pause(missingFiles(state));
+  let room = AHEAD_BYTES - heldBytes;
   for (const { document, extension, replaces } of missing) {
-    if (!replaces && (await pause(cacheSize())) >= AHEAD_BYTES) break;
+    if (!replaces && room <= 0) break;
     const failure = await pause(
       dispatch(loadBytes(document, extension)).then(
-        () => null,
+        bytes => void (room -= bytes.length),
         error => error,
       ),
     );

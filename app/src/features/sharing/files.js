@@ -2,7 +2,7 @@ import { documentFileName, FILE_TYPES, Refusal } from '@taxdocs/core';
 import { selectScope, syncNow } from '../../store/slices/documents';
 import { selectOnline } from '../../store/slices/outbox';
 import { downloadFile } from './api/files';
-import { hasAnyCopy, readCopy, saveCopy } from './cache';
+import { hasAnyCopy, readCopy, removeCopies, saveCopy } from './cache';
 
 export const versionOf = (document, extension) =>
   extension === 'pdf' ? document.pdfVersion : document.xmlVersion;
@@ -13,7 +13,7 @@ export const selectShelf = state => ({
   companyId: state.session.companyId,
 });
 
-export const isOnShelf = (state, { scope, companyId }) =>
+const isOnShelf = (state, { scope, companyId }) =>
   selectScope(state) === scope && state.session.companies.some(company => company.id === companyId);
 
 const downloads = new Map();
@@ -22,8 +22,10 @@ async function downloadAndKeep(document, place, dispatch, getState) {
   const { bytes, version } = await downloadFile(document, place.extension);
   // The server's copy is newer than our record, and the file's name and marks must agree with it.
   if (version !== versionOf(document, place.extension)) dispatch(syncNow());
-  // Nothing is kept after a sign-out, and a full disk must not stop the file from being shared.
-  if (isOnShelf(getState(), place)) await saveCopy(place, version, bytes).catch(() => {});
+  // A full disk must not stop the file from being shared.
+  await saveCopy(place, version, bytes).catch(() => {});
+  // The user may have signed out, and the cache been erased, while this was on its way.
+  if (!isOnShelf(getState(), place)) await removeCopies(place);
   return bytes;
 }
 

@@ -4,6 +4,10 @@ export const strings = {
   save: ['Save to files', 'Salvar arquivo'],
   outcome: {
     saved: ['Saved to the folder that you chose', 'Salvo na pasta escolhida'],
+    tapAgain: [
+      'The file is ready. Tap again to share it',
+      'O arquivo está pronto. Toque de novo para compartilhar',
+    ],
     downloaded: [
       'This browser cannot pass the file on, so it was downloaded',
       'Este navegador não consegue repassar o arquivo, então ele foi baixado',

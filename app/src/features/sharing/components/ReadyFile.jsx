@@ -1,16 +1,18 @@
+import { FILE_TYPES } from '@taxdocs/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, Card, Disc, Notice, Text } from '../../../components';
 import { Failure, useAction } from '../../../forms';
-import { saveFile, shareFile } from '../../../platform/handOver';
+import { printFile, saveFile, shareFile } from '../../../platform/handOver';
 import { sizes } from '../../../theme';
 
-/** A file that was put together, with Share and Save. With `shareAtOnce` the sheet opens unasked. */
+/** A file that was put together, with what can be done with it. With `shareAtOnce` the sheet opens unasked. */
 export function ReadyFile({ file, hint, shareAtOnce }) {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState(null);
   const { run, failure } = useAction(async handOver => setOutcome(await handOver(file)));
+  const isPdf = file.type === FILE_TYPES.pdf;
   const arrived = useEffectEvent(() => shareAtOnce && run(shareFile));
   useEffect(() => {
     arrived();
@@ -19,7 +21,7 @@ export function ReadyFile({ file, hint, shareAtOnce }) {
   return (
     <>
       <Card style={styles.file}>
-        <Disc icon={file.name.endsWith('.pdf') ? 'file-pdf-o' : 'file-archive-o'} />
+        <Disc icon={isPdf ? 'file-pdf-o' : 'file-archive-o'} />
         <View style={styles.copy}>
           <Text variant="strong">{file.name}</Text>
           {hint ? <Text variant="caption">{hint}</Text> : null}
@@ -27,9 +29,12 @@ export function ReadyFile({ file, hint, shareAtOnce }) {
       </Card>
       {outcome ? <Notice>{t(`sharing.outcome.${outcome}`)}</Notice> : null}
       <Failure error={failure} />
+      <Button icon="share-alt" label={t('sharing.share')} onPress={() => run(shareFile)} />
       <ButtonRow>
+        {isPdf && (
+          <Button kind="second" label={t('sharing.print')} onPress={() => run(printFile)} />
+        )}
         <Button kind="second" label={t('sharing.save')} onPress={() => run(saveFile)} />
-        <Button icon="share-alt" label={t('sharing.share')} onPress={() => run(shareFile)} />
       </ButtonRow>
     </>
   );
