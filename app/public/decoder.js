@@ -8,7 +8,8 @@ const loading = prepareZXingModule({
   // Left alone, the library fetches its WebAssembly from a CDN.
   overrides: { locateFile: name => `/vendor/zxing/${name}` },
   fireImmediately: true,
-});
+  // WebAssembly is compiled as it is first used, so a blank frame spares the first real one.
+}).then(() => readBarcodes(new ImageData(1280, 720), OPTIONS));
 
 self.onmessage = async ({ data: { pixels, options }, ports: [reply] }) => {
   try {

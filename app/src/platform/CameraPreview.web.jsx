@@ -1,6 +1,6 @@
 import { readBarcodes } from '@taxdocs/core';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { decodePixels, pixelsOf } from './decoder';
+import { decodePixels, pixelsOf, prepareDecoder } from './decoder';
 import { toGrey } from './grey';
 
 // expo-camera's browser view asks for no resolution, and a key's 277 modules blur at 640 by 480.
@@ -23,12 +23,26 @@ const PROBLEMS = {
 /** A page cannot open the browser's settings. */
 export const openCameraSettings = null;
 
+/** A camera's first frames are black, and decoding them would delay the first that is not. */
+function isBlack({ data }) {
+  for (let at = 0; at < data.length; at += 4 * 997) if (data[at + 1] > 8) return false;
+  return true;
+}
+
+function frameOf(video, canvas) {
+  if (video.readyState < video.HAVE_CURRENT_DATA || !video.videoWidth) return null;
+  const pixels = pixelsOf(video, video.videoWidth, video.videoHeight, canvas);
+  return isBlack(pixels) ? null : pixels;
+}
+
 async function scanFrames(video, signal, onCode) {
   const canvas = document.createElement('canvas');
-  let lastTry = Date.now();
+  const startedAt = Date.now();
+  let lastTry = startedAt;
+  await prepareDecoder();
   while (!signal.aborted) {
-    if (video.readyState >= video.HAVE_CURRENT_DATA && video.videoWidth) {
-      const pixels = pixelsOf(video, video.videoWidth, video.videoHeight, canvas);
+    const pixels = frameOf(video, canvas);
+    if (pixels) {
       const grey = Date.now() - lastTry > STILL_READER_MS && toGrey(pixels);
       const codes = await decodePixels(pixels);
       if (grey && !codes.length) {
@@ -38,7 +52,8 @@ async function scanFrames(video, signal, onCode) {
       if (grey || codes.length) lastTry = Date.now();
       if (!signal.aborted) codes.forEach(onCode);
     }
-    await new Promise(resolve => setTimeout(resolve, video.videoWidth ? REST_MS : 5));
+    const isStarting = !pixels && Date.now() - startedAt < 1000;
+    await new Promise(resolve => setTimeout(resolve, isStarting ? 8 : REST_MS));
   }
 }
 

@@ -12,6 +12,8 @@ export const imports = createKeptList('imports');
 
 export const selectImports = imports.selectAll;
 
+export const selectHasImports = state => selectImports(state).length > 0;
+
 export const isFinished = ({ state }) => state === 'done' || state === 'failed';
 
 export const isFaultless = job => job.state === 'done' && job.outcome.failed === 0;

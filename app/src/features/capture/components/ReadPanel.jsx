@@ -12,7 +12,7 @@ import { Cautions } from './Cautions';
 export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
   const colors = useTheme();
   const { t } = useTranslation();
-  const { beside } = usePanelPlace();
+  const { beside, size } = usePanelPlace();
   const { accessKey, issueDate, totalCents } = capture;
   const { issuerCnpj, uf, issueMonth, model, series, cautions } = checkKey(accessKey);
   const issuerName = useSelector(state => selectIssuerName(state, accessKey));
@@ -26,7 +26,7 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
       title={titleOf(accessKey)}
       leading={<Icon name="check-circle" tone="good" size={20} />}
       floating={beside}
-      style={beside && styles.beside}
+      style={beside ? styles.beside : { minHeight: size - 12 }}
       onClose={onClose}
       footer={
         <ButtonRow>

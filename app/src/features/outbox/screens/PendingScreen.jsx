@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, notify, Screen } from '../../../components';
 import { selectOperations } from '../../../store/slices/outbox';
 import { sizes } from '../../../theme';
-import { WaitingFiles } from '../../capture';
+import { selectHasImports, WaitingFiles } from '../../capture';
 import { retryOperations, selectObstacles } from '../actions';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { DiscardSheet } from '../components/DiscardSheet';
@@ -17,6 +17,7 @@ function Queue({ onDiscard, onRetry }) {
   const { t } = useTranslation();
   const operations = useSelector(selectOperations);
   const obstacles = useSelector(selectObstacles);
+  const filesWait = useSelector(selectHasImports);
   const retriable = operations.filter(canRetry);
 
   return (
@@ -40,11 +41,13 @@ function Queue({ onDiscard, onRetry }) {
           </>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="check-circle-o"
-            title={t('outbox.empty')}
-            hint={t('outbox.emptyHint')}
-          />
+          filesWait ? null : (
+            <EmptyState
+              icon="check-circle-o"
+              title={t('outbox.empty')}
+              hint={t('outbox.emptyHint')}
+            />
+          )
         }
         renderItem={({ item }) => (
           <OperationCard
