@@ -40,8 +40,8 @@ async function lastSession(address) {
   // An iPhone's keychain outlives the app, so tokens may be there with no server to go with them.
   const tokens = (address || !choosesServer) && (await readTokens());
   if (!tokens) return SIGNED_OUT;
-  const saved = await storage.read('session');
-  if (saved?.user.id === tokens.user.id) return { ...SIGNED_IN, ...saved };
+  const { version, ...saved } = (await storage.read('session')) ?? {};
+  if (saved.user?.id === tokens.user.id) return { ...SIGNED_IN, ...saved };
   const session = await fetchSession(tokens.user).catch(() => SIGNED_OUT);
   return { ...session, companyId: session.companies[0]?.id ?? null };
 }
