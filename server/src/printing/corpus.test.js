@@ -39,7 +39,7 @@ describeWithOutsideFiles('the public fixtures', () => {
     const [key] = entry.keys;
     const pdf = await scanPdf(
       await printXml(bytes, { authority: 'production', check: 'verified' }),
-      { dpi: 300 },
+      { dpi: 200 },
     );
     const text = squeezed(pdf.text);
 

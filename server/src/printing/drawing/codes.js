@@ -3,6 +3,8 @@ import { STOP, SYMBOL_WIDTHS } from '#core/barcode/code128.js';
 
 const [TO_SET_C, TO_SET_A, START_C] = [99, 101, 105];
 const BAR_MARGIN = 10;
+/** In modules. Ink spreads and screens round outwards, which would close the narrowest spaces. */
+const BAR_SHAVE = 0.1875;
 const QR_MARGIN = 4;
 
 /** Pairs of digits in set C, and the rest in set A, as NT Conjunta 2025.001 lays down for keys. */
@@ -29,7 +31,7 @@ export function barPattern(text) {
   let x = BAR_MARGIN;
   let shapes = '';
   widths.forEach((width, i) => {
-    if (i % 2 === 0) shapes += `${x} 0 ${width} 1 re\n`;
+    if (i % 2 === 0) shapes += `${x} 0 ${width - BAR_SHAVE} 1 re\n`;
     x += width;
   });
   return { columns: x + BAR_MARGIN, rows: 1, shapes };
