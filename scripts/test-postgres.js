@@ -4,8 +4,8 @@ import { startPostgres } from '../testing/postgres.js';
 
 const given = process.env.TEST_DATABASE_URL;
 const postgres = given ? { url: given } : await startPostgres();
-// Ctrl+C ends the tests; this process stays to stop the database.
-process.on('SIGINT', () => {});
+// A signal ends the tests; this process stays to stop the database.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 const args = process.argv.length > 2 ? process.argv.slice(2) : ['--roots', 'server'];
 const { status } = spawnSync('npm', ['run', '-s', 'test:node', '--', ...args], {
   stdio: 'inherit',
