@@ -59,9 +59,7 @@ function bearsNumber(text, { scan, from, to }) {
 const isInKeyBox = (text, { labelled, to }) =>
   labelled && /^\s*consult/i.test(text.slice(to, to + 20));
 
-function ownKeys(text, { role, models }) {
-  if (role === 'foreign') return [];
-  const printed = findPrintedKeys(text);
+function ownKeys(printed, { role, models }) {
   const uncited = printed.filter(found => !found.cited);
   if (role !== 'form') {
     const labelled = uncited.filter(found => found.labelled);
@@ -76,11 +74,13 @@ function ownKeys(text, { role, models }) {
 
 /**
  * The page's `role`, the `keys` that seem to be its own, and whether that is `sure` enough to spare
- * drawing the page. The rest helps to place pages that bear no key.
+ * drawing the page. It is `evident` on a form whose key is in its box, or in fours with no rival.
+ * The rest helps to place pages that bear no key.
  */
 export function readPageText(text) {
   const paper = paperOf(text);
-  const own = ownKeys(text, paper);
+  const printed = paper.role === 'foreign' ? [] : findPrintedKeys(text);
+  const own = ownKeys(printed, paper);
   const keys = [...new Set(own.map(found => found.key))];
   const isProven = found =>
     found.scan.ok
@@ -88,12 +88,18 @@ export function readPageText(text) {
       : found.scan.code === 'unsupported_model';
   const [, sheet, sheets] =
     text.match(/\b(?:folha|fl|p.gina)[.:\s]*(\d+)\s*(?:\/|de)\s*(\d+)/i) ?? [];
+  const sure = keys.length === 1 && isProven(own[0]);
   return {
     role: paper.role,
     isReceipt: ['65', '59'].includes(paper.models?.[0]),
     continues: Number(sheet) > 1 || /continua..o/i.test(text),
     sheetsLeft: Number(sheets) - Number(sheet) || 0,
     keys,
-    sure: keys.length === 1 && isProven(own[0]),
+    sure,
+    evident:
+      sure &&
+      paper.role === 'form' &&
+      own[0].scan.ok &&
+      (isInKeyBox(text, own[0]) || (own[0].inFours && printed.every(({ key }) => key === keys[0]))),
   };
 }

@@ -2,10 +2,13 @@ import { pickKeys } from '#core';
 import { gatherDocuments } from './gatherDocuments.js';
 import { readPageText } from './pageText.js';
 import { withPdf } from './pdfium.js';
+import { skimPdf } from './skim/index.js';
 
 /** The narrowest bar that the manuals allow, 0.2 mm, is 1.6 pixels at the first; dense QRs need the second. */
 const FIRST_DPI = 200;
 const SECOND_DPI = 600;
+
+const MOST_MISSES = 2;
 
 /** Loaded on demand, so that a worker that meets only text PDFs stays small. */
 const loadPictureTools = async () => ({
@@ -53,10 +56,30 @@ async function lookAgain(pdf, index, page, hasTime) {
   if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(picture, hasTime));
 }
 
+/** A skim stands only where it leaves no doubt. After a few misses in a row it is given up. */
+function pageReader(bytes, pdf) {
+  const skim = skimPdf(bytes, pdf.pageCount);
+  const skimmed = [];
+  let misses = 0;
+  function skimmedAt(index) {
+    if (skimmed[index] === undefined && misses < MOST_MISSES) {
+      const page = readPageText(skim(index) ?? '');
+      skimmed[index] = page.evident && page;
+      misses = page.evident ? 0 : misses + 1;
+    }
+    return skimmed[index];
+  }
+  // Whether a sheet with no key belongs to the one before hangs on small print, so PDFium reads both.
+  return index =>
+    (skimmedAt(index) && (index === pdf.pageCount - 1 || skimmedAt(index + 1)) && skimmed[index]) ||
+    readPageText(pdf.textOf(index));
+}
+
 /** Where the first and last sheets of a long form bear one key, those between them need no reading. */
-function readTexts(pdf) {
+function readTexts(bytes, pdf) {
+  const readPage = pageReader(bytes, pdf);
   const pages = [];
-  const pageAt = index => (pages[index] ??= readPageText(pdf.textOf(index)));
+  const pageAt = index => (pages[index] ??= readPage(index));
   for (let index = 0; index < pdf.pageCount; index++) {
     const first = pageAt(index);
     const end = index + first.sheetsLeft;
@@ -71,7 +94,7 @@ function readTexts(pdf) {
 /** Reads the text, and then draws only the pages whose text left a doubt. */
 export const readPdf = (bytes, hasTime) =>
   withPdf(bytes, async pdf => {
-    const pages = readTexts(pdf).map(page => ({
+    const pages = readTexts(bytes, pdf).map(page => ({
       ...page,
       texts: [],
       verdict: printedVerdict(page),
