@@ -50,6 +50,11 @@ export const fileErrors = {
     'This XML is damaged or incomplete ({{reason}})',
     'Este XML está danificado ou incompleto ({{reason}})',
   ],
+  xml_wrong_encoding: [
+    422,
+    'This XML was saved in an encoding that it does not declare. Ask for the original, or save it as UTF-8',
+    'Este XML foi salvo em uma codificação que ele não declara. Peça o original ou salve-o em UTF-8',
+  ],
   xml_too_large: [422, 'The XML is larger than 10 MB', 'O XML tem mais de 10 MB'],
   xml_too_deep: [422, 'The XML is nested more than 64 levels deep', 'O XML tem mais de 64 níveis'],
   xml_has_dtd: [422, 'An XML with a DTD is not accepted', 'XML com DTD não é aceito'],

@@ -3,29 +3,25 @@ import { z } from 'zod';
 import { checkKey, MANIFESTATIONS, MODEL_NAMES, MODELS, searchTerms, STATUSES } from '#core';
 import { isPostgres } from '../db/engine.js';
 
-/** A parameter left blank, as in `?type=&status=`, filters nothing. */
-const optional = schema => z.preprocess(value => value || undefined, schema.optional());
-
 const modelOf = type => MODELS.find(model => MODEL_NAMES[model] === type) ?? type;
 
 const encodeCursor = row => Buffer.from(`${row.createdAt} ${row.id}`).toString('base64url');
 const decodeCursor = cursor => Buffer.from(cursor, 'base64url').toString().split(' ');
 
 export const listQuery = z.object({
-  type: optional(z.string().transform(modelOf).pipe(z.enum(MODELS))),
-  status: optional(z.enum(STATUSES)),
-  manifestation: optional(z.enum(MANIFESTATIONS)),
-  bookmarked: optional(z.stringbool()),
-  q: optional(z.string().max(200)),
-  from: optional(z.iso.date()),
-  to: optional(z.iso.date()),
-  cursor: optional(
-    z
-      .string()
-      .transform(decodeCursor)
-      .pipe(z.tuple([z.iso.datetime(), z.uuid()], 'not one that this API gave')),
-  ),
-  limit: optional(z.coerce.number().int().min(1).max(500)),
+  type: z.string().transform(modelOf).pipe(z.enum(MODELS)).optional(),
+  status: z.enum(STATUSES).optional(),
+  manifestation: z.enum(MANIFESTATIONS).optional(),
+  bookmarked: z.stringbool().optional(),
+  q: z.string().max(200).optional(),
+  from: z.iso.date().optional(),
+  to: z.iso.date().optional(),
+  cursor: z
+    .string()
+    .transform(decodeCursor)
+    .pipe(z.tuple([z.iso.datetime(), z.uuid()], 'not one that this API gave'))
+    .optional(),
+  limit: z.coerce.number().int().min(1).max(500).optional(),
 });
 
 /** SQLite is quickest given each month that has documents, which one index seek apiece finds. */

@@ -9,7 +9,7 @@ import { captureDocument } from './records.js';
 
 const captureBody = z.object({
   accessKey: z.string(),
-  source: z.enum(SOURCES),
+  source: z.enum(SOURCES).default('manual'),
   issueDate: z.iso.date().nullish(),
   totalCents: z.int().min(0).nullish(),
 });
@@ -17,7 +17,7 @@ const captureBody = z.object({
 async function capture(call) {
   const { db, company, user, body } = call;
   const { ok, key, code, ...scan } = readScan(body.accessKey);
-  if (!ok) throw new Refusal(code, scan);
+  if (!ok) throw new Refusal(code === 'no_key' ? 'invalid_length' : code, scan);
   if (body.issueDate && !body.issueDate.startsWith(scan.issueMonth)) {
     throw new Refusal('invalid_request', { reason: 'issueDate: not in the month of the key' });
   }

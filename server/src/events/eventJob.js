@@ -25,6 +25,13 @@ async function reject(step, authorityCode, message) {
   await changeEvent(step, { state: 'rejected', authorityCode, authorityMessage });
 }
 
+/** An imported XML may have told of this very event, which the timeline shows once. Its file stays. */
+const dropImportedTwin = (db, { documentId, code, sequence, state }) =>
+  db
+    .deleteFrom('events')
+    .where(eb => eb.and({ documentId, code, sequence, state, origin: 'imported' }))
+    .execute();
+
 /** Awareness never takes the place of a conclusive manifestation. */
 const effectOn = (document, { code }) =>
   code === EVENT_CODES.aware && document.manifestation !== 'none'
@@ -53,7 +60,8 @@ export const eventJob = {
     if (meaning === 'refused') return reject(step, 'authority_refused', message);
 
     const accepted = { state: 'accepted', authorityMessage: message, protocol };
-    const { document } = await changeEvent(step, accepted, event => effectOn(before, event));
+    const { event, document } = await changeEvent(step, accepted, row => effectOn(before, row));
+    await dropImportedTwin(db, event);
     if (eventXml) await keepXml(step, Buffer.from(eventXml));
     return requestContent(step, document);
   },

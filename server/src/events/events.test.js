@@ -224,3 +224,13 @@ test('a slow authority does not hold a request: the answer follows it', async ()
   expect((await account.read(document)).manifestation).toBe('unknown');
   expect((await account.read(other)).status).toBe('authorized');
 });
+
+test('an event that was imported and then registered shows once', async () => {
+  const account = await world.open();
+  const document = await account.capture(composeKey({ number: 9001 }));
+  const xml = `<procEventoNFe><infEvento><chNFe>${document.accessKey}</chNFe><tpEvento>210200</tpEvento></infEvento><infEvento><cStat>135</cStat></infEvento></procEventoNFe>`;
+  await account.api.upload(`/companies/${account.company.id}/files`, xml);
+  expect((await account.read(document)).events).toMatchObject([{ origin: 'imported' }]);
+  const { events } = await account.declare(document, '210200');
+  expect(events).toMatchObject([{ code: '210200', state: 'accepted', origin: 'user' }]);
+});

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal } from '#core';
 import { afterCapture } from '../consultation/requests.js';
 import { kindOfFile } from '../reading/fileKind.js';
@@ -10,6 +11,9 @@ import { zipEntries } from './zip.js';
 // Each commit waits for the disk, so a ZIP is saved in groups; small ones let other requests through.
 const GROUP_FILES = 100;
 const GROUP_BYTES = 8 * 1024 * 1024;
+
+// Each try waits its turn at the reader, and a ZIP is too much to send again for one file.
+const READER_TRIES = 5;
 
 /** By content, since names and types are whatever the sender's software chose. */
 function kindOf(bytes) {
@@ -29,8 +33,13 @@ async function orRefused(read) {
   }
 }
 
+const isReaderBusy = ([item]) => item?.refusal?.code === 'reader_busy';
+
 async function readXmlItems(bytes) {
   const xml = readXml(bytes);
+  // Kept as it is, it would show garbled names and fail the authority's digest like a forgery.
+  if (!isUtf8(bytes) && decodeXml(bytes).includes('\ufffd'))
+    throw new Refusal('xml_wrong_encoding');
   if (xml.kind !== 'lot') return [{ bytes, xml }];
   return (
     await Promise.all(splitLot(bytes).map(part => orRefused(() => readXmlItems(part))))
@@ -47,6 +56,18 @@ async function readItems({ reader, body }, bytes) {
   return documents
     .filter(found => !wanted || wanted.includes(found.accessKey))
     .map(found => ({ bytes, found, source: kind }));
+}
+
+async function readZipEntry(call, entry, tries = READER_TRIES) {
+  const items = await orRefused(async () => readItems(call, await entry.read()));
+  return isReaderBusy(items) && tries > 1 ? readZipEntry(call, entry, tries - 1) : items;
+}
+
+/** A busy reader says nothing about the file, so the reply is the 503 that clients send again. */
+async function readLoneFile(call) {
+  const items = await orRefused(() => readItems(call, call.file.buffer));
+  if (isReaderBusy(items)) throw items[0].refusal;
+  return items;
 }
 
 async function saveItem(call, { name, refusal, bytes, xml, found, source }, pdfIds) {
@@ -79,17 +100,15 @@ const saveGroup = (call, items) =>
 /** Imports an XML, PDF, picture or ZIP of them, and gives an outcome for each document or file. */
 export async function importFile(call) {
   const { buffer, originalname } = call.file;
-  const entries =
-    kindOf(buffer) === 'zip'
-      ? await zipEntries(buffer)
-      : [{ name: originalname, read: () => buffer }];
+  const isZip = kindOf(buffer) === 'zip';
+  const entries = isZip ? await zipEntries(buffer) : [{ name: originalname }];
   if (!entries.length) throw new Refusal('no_key');
 
   const results = [];
   let group = [];
   let groupBytes = 0;
   for (const entry of entries) {
-    const items = await orRefused(async () => readItems(call, await entry.read()));
+    const items = await (isZip ? readZipEntry(call, entry) : readLoneFile(call));
     group.push(...items.map(item => ({ ...item, name: entry.name })));
     groupBytes += items[0]?.bytes?.length ?? 0;
     if (group.length >= GROUP_FILES || groupBytes >= GROUP_BYTES || entry === entries.at(-1)) {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { zipSync } from 'fflate';
-import { composeKey } from '#core';
+import { composeKey, Refusal } from '#core';
 import { signUpWithCompany, succeeded } from '../../../testing/apiClient.js';
 import {
   corpusManifest,
@@ -11,6 +12,7 @@ import { readPdf } from '../../../testing/readPdf.js';
 import { pdfOf } from '../../../testing/samplePdfs.js';
 import { sampleXml, sampleXmlBytes } from '../../../testing/sampleXml.js';
 import { startTestServer } from '../../../testing/server.js';
+import { receiveItem } from '../consultation/verdicts.js';
 import { changeDocument, findDocument } from '../documents/records.js';
 import { printXml } from '../printing/index.js';
 import { attachXml, refreshContent } from './attach.js';
@@ -145,6 +147,7 @@ test.each([
     sampleXml(KEY).replaceAll(KEY, KEY.slice(0, 43) + ((Number(KEY[43]) + 1) % 10)),
   ],
   ['unsupported_model', `<MDFe><infMDFe><infNFe><chNFe>${KEY}</chNFe></infNFe></infMDFe></MDFe>`],
+  ['xml_wrong_encoding', Buffer.from(withoutDeclaration(sampleXml(KEY)), 'latin1')],
   ['no_key', '<order><number>1</number></order>'],
 ])('an XML is refused with %s, and nothing is imported', async (code, xml) => {
   expect(await importAll(xml)).toMatchObject([{ ok: false, code }]);
@@ -161,6 +164,34 @@ test('a ZIP past a limit, or cut short, is refused whole', async () => {
   expect((await upload(zipSync(entries(5001), { level: 0 }))).body.code).toBe('zip_too_many');
   expect((await upload(swollen)).body.code).toBe('zip_too_large');
   expect((await upload(zipSync(entries(3)).subarray(0, 100))).body.code).toBe('zip_broken');
+});
+
+describe('while the reader is busy', () => {
+  let pdf, extractKeys;
+  const busy = new Refusal('reader_busy');
+  beforeAll(async () => (pdf = await pdfOf({ lines: ['DANFE', 'CHAVE DE ACESSO', KEY] })));
+  beforeEach(() => (extractKeys = jest.spyOn(server.services.reader, 'extractKeys')));
+  afterEach(() => extractKeys.mockRestore());
+
+  test('a lone file gets a 503, so that it is sent again', async () => {
+    extractKeys.mockRejectedValueOnce(busy);
+    expect(await upload(pdf)).toMatchObject({ status: 503, body: { code: 'reader_busy' } });
+  });
+
+  test('a file in a ZIP waits for another turn', async () => {
+    extractKeys.mockRejectedValueOnce(busy).mockRejectedValueOnce(busy);
+    expect(await importAll(zipSync({ 'a.pdf': pdf }))).toMatchObject([
+      { ok: true, accessKey: KEY },
+    ]);
+  });
+
+  test('a file in a ZIP that never gets a turn is named, and the rest are kept', async () => {
+    extractKeys.mockRejectedValue(busy);
+    expect(await importAll(zipSync({ 'a.pdf': pdf, 'b.xml': sampleXmlBytes(KEY) }))).toMatchObject([
+      { ok: false, code: 'reader_busy', file: 'a.pdf' },
+      { ok: true, file: 'b.xml' },
+    ]);
+  });
 });
 
 describe("against the authority's digest", () => {
@@ -188,6 +219,24 @@ describe("against the authority's digest", () => {
     await consult();
     expect((await documentOf(result)).xmlCheck).toBe('verified');
   });
+
+  test.each(['before', 'after'])(
+    "a forged file imported %s the authority's summary leaves its issuer and total",
+    async order => {
+      const facts = { issuerName: 'Emitente Real', totalCents: 12345 };
+      const summary = { accessKey: KEY, verdict: 'authorized', digest: authorityDigest, facts };
+      const receiveSummary = () =>
+        server.services.db
+          .transaction()
+          .execute(db =>
+            receiveItem({ ...server.services, db, company: account.company }, summary),
+          );
+      if (order === 'after') await receiveSummary();
+      const [result] = await importAll(sampleXml(KEY, { issuerName: 'Falsa', itemCents: 99 }));
+      if (order === 'before') await receiveSummary();
+      expect(await documentOf(result)).toMatchObject({ ...facts, xmlCheck: 'mismatch' });
+    },
+  );
 
   test("an altered file is flagged, and gives way to the authority's copy", async () => {
     const [result] = await importAll(genuine.replace('<vNF>123.45', '<vNF>923.45'));

@@ -23,7 +23,7 @@ export const contentNodes = node =>
     ? [node]
     : node.children.flatMap(contentNodes);
 
-export function validKey(text = '') {
+function validKey(text = '') {
   const checked = checkKey(
     text
       .trim()

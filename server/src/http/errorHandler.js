@@ -1,10 +1,15 @@
 import { Refusal } from '#core';
 
+/** PostgreSQL's code for text that it can neither store nor look up. */
+const NUL_IN_TEXT = '22021';
+
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
-  if (error.code === 'LIMIT_FILE_SIZE') return new Refusal('file_too_large');
+  if (error.code === NUL_IN_TEXT) {
+    return new Refusal('invalid_request', { reason: 'text cannot hold a NUL character' });
+  }
   // Express and its parsers mark the client's own mistakes with a status below 500.
-  if (error.name === 'MulterError' || error.status < 500) {
+  if (error.status < 500) {
     return new Refusal('invalid_request', { reason: error.message });
   }
   return null;

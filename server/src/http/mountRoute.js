@@ -6,12 +6,23 @@ import { authorize } from './access.js';
 import { onceOnly } from './idempotency.js';
 
 const readJson = promisify(express.json({ limit: '100kb' }));
-const readUpload = promisify(
+const readMultipart = promisify(
   multer({
     limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 65_536 },
     defParamCharset: 'utf8',
   }).single('file'),
 );
+
+/** The parser gives a plain error for a body that is cut short, which is no fault of the server's. */
+const readUpload = (request, response) =>
+  readMultipart(request, response).catch(error => {
+    if (error.code === 'LIMIT_FILE_SIZE') throw new Refusal('file_too_large');
+    throw new Refusal('invalid_request', { reason: error.message });
+  });
+
+/** A parameter left blank, as in `?type=&status=`, counts as absent. */
+const withoutBlanks = query =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value));
 
 /** A schema's message may be an error code, which then becomes the reply. */
 function validated(schema, input) {
@@ -41,7 +52,7 @@ export function mountRoute(app, route, services) {
       params: request.params,
       file: request.file,
       body: validated(route.body, request.body),
-      query: validated(route.query, request.query),
+      query: validated(route.query, withoutBlanks(request.query)),
     };
 
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');

@@ -35,3 +35,31 @@ test('an unknown address gets an error in the usual shape', async () => {
     body: { code: 'not_found' },
   });
 });
+
+test('a capture that names no source counts as typed, and an empty key is too short', async () => {
+  const { body } = await account.api.post(path, { accessKey: composeKey({ number: 3 }) });
+  expect(body.source).toBe('manual');
+  expect((await account.api.post(path, { accessKey: '' })).body.code).toBe('invalid_length');
+});
+
+test.each(['documents?type=&q=&cursor=&limit=', 'changes?cursor=&epoch=&limit=', 'export?month='])(
+  'the blank parameters of %s count as absent',
+  async address => {
+    const { status, body } = await account.api.get(`/companies/${account.company.id}/${address}`);
+    expect(status).toBe(200);
+    expect(body.reset).toBeFalsy();
+  },
+);
+
+test('a NUL in an id is refused on either database', async () => {
+  const { body } = await account.api.get('/documents/%00');
+  expect(['not_found', 'invalid_request']).toContain(body.code);
+});
+
+test.each(['multipart/form-data', 'multipart/form-data; boundary=x'])(
+  'a broken upload of type %s is refused as the mistake of the client',
+  async type => {
+    const { body } = await account.api.post('/documents/extract-key', {}, { 'content-type': type });
+    expect(body.code).toBe('invalid_request');
+  },
+);

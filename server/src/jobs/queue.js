@@ -4,7 +4,7 @@ import { isoTime } from '../clock.js';
 import { isPostgres } from '../db/engine.js';
 
 /** Longer than any job's calls can take. A job whose process died runs again after this. */
-export const LEASE_MS = 60_000;
+const LEASE_MS = 60_000;
 
 const CLAIM_LOCK = 7_301_001;
 

@@ -10,7 +10,7 @@ import { NAMESPACES } from './services.js';
 const SUFFIX = { nfe: 'NFe', cte: 'CTe' };
 const SUMMARY_VERDICTS = { 1: 'authorized', 2: 'denied', 3: 'cancelled' };
 
-export const UNREACHABLE = { meaning: 'unreachable', message: null };
+const UNREACHABLE = { meaning: 'unreachable', message: null };
 
 function parsed(xml) {
   try {
