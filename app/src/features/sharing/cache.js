@@ -2,7 +2,7 @@ import { listCached, readCached, removeCached, writeCached } from '../../platfor
 
 export const CACHE_BYTES = 200 * 1024 * 1024;
 /** Most files are a few kB, and a phone lists them one by one at each start. */
-export const CACHE_FILES = 3000;
+const CACHE_FILES = 3000;
 
 // A copy is named scope_company_key_extension_version, so a changed document never finds its old one.
 const stemOf = ({ scope, companyId, accessKey, extension }) =>

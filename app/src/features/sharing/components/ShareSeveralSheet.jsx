@@ -33,6 +33,7 @@ function Bundle({ file, included, leftOut, quick, count }) {
           {leftOut.map(({ document, part, error }) => (
             <View key={document.accessKey + part}>
               <Text variant="strong">{`${nameOfKey(document.accessKey)} · ${part.toUpperCase()}`}</Text>
+              {document.issuerName ? <Text>{document.issuerName}</Text> : null}
               <Text tone="muted">{describeError(error)}</Text>
             </View>
           ))}

@@ -2,13 +2,15 @@ import { formatDay } from '@taxdocs/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, MenuRow, Notice, Screen, Sheet, Text } from '../../../components';
+import { Button, Icon, MenuRow, Notice, Screen, Sheet, Text } from '../../../components';
 import { Failure } from '../../../forms';
 import { downloadLarge } from '../../../platform/handOver';
 import { selectCollection, selectPendingCount } from '../../../store/slices/documents';
 import { requestExport } from '../api/files';
 import { ReadyFile } from '../components/ReadyFile';
 import { useLongTask } from '../useLongTask';
+
+const DOWNLOAD = <Icon name="download" size={18} />;
 
 /** Each month of issue with its counts, newest first. */
 function monthsOf(documents) {
@@ -71,6 +73,7 @@ export function ExportScreen({ route: { params = {} } }) {
           ]
             .filter(Boolean)
             .join(' · ')}
+          trailing={DOWNLOAD}
           onPress={() => exportMonth(month)}
         />
       ))}
@@ -78,6 +81,7 @@ export function ExportScreen({ route: { params = {} } }) {
         icon="archive"
         title={t('sharing.export.everything')}
         hint={t('sharing.export.everythingHint')}
+        trailing={DOWNLOAD}
         onPress={() => exportMonth(undefined)}
       />
 
