@@ -6,7 +6,7 @@ import { readPdf } from '../testing/readPdf.js';
 import { readIndex, readZip } from '../testing/readZip.js';
 import { sampleXmlBytes } from '../testing/sampleXml.js';
 import { button, DESKTOP, sharedFile, shown, tab } from './support/browser.js';
-import { cachedFiles, waitForCache } from './support/cache.js';
+import { cachedFiles, waitForCache, waitForOfflineCode } from './support/cache.js';
 import { card, longPress } from './support/list.js';
 import { setUpPanel } from './support/panel.js';
 
@@ -83,12 +83,7 @@ test('a browser with no share sheet downloads the PDF, and says so', async () =>
 test('offline, a PDF that was fetched ahead views, zooms, prints and shares', async () => {
   const { page, context } = await openWith([2], { items: 90 });
   await waitForCache(page, 2);
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(entry => /bundlers/.test(entry.name)),
-  );
-  while (!page.workers().some(worker => worker.url().includes('pdfjs')))
-    await page.waitForTimeout(50);
-  await page.waitForTimeout(1000);
+  await waitForOfflineCode(page);
   await context.setOffline(true);
 
   await card(page, 2).click();
@@ -172,9 +167,7 @@ test('the cached copy is replaced when the document is cancelled, and erased at 
 test('offline, several documents go as one PDF, in the order of the list', async () => {
   const { page, context } = await openWith([11, 12, 13]);
   await waitForCache(page, 6);
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(entry => /bundlers/.test(entry.name)),
-  );
+  await waitForOfflineCode(page);
   await context.setOffline(true);
   await select(page, [11, 13, 12]);
   await button(page, /One PDF/).click();

@@ -17,3 +17,13 @@ export async function waitForCache(page, count) {
     await page.waitForTimeout(50);
   }
 }
+
+/** The viewer and the bundling code are the last things that the panel fetches ahead. */
+export const waitForOfflineCode = async page => {
+  const isViewer = worker => worker.url().includes('pdfjs');
+  const worker = page.workers().find(isViewer) ?? (await page.waitForEvent('worker', isViewer));
+  while (!(await worker.evaluate(() => 'pdfjsWorker' in globalThis))) await page.waitForTimeout(50);
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(entry => /bundlers/.test(entry.name)),
+  );
+};
