@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { checkKey, MANIFESTATIONS, MODEL_NAMES, MODELS, searchTerms, STATUSES } from '#core';
 import { isPostgres } from '../db/engine.js';
 
-const modelOf = type => MODELS.find(model => MODEL_NAMES[model] === type) ?? type;
+const bare = name => name.toLowerCase().replace(/[^a-z]|sat$/g, '');
+const modelOf = type => MODELS.find(model => bare(MODEL_NAMES[model]) === bare(type)) ?? type;
 
 const encodeCursor = row => Buffer.from(`${row.createdAt} ${row.id}`).toString('base64url');
 const decodeCursor = cursor => Buffer.from(cursor, 'base64url').toString().split(' ');

@@ -63,3 +63,9 @@ test.each(['multipart/form-data', 'multipart/form-data; boundary=x'])(
     expect(body.code).toBe('invalid_request');
   },
 );
+
+test.each(['59', 'CF-e', 'cfe', 'CF-e SAT'])('type=%s lists the coupons', async type => {
+  await account.api.post(path, { accessKey: composeKey({ model: '59', number: 4 }) });
+  const { body } = await account.api.get(`${path}?type=${type}`);
+  expect(body.items).toMatchObject([{ model: '59' }]);
+});
