@@ -200,7 +200,7 @@ describe('the export', () => {
     expect(holds(zip, sampleXmlBytes(keys.deleted))).toBe(true);
   });
 
-  test.each(['2027-13', '01/2027', ''])('refuses the month "%s"', async month => {
+  test.each(['2027-13', '01/2027', '2027'])('refuses the month "%s"', async month => {
     const reply = await account.api.get(`/companies/${account.company.id}/export?month=${month}`);
     expect(reply).toMatchObject({
       status: 422,
