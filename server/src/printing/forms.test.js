@@ -42,7 +42,7 @@ describe('every form', () => {
   test.each(['55', '57', '67', '59'])('the barcode of model %s holds any key', async model => {
     for (const issuerCnpj of ['11222333000181', '12ABC34501DE35', 'A1B2C3D4E5F668']) {
       const key = keyOf(model, { issuerCnpj });
-      const { barcodes } = await scanPdf(await print(key));
+      const { barcodes } = await scanPdf(await print(key), { dpi: model === '59' ? 300 : 200 });
       expect(barcodes).toEqual([key]);
     }
   });
