@@ -6,7 +6,17 @@ import globals from 'globals';
 const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
 
 export default defineConfig(
-  { ignores: ['app/dist', 'app/public', 'app/android', 'app/ios', 'app/.expo', '.cache', 'data'] },
+  {
+    ignores: [
+      'app/dist',
+      'app/public/vendor',
+      'app/android',
+      'app/ios',
+      'app/.expo',
+      '.cache',
+      'data',
+    ],
+  },
   js.configs.recommended,
   { files: ['app/**/*.{js,jsx}'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
   {
@@ -19,6 +29,7 @@ export default defineConfig(
     ],
     languageOptions: { globals: globals.node },
   },
+  { files: ['app/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['{e2e,bench}/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.test.{js,jsx}', '**/testing/**', 'e2e/**'],

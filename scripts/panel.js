@@ -31,6 +31,18 @@ function sourcesDigest() {
   return hash.digest('hex');
 }
 
+/** Tells the service worker (app/public/offline.js) what to keep. */
+function listFilesForOffline(version) {
+  const files = readdirSync('app/dist', { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => path.relative('app/dist', path.join(entry.parentPath, entry.name)))
+    .map(file => `/${file.replaceAll(path.sep, '/')}`);
+  writeFileSync(
+    'app/dist/panel-files.js',
+    `const PANEL_VERSION = '${version}';\nconst PANEL_FILES = ${JSON.stringify(files)};\n`,
+  );
+}
+
 /** Exports the app for the browser into app/dist, unless that already matches the sources. */
 export function ensurePanel() {
   const digest = sourcesDigest();
@@ -40,5 +52,6 @@ export function ensurePanel() {
     cpSync(`node_modules/${source}`, `app/public/vendor/${name}`, { recursive: true });
   }
   expo(['export', '--platform', 'web']);
+  listFilesForOffline(digest);
   writeFileSync(STAMP, digest);
 }

@@ -40,6 +40,8 @@ export async function openDevice(
     viewport: PHONE,
     locale: 'en-US',
     baseURL: url,
+    // Or each device would download the whole panel, and hide its requests from the test.
+    serviceWorkers: 'block',
     ...options,
   });
   context.setDefaultTimeout(20_000);
