@@ -11,6 +11,9 @@ import { DocumentCard } from './DocumentCard';
 // FlashList lays out every row that it is given, so it gets more only as the user scrolls.
 const PAGE = 100;
 
+/** About two cards. Each one that is drawn ahead is drawn again at every keystroke. */
+const DRAW_AHEAD = 200;
+
 const keyOf = document => document.accessKey;
 const STAY_PUT = { disabled: true };
 
@@ -65,6 +68,7 @@ export function DocumentList({ documents, search, openKey, selection, onOpen, em
           renderItem={renderItem}
           ListEmptyComponent={empty}
           contentContainerStyle={styles.content}
+          drawDistance={DRAW_AHEAD}
           maintainVisibleContentPosition={STAY_PUT}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
