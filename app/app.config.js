@@ -35,6 +35,15 @@ module.exports = {
   android: {
     package: appId,
     googleServicesFile: firebase?.android,
+    // A restored copy would hold a company's documents, and send its old queue again.
+    allowBackup: false,
+    // Asked for by Expo's template and by libraries. The system's pickers need none of them.
+    blockedPermissions: [
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map(name => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -42,7 +51,7 @@ module.exports = {
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  extra: { crashReports: Boolean(firebase) },
+  extra: { crashReports: Boolean(firebase), eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     [
       'expo-camera',

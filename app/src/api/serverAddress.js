@@ -5,10 +5,14 @@ import { api, ApiError } from './client';
 /** The panel talks to the server that it came from. A phone has to be told. */
 export const choosesServer = Platform.OS !== 'web';
 
+const PRIVATE_ADDRESS = /^(10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2,3}(:\d+)?$/;
+
 /** People type a bare name, or paste any address from the panel. */
 function cleanAddress(text) {
   const address = text.trim().replace(/(\/panel(\/.*)?|\/+)$/, '');
-  return /^https?:\/\//i.test(address) ? address : `https://${address}`;
+  if (/^https?:\/\//i.test(address)) return address;
+  // A developer's own computer has no certificate that a phone would trust.
+  return `${__DEV__ && PRIVATE_ADDRESS.test(address) ? 'http' : 'https'}://${address}`;
 }
 
 export const SERVER_FORM = {

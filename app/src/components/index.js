@@ -15,7 +15,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './MenuRow';
 export * from './Notice';
-export * from './notify';
+export { notify } from './notify';
 export * from './Pills';
 export * from './ProgressBar';
 export * from './Screen';

@@ -1,13 +1,36 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { describeError } from '../i18n/describeError';
 
-const show = tone => (message, action) =>
-  Toast.show({
+let holds = 0;
+let next = null;
+
+function showNext() {
+  if (holds || !next) return;
+  Toast.show(next);
+  // Only a browser reads out an alert by its role.
+  AccessibilityInfo.announceForAccessibility(next.text1);
+  next = null;
+}
+
+/** Keeps the latest toast back until the function that this gives is called. */
+export function holdToasts() {
+  holds++;
+  return () => {
+    holds--;
+    showNext();
+  };
+}
+
+const show = tone => (message, action) => {
+  next = {
     type: 'card',
     text1: message,
     props: { tone, action },
     visibilityTime: action || tone === 'bad' ? 7000 : 3000,
-  });
+  };
+  showNext();
+};
 
 /** Toasts. `action` is `{ label, onPress }`. */
 export const notify = {

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FileDropZone } from '../features/capture';
 import { useLayout } from '../theme';
-import { HiddenWhenBlurred } from './HiddenWhenBlurred';
 import { tabScreens } from './screens';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator();
 
@@ -14,7 +14,7 @@ export function Tabs() {
       <Tab.Navigator
         backBehavior="history"
         tabBar={props => <TabBar {...props} />}
-        screenLayout={({ children }) => <HiddenWhenBlurred>{children}</HiddenWhenBlurred>}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         {tabScreens.map(({ name, component }) => (

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -13,6 +14,8 @@ export function summaryOf(t, outcomes) {
 export function useBatchReport() {
   const dispatch = useDispatch();
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name: tab } = useRoute();
   const [report, setReport] = useState(null);
   const watched = useRef(null);
 
@@ -21,9 +24,13 @@ export function useBatchReport() {
     setReport({ kind });
     const outcomes = await dispatch(awaitOutcomes(queued));
     const show = () => setReport({ kind, outcomes });
+    function see() {
+      // iOS presents nothing from a screen that is out of sight.
+      if (!navigation.isFocused()) navigation.navigate('Tabs', { screen: tab }, { pop: true });
+      show();
+    }
     if (watched.current === queued) show();
-    else
-      notify.info(summaryOf(t, outcomes), { label: t('documents.selection.see'), onPress: show });
+    else notify.info(summaryOf(t, outcomes), { label: t('documents.selection.see'), onPress: see });
   }
 
   function close() {
