@@ -7,13 +7,14 @@ import { screens as outbox } from '../features/outbox/routes';
 import { screens as sandbox } from '../features/sandbox/routes';
 import { screens as sharing } from '../features/sharing/routes';
 
+// Order matters: a user with no company lands on the first screen that needs none, the picker.
 const all = [
+  ...companies,
   ...documents,
   ...capture,
   ...sharing,
   ...events,
   ...outbox,
-  ...companies,
   ...account,
   ...sandbox,
 ];
