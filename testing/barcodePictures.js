@@ -68,7 +68,8 @@ export async function photographBarcodes(codes, faults = {}) {
   const extent = (a, b) => Math.ceil((a * Math.abs(cos) + b * Math.abs(sin)) * scale * 1.1);
   const [width, height] = [extent(label.width, label.height), extent(label.height, label.width)];
   const shadeAt = (x, y) => {
-    const [dx, dy] = [(x - width / 2) / scale, (y - height / 2) / scale];
+    const dx = (x - width / 2) / scale;
+    const dy = (y - height / 2) / scale;
     const along = dx * cos + dy * sin;
     const depth = 1 + (keystone * along) / label.width;
     const v = (dy * cos - dx * sin) / depth + bow * ((2 * along) / label.width) ** 2;
@@ -80,7 +81,8 @@ export async function photographBarcodes(codes, faults = {}) {
     return (inked ? 35 : 235) * (1 - shadow / (1 + exp(-along / 6)));
   };
   let shades = new Uint8Array(width * height).map((_, i) => {
-    const [x, y] = [i % width, floor(i / width)];
+    const x = i % width;
+    const y = floor(i / width);
     const sum = shadeAt(x, y + 0.25) + shadeAt(x + 0.25, y + 0.75);
     return (sum + shadeAt(x + 0.5, y) + shadeAt(x + 0.75, y + 0.5)) / 4;
   });
@@ -91,6 +93,8 @@ export async function photographBarcodes(codes, faults = {}) {
       .raw()
       .toBuffer();
   }
-  const noisy = Uint8ClampedArray.from(shades, shade => shade + (random() + random() - 1) * noise);
+  const noisy = new Uint8ClampedArray(shades).map(
+    shade => shade + (random() + random() - 1) * noise,
+  );
   return { data: new Uint8Array(noisy.buffer), width, height };
 }
