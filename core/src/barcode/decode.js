@@ -19,6 +19,10 @@ const EDGE_LIKENESS = 0.83;
 const LOST_LIKENESS = 0.72;
 const FADING_LIKENESS = 0.87;
 
+/** Widths of module are tried a step apart. After one that fits this badly, the next cannot fit. */
+const MODULE_STEP = 1.05;
+const HOPELESS_LIKENESS = 0.55;
+
 /** Poor photographs of real symbols average over 0.95; lettering that resembles them, under 0.91. */
 const SURE_LIKENESS = 0.93;
 
@@ -41,12 +45,15 @@ function findStarts(line, falls) {
     // Only a bar after a wide space can be the first.
     if (i > 0 && at - falls[i - 1] < 3.3 * guess) continue;
     let best = { fit: EDGE_LIKENESS };
-    for (let module = guess * 0.58; module < guess * 1.3; module *= 1.05) {
+    for (let module = guess * 0.58; module < guess * 1.3; module *= MODULE_STEP) {
       const shades = line.sample(START_WINDOW, at, module);
+      let nearest = 0;
       for (let start = 0; start < starts.length; start++) {
         const fit = likeness(shades, starts[start]);
+        if (fit > nearest) nearest = fit;
         if (fit > best.fit) best = { fit, at, module, value: FIRST_START + start };
       }
+      if (nearest < HOPELESS_LIKENESS) module *= MODULE_STEP;
     }
     if (best.module) found.push(best);
   }
@@ -64,15 +71,14 @@ function slide(line, template, at, module) {
 }
 
 function bestSymbol(line, look, at, module) {
-  const best = { merit: -Infinity, fit: 0, value: 0, at };
+  let best = { merit: -Infinity, fit: 0, value: 0, at };
   for (let i = 0; i < SHIFTS.length && best.fit < ENOUGH_LIKENESS[i]; i++) {
     const shifted = at + SHIFTS[i] * module;
     const shades = line.sample(SYMBOL_WINDOW, shifted, module);
     const cost = STRAY_COST * SHIFTS[i] * SHIFTS[i];
     for (let value = 0; value <= STOP; value = value === FIRST_START - 1 ? STOP : value + 1) {
       const fit = likeness(shades, look[value]);
-      if (fit - cost > best.merit)
-        Object.assign(best, { merit: fit - cost, fit, value, at: shifted });
+      if (fit - cost > best.merit) best = { merit: fit - cost, fit, value, at: shifted };
     }
   }
   best.at += slide(line, look[best.value], best.at, module) * module;

@@ -5,6 +5,11 @@ export const TILE_STEPS = 12;
 const POINTS = 16;
 
 const LEAST_CONTRAST = 5;
+
+/** Half of a tile's points with so little between them are bare paper, and the rest are spared. */
+const HALFWAY = POINTS / 2 - 1;
+const BLANK_HALF = (POINTS * LEAST_CONTRAST * LEAST_CONTRAST) / 2;
+
 const LEAST_ALIGNMENT = 0.55;
 const LEAST_DENSITY = 0.3;
 
@@ -27,7 +32,9 @@ export function createTiles({ width, height }, step) {
   const columns = Math.max(0, Math.floor((width - step) / size));
   const rows = Math.max(0, Math.floor((height - step) / size));
   const points = Int32Array.from({ length: POINTS }, (_, point) => {
-    const [across, down] = [point % 4, point >> 2];
+    // The first half form a chequerboard, so that they speak for the whole tile.
+    const down = (point >> 1) % 4;
+    const across = 2 * (point % 2) + ((down + (point >> 3)) % 2);
     return ((down * 3 + (across % 3)) * width + across * 3 + (down % 3)) * step;
   });
   const perTile = () => new Float32Array(columns * rows);
@@ -49,34 +56,37 @@ export function measureTileRow({ data, width }, tiles, row) {
   const below = step * width;
   for (let column = 0; column < columns; column++) {
     const corner = (row * width + column) * size;
-    let xx = 0;
-    let yy = 0;
-    let xy = 0;
+    let fallings = 0;
+    let risings = 0;
+    let products = 0;
     let strength = 0;
+    // The two diagonals of a square of pixels. Each `| 0` keeps the engine in whole numbers.
     for (let point = 0; point < POINTS; point++) {
-      const at = corner + points[point];
-      const falling = data[at + below + step] - data[at];
-      const rising = data[at + step] - data[at + below];
-      const dx = falling + rising;
-      const dy = falling - rising;
-      xx += dx * dx;
-      yy += dy * dy;
-      xy += dx * dy;
+      const at = (corner + points[point]) | 0;
+      const under = (at + below) | 0;
+      const falling = (data[(under + step) | 0] - data[at]) | 0;
+      const rising = (data[(at + step) | 0] - data[under]) | 0;
+      fallings = (fallings + ((falling * falling) | 0)) | 0;
+      risings = (risings + ((rising * rising) | 0)) | 0;
+      products = (products + ((falling * rising) | 0)) | 0;
       const sign = falling >> 31;
       const otherSign = rising >> 31;
-      strength += (falling ^ sign) - sign + (rising ^ otherSign) - otherSign;
+      strength = (strength + (falling ^ sign) - sign + (rising ^ otherSign) - otherSign) | 0;
+      if (point === HALFWAY && fallings + risings < BLANK_HALF) break;
     }
-    const energy = xx + yy;
+    const energy = 2 * (fallings + risings);
     if (energy < POINTS * 4 * LEAST_CONTRAST * LEAST_CONTRAST) continue;
-    const aligned = Math.sqrt((xx - yy) * (xx - yy) + 4 * xy * xy);
+    const upright = 4 * products;
+    const slanted = 2 * (fallings - risings);
+    const aligned = Math.sqrt(upright * upright + slanted * slanted);
     if (aligned < LEAST_ALIGNMENT * energy) continue;
-    const cos2 = (xx - yy) / aligned;
+    const cos2 = upright / aligned;
     // A ruled line is as aligned as bars are, but few of the points fall on its edges.
     const density = (2 * strength * strength) / (POINTS * energy * (1 + Math.abs(cos2)));
     if (density < (aligned > CRISP_ALIGNMENT * energy ? CRISP_DENSITY : LEAST_DENSITY)) continue;
     const tile = row * columns + column;
     tiles.cos2[tile] = cos2;
-    tiles.sin2[tile] = (2 * xy) / aligned;
+    tiles.sin2[tile] = slanted / aligned;
     tiles.alignment[tile] = aligned / energy;
     tiles.density[tile] = density;
   }
@@ -84,9 +94,9 @@ export function measureTileRow({ data, width }, tiles, row) {
 
 /** Steps to the neighbouring tiles, and two further along the barcode, over a wide bar or a crease. */
 function reachOf(cos2, sin2) {
-  const angle = Math.atan2(sin2, cos2) / 2;
-  const [x, y] = [Math.round(2 * Math.cos(angle)), Math.round(2 * Math.sin(angle))];
-  return [1, 0, -1, 0, 0, 1, 0, -1, x, y, -x, -y];
+  const x = (Math.sqrt(2 + 2 * cos2) + 0.5) | 0;
+  const y = ((Math.sqrt(2 - 2 * cos2) + 0.5) * (sin2 < 0 ? -1 : 1)) | 0;
+  return [1, 0, -1, 0, 0, 1, 0, -1, x, y, 0 - x, 0 - y];
 }
 
 /** A crisp ruled line passes for sparse bars, but has none beside it. Left in, it joins patches up. */
@@ -110,7 +120,7 @@ function growPatch(tiles, seed, taken) {
   taken[seed] = 1;
   for (let next = 0; next < members.length; next++) {
     const column = members[next] % columns;
-    const row = (members[next] - column) / columns;
+    const row = (members[next] / columns) | 0;
     for (let i = 0; i < reach.length; i += 2) {
       const x = column + reach[i];
       const y = row + reach[i + 1];
@@ -126,7 +136,7 @@ function growPatch(tiles, seed, taken) {
       sumAlignment += alignment[tile];
     }
   }
-  return { members, facing: Math.atan2(sumSin, sumCos) / 2 };
+  return members.length < FEWEST_TILES ? null : { members, facing: Math.atan2(sumSin, sumCos) / 2 };
 }
 
 /** The patch's centre, the direction in which it runs, its size, and how its bars lean. */
@@ -185,7 +195,7 @@ export function findPatches(tiles) {
     for (let tile = 0; tile < alignment.length; tile++) {
       if (alignment[tile] < seedAlignment || taken[tile]) continue;
       const grown = growPatch(tiles, tile, taken);
-      const patch = grown.members.length >= FEWEST_TILES && describePatch(tiles, grown);
+      const patch = grown && describePatch(tiles, grown);
       if (patch && patch.promise >= LEAST_PROMISE) patches.push(patch);
     }
   }
