@@ -2,22 +2,10 @@ import path from 'node:path';
 import SQLite from 'better-sqlite3';
 import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
+import { withKeptStatements } from './keptStatements.js';
 import { migrations } from './migrations/index.js';
 
 export const sqliteFile = settings => path.join(settings.DATA_DIR, 'taxdocs.sqlite');
-
-const STATEMENTS_KEPT = 300;
-
-/** Kysely compiles each query afresh, which costs SQLite nearly as much as running it. */
-function withKeptStatements(database) {
-  const kept = new Map();
-  function prepare(text) {
-    if (kept.size >= STATEMENTS_KEPT) kept.clear();
-    if (!kept.has(text) || kept.get(text).busy) kept.set(text, database.prepare(text));
-    return kept.get(text);
-  }
-  return { prepare, close: () => database.close() };
-}
 
 function sqliteDialect(file) {
   const database = new SQLite(file);

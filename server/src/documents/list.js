@@ -1,6 +1,14 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { checkKey, MANIFESTATIONS, MODEL_NAMES, MODELS, searchTerms, STATUSES } from '#core';
+import {
+  checkKey,
+  isCnpj,
+  MANIFESTATIONS,
+  MODEL_NAMES,
+  MODELS,
+  searchTerms,
+  STATUSES,
+} from '#core';
 import { isPostgres } from '../db/engine.js';
 
 const bare = name => name.toLowerCase().replace(/[^a-z]|sat$/g, '');
@@ -43,8 +51,11 @@ const dayIs = (eb, operator, day) => eb('issueDate', 'is', null).or('issueDate',
 function hasTerm(db, term) {
   const key = term.toUpperCase();
   if (checkKey(key).ok) return sql`"accessKey" = ${key}`;
+  if (isCnpj(key)) return sql`"issuerCnpj" = ${key}`;
   // With LIKE, PostgreSQL expects few matches and reads the whole table instead of the index.
-  return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}("searchText", ${term}) > 0`;
+  if (isPostgres(db)) return sql`strpos("searchText", ${term}) > 0`;
+  // Twice as quick as instr. A term holds no wildcard: only letters, digits and a space.
+  return sql`searchText glob ${`*${term}*`}`;
 }
 
 const conditions =

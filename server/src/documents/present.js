@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { isPrintable } from '#core';
 
 /** Which PDF the document gets: its full form, the pages that were imported, or a summary. */
@@ -16,7 +16,7 @@ export function pdfVersionOf(row) {
   if (kind === 'summary') {
     printed.push(row.verdictAt, row.issuerName, row.issueDate, row.totalCents, row.manifestation);
   }
-  return createHash('sha1').update(JSON.stringify(printed)).digest('hex').slice(0, 12);
+  return hash('sha1', JSON.stringify(printed)).slice(0, 12);
 }
 
 export const xmlVersionOf = row => row.xmlFileId?.slice(-12) ?? null;

@@ -31,6 +31,12 @@ export const securityHeaders = () =>
     strictTransportSecurity: { includeSubDomains: false },
   });
 
-/** Brotli's usual window costs megabytes for each reply in flight; this one is 128 kB. */
+/**
+ * At the quickest level, since a list of documents is so repetitive that more effort saves little.
+ * Brotli's usual window costs megabytes for each reply in flight; this one is 128 kB.
+ */
 export const compressReplies = () =>
-  compression({ brotli: { params: { [constants.BROTLI_PARAM_LGWIN]: 17 } } });
+  compression({
+    level: 1,
+    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 17 } },
+  });

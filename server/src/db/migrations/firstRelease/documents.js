@@ -17,6 +17,7 @@ async function createListIndexes(db) {
       .where(sql.ref('deletedAt'), 'is', null)
       .execute();
   await create('documentsBy_search', ['createdAt', 'id', 'searchText']);
+  await create('documentsBy_issuer', ['issuerCnpj', 'createdAt', 'id']);
   for (const filter of FILTERS) {
     await create(`documentsBy_${filter}`, [
       filter,
