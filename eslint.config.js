@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { layers } from './scripts/lint/layers.js';
 
 const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
 
@@ -39,9 +40,14 @@ export default defineConfig(
     files: ['core/**'],
     ignores: ['**/*.test.js'],
     languageOptions: { globals: { setTimeout: 'readonly' } },
-    rules: forbid('node:*', 'react*', '**/server/**', '**/app/**'),
+    rules: forbid('node:*', 'react*'),
   },
-  { files: ['sandbox/src/**'], ignores: ['**/*.test.js'], rules: forbid('**/server/**') },
+  {
+    files: ['{app,core,server,sandbox}/src/**/*.{js,jsx}'],
+    ignores: ['**/*.test.{js,jsx}'],
+    plugins: { taxdocs: { rules: { layers } } },
+    rules: { 'taxdocs/layers': 'error' },
+  },
   {
     rules: {
       eqeqeq: ['error', 'smart'],

@@ -1,5 +1,5 @@
 export default {
-  roots: ['core', 'server', 'sandbox'],
+  roots: ['core', 'server', 'sandbox', 'scripts'],
   testMatch: ['**/*.test.js'],
   transform: {},
   testTimeout: 60_000,

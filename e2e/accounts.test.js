@@ -1,5 +1,5 @@
 import { composeKey } from '#core';
-import { assignPlan } from '../server/src/plans/index.js';
+import { assignPlan } from '../server/src/accounts/plans/index.js';
 import { signUp, signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { joinCompany, linkMailedTo } from '../testing/members.js';
 import { button, DESKTOP, shown, tab } from './support/browser.js';

@@ -2,7 +2,7 @@ import { composeKey } from '#core';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
-import { printXml } from '../server/src/printing/index.js';
+import { printXml } from '../server/src/formats/printing/index.js';
 import { signUpWithCompany } from '../testing/apiClient.js';
 import { photographBarcodes } from '../testing/barcodePictures.js';
 import { corpusManifest, describeWithOutsideFiles, outsidePath } from '../testing/outsideFiles.js';

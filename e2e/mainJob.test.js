@@ -1,7 +1,7 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import sharp from 'sharp';
 import { composeKey, formatCents, groupKey } from '#core';
-import { printXml } from '../server/src/printing/index.js';
+import { printXml } from '../server/src/formats/printing/index.js';
 import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { giveCertificate } from '../testing/authority.js';
 import { corpusManifest, describeWithOutsideFiles, readOutside } from '../testing/outsideFiles.js';

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
-import { describeApi } from '../server/src/openapi.js';
+import { describeApi } from '../server/src/api/openapi.js';
 
 const filepath = 'docs/openapi.json';
 const style = await resolveConfig(filepath);

@@ -29,7 +29,7 @@ export async function forkServer(env, { url, ca }, now) {
 
 if (process.argv[1] === THIS_FILE) {
   const { startServer } = await import('../server/src/server.js');
-  const { readSettings } = await import('../server/src/settings.js');
+  const { readSettings } = await import('../server/src/base/settings.js');
   const { now: start, ...sandbox } = JSON.parse(process.argv[2]);
   let now = start;
   let jobsRun = 0;

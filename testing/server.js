@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 import { startServer } from '../server/src/server.js';
-import { readSettings } from '../server/src/settings.js';
+import { readSettings } from '../server/src/base/settings.js';
 import { apiClient } from './apiClient.js';
 
 /** A clock that moves only when told to. */

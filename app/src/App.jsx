@@ -4,13 +4,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from './components/ToastHost';
-import { CrashScreen } from './features/account/components/CrashScreen';
-import { keepSession } from './features/account/keepSession';
-import { keepSyncing } from './features/outbox/keepSyncing';
-import './i18n';
+import { CrashScreen, keepSession } from './features/account';
+import { keepSyncing } from './sync/keepSyncing';
 import { AppNavigator } from './navigation/AppNavigator';
 import { reportCrash } from './platform/crashReports';
-import { store, sync } from './store';
+import { store, sync } from './appStore';
 
 export function App() {
   useEffect(() => keepSession(store), []);

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Refusal } from '#core';
 import { runCommand } from '../src/host/cli.js';
-import { SetupError } from '../src/host/setupError.js';
+import { SetupError } from '../src/base/setupError.js';
 
 // The database, its backups and the keys are for this user alone.
 process.umask(0o077);

@@ -1,15 +1,15 @@
 import { mkdirSync } from 'node:fs';
 import pino from 'pino';
-import { systemClock } from './clock.js';
-import { openDatabase } from './db/open.js';
-import { readInstallation } from './host/installation.js';
-import { listen } from './host/listen.js';
-import { openVault } from './host/vault.js';
-import { createApp } from './http/app.js';
-import { keepPruningReplies } from './http/idempotency.js';
-import { startAuthority } from './jobs/start.js';
-import { createReader } from './reading/index.js';
-import { createMailer } from './mail/mailer.js';
+import { systemClock } from './base/clock.js';
+import { openDatabase } from './base/db/open.js';
+import { readInstallation } from './base/installation.js';
+import { listen } from './api/listen.js';
+import { openVault } from './base/vault.js';
+import { createApp } from './api/app.js';
+import { keepPruningReplies } from './api/http/idempotency.js';
+import { startAuthority } from './authority/start.js';
+import { createReader } from './formats/extraction/index.js';
+import { createMailer } from './accounts/mail/mailer.js';
 
 /**
  * Opens everything that the routes depend on, and listens. Tests pass their own clock, log and

@@ -11,8 +11,8 @@ const { outputFiles } = buildSync({
     resolveDir: at('app/src'),
     contents: `
       export { configureStore } from '@reduxjs/toolkit';
-      export * from './features/outbox/actions';
-      export * from './features/outbox/engine/createSync';
+      export * from './sync/actions';
+      export * from './sync/engine/createSync';
       export * from './store/scope';
       export * from './store/slices/documents';
       export * from './store/slices/outbox';`,

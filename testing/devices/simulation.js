@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { composeKey, EVENT_CODES } from '#core';
-import { openSession } from '../../server/src/accounts/sessions.js';
-import { addMembership } from '../../server/src/members/memberships.js';
+import { openSession } from '../../server/src/accounts/users/sessions.js';
+import { addMembership } from '../../server/src/accounts/members/memberships.js';
 import { apiClient, signUp, succeeded, TEST_COMPANY } from '../apiClient.js';
 import { giveCertificate, passTime } from '../authority.js';
 import { createFaults } from '../faults.js';

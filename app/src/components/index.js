@@ -1,3 +1,4 @@
+export * from './ActionTiles';
 export * from './Awaiting';
 export * from './Button';
 export * from './ButtonRow';
@@ -13,6 +14,7 @@ export * from './Field';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
+export * from './ListSkeleton';
 export * from './MenuRow';
 export * from './Notice';
 export { notify } from './notify';

@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
-import { readSettings } from '../settings.js';
+import { readSettings } from '../base/settings.js';
 import { backup, restore } from './commands/backup.js';
 import { goLive } from './commands/goLive.js';
 import { createFirstKey, replaceKey } from './commands/keys.js';
 import { setPlan } from './commands/plan.js';
 import { start } from './commands/start.js';
-import { SetupError } from './setupError.js';
+import { SetupError } from '../base/setupError.js';
 
 const COMMANDS = {
   start: { run: start, flags: ['lan'], about: 'Serve the API and the panel (the default)' },

@@ -5,8 +5,8 @@ import os from 'node:os';
 import path from 'node:path';
 import bwip from 'bwip-js';
 import { makeServerIdentity } from '../../../sandbox/src/certificates.js';
-import { isEveryAddress } from './listen.js';
-import { SetupError } from './setupError.js';
+import { isEveryAddress } from '../api/listen.js';
+import { SetupError } from '../base/setupError.js';
 
 const QUIET_ZONE = 2;
 

@@ -10,6 +10,7 @@ import { sessionReducer } from '../../store/slices/session';
 import { keepSession } from './keepSession';
 import { SignInScreen } from './screens/SignInScreen';
 import { chooseServer, signOut } from './session';
+import './strings';
 
 // The real expo-secure-store runs over a stand-in for its native module. The browser tests cover
 // the real server; here the network is the phone's edge too.

@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('account', {
   email: ['Email', 'E-mail'],
   emailExample: ['name@example.com', 'nome@exemplo.com'],
   password: ['Password', 'Senha'],
@@ -181,4 +183,4 @@ export const strings = {
     ],
     reopen: ['Reopen the app', 'Reabrir o aplicativo'],
   },
-};
+});

@@ -1,6 +1,15 @@
+import { imports } from './imports';
+import './runImports';
+import './strings';
+import { trayReducer } from './tray';
+
 export { FileDropZone } from './components/FileDropZone';
 export { ImportSheet } from './components/ImportSheet';
 export { TrayReminder } from './components/TrayReminder';
 export { WaitingFiles } from './components/WaitingFiles';
-export { selectHasImports } from './imports';
+export { isFinished, selectHasImports, selectImports } from './imports';
+export { screens } from './routes';
+export { selectUnsavedCount } from './tray';
 export { usePickFile } from './usePickFile';
+
+export const reducers = { tray: trayReducer, imports: imports.reducer };

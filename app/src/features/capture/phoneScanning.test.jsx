@@ -12,8 +12,7 @@ import { i18n } from '../../i18n';
 import { listeners } from '../../store/listeners';
 import { documentsReducer } from '../../store/slices/documents';
 import { outboxReducer } from '../../store/slices/outbox';
-import { captureReducers } from './reducers';
-import { screens } from './routes';
+import { reducers, screens } from './index';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', Camera: {} }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -41,7 +40,7 @@ async function launch(name, { granted = true } = {}) {
   Camera.requestCameraPermissionsAsync = async () => ({ granted });
   const session = (state = {}, action) => action.session ?? state;
   const store = configureStore({
-    reducer: { session, documents: documentsReducer, outbox: outboxReducer, ...captureReducers },
+    reducer: { session, documents: documentsReducer, outbox: outboxReducer, ...reducers },
     middleware: defaults =>
       defaults({ immutableCheck: false, serializableCheck: false }).prepend(listeners.middleware),
   });

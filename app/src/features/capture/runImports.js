@@ -6,8 +6,8 @@ import {
   selectOnline,
   syncNow,
 } from '../../store/slices/documents';
-import { saveCaptures } from '../outbox/actions';
-import { BACKOFF_MS } from '../outbox/engine/send';
+import { saveCaptures } from '../../sync/actions';
+import { BACKOFF_MS } from '../../sync/engine/send';
 import { extractKeys, sendFile } from './api/files';
 import { imports, pathOf, selectImports } from './imports';
 import { selectPlace } from './keptList';

@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('capture', {
   import: ['Import', 'Importar'],
   camera: {
     name: ['Camera', 'Câmera'],
@@ -193,4 +195,4 @@ export const strings = {
     ],
     show: ['Show files', 'Ver arquivos'],
   },
-};
+});

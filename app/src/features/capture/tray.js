@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDocument } from '../../store/slices/documents';
-import { saveCaptures } from '../outbox/actions';
+import { saveCaptures } from '../../sync/actions';
 import { createKeptList, nextOrder, selectPlace } from './keptList';
 
 /** Reads that are not saved yet: `{ id, order, capture }`, where the id is the access key. */

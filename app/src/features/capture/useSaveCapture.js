@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { notify } from '../../components';
 import { describeError } from '../../i18n/describeError';
-import { useOpenDocument } from '../documents/useOpenDocument';
+import { useOpenDocument } from '../standing';
 import { saveReads } from './tray';
 
 /** Saves one capture and opens its document, or opens the one that the company holds already. */

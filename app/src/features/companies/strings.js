@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('companies', {
   title: ['Your companies', 'Suas empresas'],
   none: ['No company yet', 'Nenhuma empresa ainda'],
   noneHint: [
@@ -49,4 +51,4 @@ export const strings = {
     ],
     confirm: ['Remove', 'Remover'],
   },
-};
+});

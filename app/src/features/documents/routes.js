@@ -1,8 +1,6 @@
-import { DocumentScreen } from './screens/DocumentScreen';
 import { ListScreen } from './screens/ListScreen';
 
 export const screens = [
   { name: 'Documents', component: ListScreen, path: 'documents', tab: 'folder-o' },
   { name: 'Bookmarks', component: ListScreen, path: 'bookmarks', tab: 'star-o' },
-  { name: 'Document', component: DocumentScreen, path: 'document/:accessKey' },
 ];

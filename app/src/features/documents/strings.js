@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('documents', {
   switchCompany: ['Switch company', 'Trocar de empresa'],
   scan: ['Scan', 'Escanear'],
   import: ['Import', 'Importar'],
@@ -7,7 +9,6 @@ export const strings = {
   count_one: ['{{count}} document', '{{count}} documento'],
   count_other: ['{{count, number}} documents', '{{count, number}} documentos'],
   count_zero: ['0 documents', '0 documentos'],
-  unknownIssuer: ['Issuer not known yet', 'Emitente ainda não identificado'],
   bookmark: ['Bookmark', 'Favoritar'],
   unbookmark: ['Remove bookmark', 'Desfavoritar'],
   consult: ['Consult', 'Consultar'],
@@ -16,25 +17,9 @@ export const strings = {
   share: ['Share', 'Compartilhar'],
   delete: ['Delete', 'Excluir'],
   deleted: ['Document deleted', 'Documento excluído'],
-  disputed: ['Disputed', 'Em desacordo'],
   sync: {
     local: ['Not sent yet', 'Ainda não enviado'],
     synced: ['Synced', 'Sincronizado'],
-  },
-  status: {
-    pending: ['Pending', 'Pendente'],
-    authorized: ['Authorized', 'Autorizado'],
-    cancelled: ['Cancelled', 'Cancelado'],
-    denied: ['Denied', 'Denegado'],
-    not_found: ['Not found', 'Não encontrado'],
-    error: ['Error', 'Erro'],
-  },
-  manifestation: {
-    none: ['None', 'Nenhuma'],
-    confirmed: ['Confirmed', 'Confirmada'],
-    aware: ['Aware', 'Ciência'],
-    unknown: ['Unknown', 'Desconhecida'],
-    not_performed: ['Not performed', 'Não realizada'],
   },
   empty: {
     Documents: [
@@ -52,11 +37,6 @@ export const strings = {
     ],
     showAll: ['Clear search and filters', 'Limpar busca e filtros'],
     pane: ['Choose a document to see it here', 'Escolha um documento para vê-lo aqui'],
-    gone: ['This document is not in this company', 'Este documento não está nesta empresa'],
-    goneHint: [
-      'It may have been deleted, or belong to another company.',
-      'Ele pode ter sido excluído ou ser de outra empresa.',
-    ],
   },
   sort: {
     title: ['Sort', 'Ordem'],
@@ -100,100 +80,4 @@ export const strings = {
     registered: ['Registered', 'Registrado'],
     certificate: ['Open certificate settings', 'Abrir ajustes do certificado'],
   },
-  detail: {
-    title: ['Document', 'Documento'],
-    series: ['Series', 'Série'],
-    device: ['SAT', 'SAT'],
-    copyKey: ['Copy access key', 'Copiar chave de acesso'],
-    copied: ['Access key copied', 'Chave de acesso copiada'],
-    view: ['View PDF', 'Ver PDF'],
-    print: ['Print', 'Imprimir'],
-    download: ['Download', 'Baixar'],
-    sharePdf: ['Share PDF', 'Enviar PDF'],
-    shareXml: ['Share XML', 'Enviar XML'],
-    details: ['Details', 'Detalhes'],
-    parties: ['Parties', 'Participantes'],
-    values: ['Values', 'Valores'],
-    issuerCnpj: ['Issuer CNPJ', 'CNPJ do emitente'],
-    issuerCpf: ['Issuer CPF', 'CPF do emitente'],
-    state: ['State', 'UF'],
-    issued: ['Issued', 'Emissão'],
-    nature: ['Operation', 'Natureza'],
-    items: ['Items', 'Itens'],
-    protocol: ['Protocol', 'Protocolo'],
-    authorizedAt: ['Authorized on', 'Autorização'],
-    consultedAt: ['Last consulted', 'Última consulta'],
-    total: ['Total', 'Total'],
-  },
-  warnings: {
-    elsewhere: [
-      'This document is not addressed to your company’s CNPJ.',
-      'Este documento não é destinado ao CNPJ da sua empresa.',
-    ],
-    mismatch: [
-      'The imported XML differs from the one that the authority authorized, so it is not printed as authorized. Ask the issuer for the original.',
-      'O XML importado difere do que a Sefaz autorizou e, por isso, não é impresso como autorizado. Peça o original ao emitente.',
-    ],
-    replaced: [
-      'An imported XML differs from the one that the authority authorized. The PDF uses the authorized one.',
-      'Um XML importado difere do que a Sefaz autorizou. O PDF usa o autorizado.',
-    ],
-  },
-  files: {
-    title: ['PDF and XML', 'PDF e XML'],
-    full: [
-      'The PDF is the full {{form}}, drawn from the XML.',
-      'O PDF é o {{form}} completo, gerado a partir do XML.',
-    ],
-    imported: [
-      'The PDF is the one that was imported. Its content is not verified.',
-      'O PDF é o que foi importado. Seu conteúdo não foi verificado.',
-    ],
-    summary: [
-      'The PDF is a one-page summary. The full {{form}} needs the XML.',
-      'O PDF é um resumo de uma página. O {{form}} completo precisa do XML.',
-    ],
-    held: ['The XML is stored.', 'O XML está guardado.'],
-    missing: ['There is no XML yet.', 'Ainda não há XML.'],
-    verified: [
-      'Its content matches the authority’s record.',
-      'O conteúdo confere com o registro da Sefaz.',
-    ],
-    unverified: [
-      'Its content has not been verified with the authority.',
-      'O conteúdo não foi verificado na Sefaz.',
-    ],
-    coming: [
-      'It is fetched as soon as the authority releases it.',
-      'Ele será baixado assim que a Sefaz o liberar.',
-    ],
-    aware: ['Register “Aware of operation”', 'Registrar “Ciência da Operação”'],
-    receive: ['Turn on automatic receiving', 'Ativar o recebimento automático'],
-    importXml: ['Import the XML', 'Importar o XML'],
-    extract: ['extract', 'extrato'],
-  },
-  roles: {
-    issuer: ['Issuer', 'Emitente'],
-    recipient: ['Recipient', 'Destinatário'],
-    sender: ['Sender', 'Remetente'],
-    dispatcher: ['Dispatcher', 'Expedidor'],
-    receiver: ['Receiver', 'Recebedor'],
-    payer: ['Freight payer', 'Tomador'],
-    carrier: ['Carrier', 'Transportador'],
-  },
-  values: {
-    products: ['Products', 'Produtos'],
-    cargo: ['Cargo', 'Carga'],
-    freight: ['Freight', 'Frete'],
-    insurance: ['Insurance', 'Seguro'],
-    discount: ['Discount', 'Desconto'],
-    other: ['Other charges', 'Outras despesas'],
-    receivable: ['Receivable', 'A receber'],
-    icms: ['ICMS', 'ICMS'],
-    icmsSt: ['ICMS ST', 'ICMS ST'],
-    ipi: ['IPI', 'IPI'],
-    ibsState: ['State IBS', 'IBS estadual'],
-    ibsCity: ['City IBS', 'IBS municipal'],
-    cbs: ['CBS', 'CBS'],
-  },
-};
+});

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { notify } from '../../components';
-import { awaitOutcomes } from '../outbox/actions';
+import { awaitOutcomes } from '../../sync/actions';
 
 export function summaryOf(t, outcomes) {
   const succeeded = outcomes.filter(outcome => outcome.ok).length;

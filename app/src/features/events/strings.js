@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('events', {
   names: {
     210200: ['Confirm operation', 'Confirmação da Operação'],
     210210: ['Aware of operation', 'Ciência da Operação'],
@@ -183,4 +185,4 @@ export const strings = {
       'O recebimento automático foi desligado. {{reason}}.',
     ],
   },
-};
+});

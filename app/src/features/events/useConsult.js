@@ -4,7 +4,7 @@ import { notify } from '../../components';
 import { certificatePrompted } from '../../store/slices/certificatePrompt';
 import { selectDocument, selectOnline } from '../../store/slices/documents';
 import { selectOperationsFor } from '../../store/slices/outbox';
-import { awaitOutcomes, queueConsults } from '../outbox/actions';
+import { awaitOutcomes, queueConsults } from '../../sync/actions';
 import { isCertificateProblem, recheckCertificate } from './certificate';
 
 export const selectIsConsultQueued = (state, accessKey) =>

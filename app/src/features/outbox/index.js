@@ -1,1 +1,4 @@
+import './strings';
+
 export { ConnectionBanner } from './components/ConnectionBanner';
+export { screens } from './routes';

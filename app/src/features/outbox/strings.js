@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('outbox', {
   title: ['Pending queue', 'Fila de envio'],
   empty: ['Nothing is waiting to be sent', 'Nada aguardando envio'],
   emptyHint: [
@@ -70,4 +72,4 @@ export const strings = {
     'Too late to discard: it was already sent',
     'Tarde para descartar: já foi enviado',
   ],
-};
+});

@@ -1,7 +1,7 @@
 import { bundleFileName, documentTitle, FILE_TYPES } from '@taxdocs/core';
 import dayjs from 'dayjs';
 import { selectCompany } from '../../store/slices/session';
-import { loadBytes } from './files';
+import { loadBytes } from '../../sync/cache/files';
 
 const PARALLEL = 4;
 const FRAME_MS = 30;

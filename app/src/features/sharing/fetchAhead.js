@@ -9,8 +9,8 @@ import {
 } from '../../store/slices/documents';
 import { selectOnline } from '../../store/slices/outbox';
 import { prepareBundling } from './bundle';
-import { CACHE_BYTES, copiesOf, eraseCopies, removeCopies } from './cache';
-import { loadBytes, selectShelf, versionOf } from './files';
+import { CACHE_BYTES, copiesOf, eraseCopies, removeCopies } from '../../sync/cache/copies';
+import { loadBytes, selectShelf, versionOf } from '../../sync/cache/files';
 
 const RECENT = 50;
 const BOOKMARKED = 500;

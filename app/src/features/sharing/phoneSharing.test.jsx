@@ -13,7 +13,8 @@ import { api } from '../../api/client';
 import { i18n } from '../../i18n';
 import { downloadLarge, eraseOutgoing } from '../../platform/handOver';
 import { PdfPages } from '../../platform/PdfPages';
-import { CACHE_BYTES, copiesOf, eraseCopies, saveCopy } from './cache';
+import { CACHE_BYTES, copiesOf, eraseCopies, saveCopy } from '../../sync/cache/copies';
+import './strings';
 import { usePdfActions } from './usePdfActions';
 
 // Expo's own JavaScript runs, over its in-memory file system and stand-ins for the system's sheets.

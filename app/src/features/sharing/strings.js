@@ -1,4 +1,6 @@
-export const strings = {
+import { addStrings } from '../../i18n';
+
+addStrings('sharing', {
   share: ['Share', 'Compartilhar'],
   print: ['Print', 'Imprimir'],
   save: ['Save to files', 'Salvar arquivo'],
@@ -53,4 +55,4 @@ export const strings = {
     working: ['Downloading: {{megabytes}} MB', 'Baixando: {{megabytes}} MB'],
     started: ['The download has started: {{name}}', 'O download começou: {{name}}'],
   },
-};
+});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { notify } from '../../components';
 import { printFile, saveFile, shareFile } from '../../platform/handOver';
-import { loadBytes, loadFile } from './files';
+import { loadBytes, loadFile } from '../../sync/cache/files';
 
 /** What can be done with a document's files. `busy` names the action whose file is being fetched. */
 export function usePdfActions(document) {

@@ -4,10 +4,10 @@ import { copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import SQLite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { sqliteFile } from '../../db/open.js';
-import { fingerprintOf, keySource, readKey } from '../encryptionKey.js';
-import { installationOf } from '../installation.js';
-import { SetupError } from '../setupError.js';
+import { sqliteFile } from '../../base/db/open.js';
+import { fingerprintOf, keySource, readKey } from '../../base/encryptionKey.js';
+import { installationOf } from '../../base/installation.js';
+import { SetupError } from '../../base/setupError.js';
 import {
   assertStopped,
   copyDatabase,

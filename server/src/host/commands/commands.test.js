@@ -8,7 +8,7 @@ import { apiClient, signUpWithCompany, succeeded } from '../../../../testing/api
 import { sampleXmlBytes } from '../../../../testing/sampleXml.js';
 import { scratchInstallation } from '../../../../testing/server.js';
 import { runTaxdocs, spawnServer } from '../../../../testing/serverProcess.js';
-import { PLANS } from '../../plans/index.js';
+import { PLANS } from '../../accounts/plans/index.js';
 
 let scratch, env, server, account, company;
 const get = address => succeeded(apiClient(server.url, account.token).get(address));

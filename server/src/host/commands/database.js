@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import SQLite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { isPostgres } from '../../db/engine.js';
-import { openDatabase, sqliteFile } from '../../db/open.js';
-import { SetupError } from '../setupError.js';
+import { isPostgres } from '../../base/db/engine.js';
+import { openDatabase, sqliteFile } from '../../base/db/open.js';
+import { SetupError } from '../../base/setupError.js';
 
 const inUse = () =>
   new SetupError('The database is in use. Stop every server on it, then run this again.');

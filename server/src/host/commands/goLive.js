@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
-import { removeCertificates } from '../../certificates/store.js';
-import { changeDocument } from '../../documents/records.js';
-import { refreshContent } from '../../files/content.js';
-import { installationOf } from '../installation.js';
-import { SetupError } from '../setupError.js';
+import { removeCertificates } from '../../authority/certificates/store.js';
+import { changeDocument } from '../../documents/records/records.js';
+import { refreshContent } from '../../documents/files/content.js';
+import { installationOf } from '../../base/installation.js';
+import { SetupError } from '../../base/setupError.js';
 import { assertStopped, withExistingDatabase } from './database.js';
 
 const UNJUDGED = {

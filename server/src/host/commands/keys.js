@@ -1,7 +1,7 @@
-import { removeCertificates } from '../../certificates/store.js';
-import { createKey, fingerprintOf, keySource, readKey } from '../encryptionKey.js';
-import { installationOf } from '../installation.js';
-import { SetupError } from '../setupError.js';
+import { removeCertificates } from '../../authority/certificates/store.js';
+import { createKey, fingerprintOf, keySource, readKey } from '../../base/encryptionKey.js';
+import { installationOf } from '../../base/installation.js';
+import { SetupError } from '../../base/setupError.js';
 import { assertStopped, withExistingDatabase } from './database.js';
 
 export function createFirstKey(settings) {

@@ -1,4 +1,4 @@
-import { assignPlan } from '../../plans/index.js';
+import { assignPlan } from '../../accounts/plans/index.js';
 import { withExistingDatabase } from './database.js';
 
 export async function setPlan(settings, { email, plan }) {

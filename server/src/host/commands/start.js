@@ -1,8 +1,8 @@
 import v8 from 'node:v8';
-import { hasPanel } from '../../panel.js';
+import { hasPanel } from '../../api/panel.js';
 import { startServer } from '../../server.js';
 import { lanAddresses, terminalQrCode, withLanCertificate } from '../lan.js';
-import { originOf } from '../listen.js';
+import { originOf } from '../../api/listen.js';
 
 function describeLan(addresses, port) {
   const [first, ...others] = addresses.map(address => originOf('https', address, port));

@@ -4,8 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmSheet, MenuRow, notify } from '../../../components';
 import { selectPendingCount } from '../../../store/slices/outbox';
 import { selectUser } from '../../../store/slices/session';
-import { isFinished, selectImports } from '../../capture/imports';
-import { selectUnsavedCount } from '../../capture/tray';
+import { isFinished, selectImports, selectUnsavedCount } from '../../capture';
 import { signOut } from '../session';
 
 /** Queued operations, files on their way in, and batch scans that are not saved yet. */

@@ -7,7 +7,7 @@ import { Button, Card, Icon, IconButton, notify, ProgressBar, Text } from '../..
 import { describeError } from '../../../i18n/describeError';
 import { selectOnline } from '../../../store/slices/documents';
 import { sizes, useTheme } from '../../../theme';
-import { useOpenDocument } from '../../documents/useOpenDocument';
+import { useOpenDocument } from '../../standing';
 import { describeCounts } from '../describeKey';
 import { chooseDocuments, discardImports, isFaultless, retryImport } from '../imports';
 import { DocumentChoice } from './DocumentChoice';

@@ -8,7 +8,7 @@ import { MenuRow, notify, ProgressBar, Screen, Text } from '../../../components'
 import { describeError } from '../../../i18n/describeError';
 import { pickPhotos } from '../../../platform/pickers';
 import { sizes } from '../../../theme';
-import { useOpenDocument } from '../../documents/useOpenDocument';
+import { useOpenDocument } from '../../standing';
 import { ImportCard } from '../components/ImportCard';
 import { discardImports, isFaultless, isFinished, selectImports } from '../imports';
 import { hasTwoPickers, usePickFile } from '../usePickFile';

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { Button, ButtonRow, Notice, Pills, Sheet, Text } from '../../../components';
 import { Failure, useAction } from '../../../forms';
 import { formatMoment } from '../../../i18n/formatTime';
-import { refreshSession } from '../../account/session';
+import { refreshSession } from '../../account';
 import { useChangeRoleMutation, useRemoveMemberMutation } from '../api/members';
 import { roleOptions } from './roleOptions';
 

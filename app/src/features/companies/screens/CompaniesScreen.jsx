@@ -6,9 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, Icon, MenuRow, Screen, useGoBack } from '../../../components';
 import { sessionChanged } from '../../../store/slices/session';
 import { sizes } from '../../../theme';
-import { DeleteAccountRow } from '../../account/components/DeleteAccountRow';
-import { SignOutRow } from '../../account/components/SignOutRow';
-import { refreshSession } from '../../account/session';
+import { DeleteAccountRow, refreshSession, SignOutRow } from '../../account';
 import { ConnectionBanner } from '../../outbox';
 import { AddCompanySheet } from '../components/AddCompanySheet';
 

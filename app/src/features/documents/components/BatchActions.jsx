@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { notify } from '../../../components';
+import { ActionTiles, notify } from '../../../components';
 import { sizes, useTheme } from '../../../theme';
 import { EventSheet } from '../../events';
-import { queueConsults } from '../../outbox/actions';
+import { queueConsults } from '../../../sync/actions';
 import { ShareSeveralSheet } from '../../sharing';
 import { useBatchReport } from '../useBatchReport';
-import { useMarks } from '../useMarks';
-import { ActionTiles } from './ActionTiles';
+import { useMarks } from '../../detail';
 import { BatchReport } from './BatchReport';
 
 /** What can be done to the selected documents, and the report on it, which outlives the selection. */

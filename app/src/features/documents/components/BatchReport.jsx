@@ -7,7 +7,7 @@ import { describeError } from '../../../i18n/describeError';
 import { selectDocument } from '../../../store/slices/documents';
 import { selectOnline } from '../../../store/slices/outbox';
 import { useTheme } from '../../../theme';
-import { nameOfKey } from '../labels';
+import { nameOfKey } from '../../standing';
 import { summaryOf } from '../useBatchReport';
 
 function Outcome({ kind, outcome }) {
@@ -16,7 +16,7 @@ function Outcome({ kind, outcome }) {
   const success =
     kind === 'event'
       ? t('documents.selection.registered')
-      : t(`documents.status.${status ?? 'pending'}`);
+      : t(`standing.status.${status ?? 'pending'}`);
   return (
     <Card style={styles.outcome}>
       <Icon

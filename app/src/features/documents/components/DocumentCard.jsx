@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Disc, Icon, IconButton, Text, Touchable, useCardStyle } from '../../../components';
 import { sizes, useTheme } from '../../../theme';
-import { issuedOn, nameOfKey, totalOf } from '../labels';
-import { BookmarkStar } from './BookmarkStar';
-import { DeclarationChip, StatusChip } from './StatusChips';
+import { DeclarationChip, issuedOn, nameOfKey, StatusChip, totalOf } from '../../standing';
+import { BookmarkStar } from '../../detail';
 
 /** The checkbox and the star lie over the card and not inside it, since controls must not nest. */
 export const DocumentCard = memo(function DocumentCard({
@@ -47,7 +46,7 @@ export const DocumentCard = memo(function DocumentCard({
           <View style={styles.copy}>
             <View style={styles.line}>
               <Text variant="strong" numberOfLines={1} style={styles.copy}>
-                {document.issuerName ?? t('documents.unknownIssuer')}
+                {document.issuerName ?? t('standing.unknownIssuer')}
               </Text>
               <Text variant="strong">{totalOf(document)}</Text>
             </View>

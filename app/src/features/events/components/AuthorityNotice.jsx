@@ -23,7 +23,7 @@ function problemText(t, { status, verdict, verdictAt, authorityCode, authorityMe
   const lines = [describeError({ code: authorityCode, reason: authorityMessage })];
   if (authorityMessage && authorityCode !== 'authority_refused') lines.push(authorityMessage);
   if (status === 'error' && verdict) {
-    const last = { status: t(`documents.status.${verdict}`), time: formatMoment(verdictAt) };
+    const last = { status: t(`standing.status.${verdict}`), time: formatMoment(verdictAt) };
     lines.push(t('events.lastVerdict', last));
   }
   return lines.join('\n');

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { api } from '../../../api/client';
-import '../../../i18n';
+import '../strings';
 import { CertificateForm } from './CertificateForm';
 
 const URI = 'file:///cache/DocumentPicker/a1.pfx';

@@ -19,7 +19,7 @@ import { describeError } from '../../../i18n/describeError';
 import { selectOnline } from '../../../store/slices/documents';
 import { selectCompany } from '../../../store/slices/session';
 import { sizes } from '../../../theme';
-import { awaitOutcomes, queueEvents } from '../../outbox/actions';
+import { awaitOutcomes, queueEvents } from '../../../sync/actions';
 import { recheckCertificate } from '../certificate';
 import { CertificatePrompt } from './CertificatePrompt';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet, Notice, notify } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
-import { discardOperation } from '../actions';
-import { isUnreachable } from '../engine/requests';
+import { discardOperation } from '../../../sync/actions';
+import { isUnreachable } from '../../../sync/engine/requests';
 import { operationName } from './OperationCard';
 
 export function DiscardSheet({ operation, onClose }) {

@@ -7,7 +7,7 @@ import { describeError } from '../../../i18n/describeError';
 import { formatClock, formatMoment } from '../../../i18n/formatTime';
 import { selectCollection } from '../../../store/slices/documents';
 import { sizes } from '../../../theme';
-import { MAX_ATTEMPTS } from '../engine/send';
+import { MAX_ATTEMPTS } from '../../../sync/engine/send';
 
 const ICONS = {
   create_doc: 'barcode',

@@ -8,7 +8,7 @@ import { Button, EmptyState, notify, Screen } from '../../../components';
 import { selectOperations } from '../../../store/slices/outbox';
 import { sizes } from '../../../theme';
 import { selectHasImports, WaitingFiles } from '../../capture';
-import { retryOperations, selectObstacles } from '../actions';
+import { retryOperations, selectObstacles } from '../../../sync/actions';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { DiscardSheet } from '../components/DiscardSheet';
 import { canRetry, OperationCard } from '../components/OperationCard';

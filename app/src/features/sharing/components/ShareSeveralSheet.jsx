@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { Button, Card, MenuRow, Notice, ProgressBar, Sheet, Text } from '../../../components';
 import { Failure } from '../../../forms';
 import { describeError } from '../../../i18n/describeError';
-import { nameOfKey } from '../../documents/labels';
+import { nameOfKey } from '../../standing';
 import { buildBundle } from '../bundle';
 import { useLongTask } from '../useLongTask';
 import { ReadyFile } from './ReadyFile';

@@ -9,8 +9,8 @@ import { PdfPages } from '../../../platform/PdfPages';
 import { selectDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
 import { selectOnline } from '../../../store/slices/outbox';
 import { sizes, useTheme } from '../../../theme';
-import { nameOfKey } from '../../documents/labels';
-import { loadFile } from '../files';
+import { nameOfKey } from '../../standing';
+import { loadFile } from '../../../sync/cache/files';
 import { usePdfActions } from '../usePdfActions';
 
 const ZOOMS = [1, 1.5, 2, 3, 4];
@@ -129,7 +129,7 @@ export function PdfViewerScreen({ route }) {
   if (document) return <Viewer key={document.accessKey} document={document} />;
   return (
     <Screen title="PDF" scroll={false}>
-      {loaded ? <EmptyState icon="file-o" title={t('documents.empty.gone')} /> : <Waiting />}
+      {loaded ? <EmptyState icon="file-o" title={t('standing.gone')} /> : <Waiting />}
     </Screen>
   );
 }

@@ -1,0 +1,8 @@
+import './strings';
+
+export { CrashScreen } from './components/CrashScreen';
+export { DeleteAccountRow } from './components/DeleteAccountRow';
+export { SignOutRow } from './components/SignOutRow';
+export { keepSession } from './keepSession';
+export { screens, signedOutScreens } from './routes';
+export { refreshSession } from './session';

@@ -1,0 +1,94 @@
+import { isAddressedElsewhere, offeredEvents } from '@taxdocs/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { ActionTiles, Button, ButtonRow, Column, Notice, Text } from '../../../components';
+import { describeError } from '../../../i18n/describeError';
+import { selectCompany } from '../../../store/slices/session';
+import { AuthorityNotice, EventSheet, Timeline, useConsult } from '../../events';
+import { usePdfActions } from '../../sharing';
+import { DocumentFacts } from './DocumentFacts';
+import { DocumentFiles } from './DocumentFiles';
+import { DocumentHero } from './DocumentHero';
+
+export function DocumentDetail({ document, children }) {
+  const { t } = useTranslation();
+  const company = useSelector(selectCompany);
+  const pdf = usePdfActions(document);
+  const { consult, busy: consulting } = useConsult(document);
+  const [declaring, setDeclaring] = useState(false);
+  const declare = () => setDeclaring(true);
+  const disabled = !pdf.available;
+
+  const warnings = [
+    isAddressedElsewhere(document, company) && 'elsewhere',
+    document.details?.importedCopyDiffers &&
+      (document.xmlCheck === 'mismatch' ? 'mismatch' : 'replaced'),
+  ].filter(Boolean);
+
+  return (
+    <Column>
+      {children}
+      <DocumentHero document={document}>
+        <ActionTiles
+          actions={[
+            { icon: 'file-pdf-o', label: t('detail.view'), onPress: pdf.view, disabled },
+            {
+              icon: 'print',
+              label: t('detail.print'),
+              onPress: pdf.print,
+              disabled,
+              busy: pdf.busy === 'print',
+            },
+            {
+              icon: 'download',
+              label: t('detail.download'),
+              onPress: pdf.download,
+              disabled,
+              busy: pdf.busy === 'download',
+            },
+            { icon: 'refresh', label: t('documents.consult'), onPress: consult, busy: consulting },
+          ]}
+        />
+        {disabled && <Text variant="caption">{describeError({ code: 'pdf_unavailable' })}</Text>}
+      </DocumentHero>
+      <AuthorityNotice document={document} />
+      {warnings.map(warning => (
+        <Notice
+          key={warning}
+          tone={warning === 'mismatch' ? 'bad' : 'waiting'}
+          icon="exclamation-triangle"
+        >
+          {t(`detail.warnings.${warning}`)}
+        </Notice>
+      ))}
+      <ButtonRow>
+        <Button
+          icon="share-alt"
+          label={t('detail.sharePdf')}
+          disabled={disabled}
+          busy={pdf.busy === 'share'}
+          onPress={() => pdf.share()}
+        />
+        {offeredEvents(document).length > 0 && (
+          <Button
+            kind="second"
+            label={t(document.model === '55' ? 'documents.manifest' : 'documents.disagree')}
+            onPress={declare}
+          />
+        )}
+      </ButtonRow>
+      <DocumentFacts document={document} />
+      <DocumentFiles
+        document={document}
+        company={company}
+        onManifest={declare}
+        onShareXml={pdf.shareXml}
+      />
+      <Timeline document={document} />
+      {declaring && (
+        <EventSheet visible documents={[document]} onClose={() => setDeclaring(false)} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+import './strings';
+
+export { screens } from './routes';

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { FORMS, Refusal } from '#core';
+import { isoTime } from '../../base/clock.js';
+import { addressLimit, countAttempt } from '../../accounts/users/attempts.js';
+import { companiesOnlyAdministeredBy, eraseAccount, eraseTraces } from '../erasure/erasure.js';
+import { formSchema } from './formSchema.js';
+import { askForReset, completeReset } from '../../accounts/users/reset.js';
+import { closeSession, openSession, refreshSession } from '../../accounts/users/sessions.js';
+import { admit, checkCredentials } from '../../accounts/users/signIn.js';
+import { inTransaction } from '../../base/db/transaction.js';
+import { createUser, hashPassword, presentUser } from '../../accounts/users/users.js';
+
+const refreshBody = z.object({ refreshToken: z.string() });
+
+async function setDeletionRequest({ db, user }, deletionRequestedAt) {
+  await db.updateTable('users').set({ deletionRequestedAt }).where('id', '=', user.id).execute();
+  return presentUser({ ...user, deletionRequestedAt });
+}
+
+export const accountRoutes = [
+  {
+    method: 'post',
+    path: '/auth/sign-up',
+    access: 'public',
+    summary: 'Create an account',
+    body: formSchema(FORMS.signUp),
+    transaction: false,
+    async handle(call) {
+      if (call.settings.SIGN_UP === 'closed') throw new Refusal('sign_up_closed');
+      await countAttempt(call, [addressLimit(call, 'sign-up')]);
+      const passwordHash = await hashPassword(call.body.password);
+      return inTransaction(call, async call =>
+        openSession(call, await createUser(call, { email: call.body.email, passwordHash })),
+      );
+    },
+  },
+  {
+    method: 'post',
+    path: '/auth/sign-in',
+    access: 'public',
+    summary: 'Sign in',
+    body: formSchema(FORMS.signIn),
+    transaction: false,
+    async handle(call) {
+      const user = await checkCredentials(call, call.body);
+      return inTransaction(call, call => admit(call, user));
+    },
+  },
+  {
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Trade a refresh token for a new pair of tokens',
+    body: refreshBody,
+    transaction: false,
+    handle: call => refreshSession(call, call.body.refreshToken),
+  },
+  {
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'public',
+    summary: "End a refresh token's session",
+    body: refreshBody,
+    handle: async ({ db, body }) => void (await closeSession(db, body.refreshToken)),
+  },
+  {
+    method: 'post',
+    path: '/auth/reset',
+    access: 'public',
+    summary: 'Mail a reset link, if the email has an account',
+    body: formSchema(FORMS.askReset),
+    transaction: false,
+    handle: call => askForReset(call, call.body.email),
+  },
+  {
+    method: 'post',
+    path: '/auth/reset/complete',
+    access: 'public',
+    summary: "Set a new password with a reset link's token, and sign in",
+    body: formSchema(FORMS.newPassword).extend({ token: z.string() }),
+    transaction: false,
+    handle: call => completeReset(call, call.body),
+  },
+  {
+    method: 'get',
+    path: '/account',
+    access: 'user',
+    summary: 'The user, and the companies that deleting the account would remove',
+    handle: async ({ db, user }) => ({
+      ...presentUser(user),
+      soleAdminOf: await companiesOnlyAdministeredBy(db, user.id),
+    }),
+  },
+  {
+    method: 'delete',
+    path: '/account',
+    access: 'user',
+    summary: 'Delete the account, and the companies that have no other admin. Not for operators',
+    transaction: false,
+    handle: call => inTransaction(call, ({ db, user }) => eraseAccount(db, user)),
+    afterCommit: eraseTraces,
+  },
+  {
+    method: 'post',
+    path: '/account/deletion-request',
+    access: 'user',
+    summary: "Ask the admins of the user's companies to delete the user's data",
+    handle: call => setDeletionRequest(call, call.user.deletionRequestedAt ?? isoTime(call.clock)),
+  },
+  {
+    method: 'delete',
+    path: '/account/deletion-request',
+    access: 'user',
+    summary: 'Withdraw the deletion request',
+    handle: call => setDeletionRequest(call, null),
+  },
+];

@@ -1,0 +1,15 @@
+export const extractionRoutes = [
+  {
+    method: 'post',
+    path: '/documents/extract-key',
+    access: 'user',
+    summary: 'Find the access keys of the documents in a PDF or an image',
+    upload: true,
+    transaction: false,
+    async handle({ reader, file }) {
+      const documents = await reader.extractKeys(file.buffer);
+      const accessKeys = documents.map(document => document.accessKey);
+      return { accessKey: accessKeys[0], accessKeys };
+    },
+  },
+];
