@@ -1,6 +1,7 @@
 // ESLint's rule for the trees in docs/architecture.md.
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 /** From the top down. An entry imports only those after it. */
 const TREES = {
@@ -13,7 +14,7 @@ const IMPORTS = /^(?:import|export)\b(?:[^'";]*\bfrom)? '(\.[^']*)'|\bimport\('(
 /** An editor keeps this module loaded while files change. */
 const GRAPH_KEPT_MS = 5000;
 
-const root = path.resolve(import.meta.dirname, '../..');
+const root = fileURLToPath(new URL('../..', import.meta.url));
 const stat = file => statSync(path.join(root, file), { throwIfNoEntry: false });
 
 function resolve(file, source) {

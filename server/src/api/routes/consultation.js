@@ -20,7 +20,7 @@ export const consultationRoutes = [
       await awaitAnswers(call, [document.id]);
       const current = await findDocument(db, company.id, document.accessKey);
       response.status(current.consulting ? 202 : 200);
-      return presentDocument(db, current);
+      return presentDocument(call, current);
     },
   },
   {

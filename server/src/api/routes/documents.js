@@ -15,7 +15,7 @@ const captureBody = z.object({
 });
 
 async function capture(call) {
-  const { db, company, user, body } = call;
+  const { company, user, body } = call;
   const { ok, key, code, ...scan } = readScan(body.accessKey);
   if (!ok) throw new Refusal(code === 'no_key' ? 'invalid_length' : code, scan);
   if (body.issueDate && !body.issueDate.startsWith(scan.issueMonth)) {
@@ -30,7 +30,7 @@ async function capture(call) {
     totalCents: body.totalCents ?? scan.totalCents,
   });
   const reply = await presentDocument(
-    db,
+    call,
     created ? await afterCapture(call, company, document) : document,
   );
   if (!created) throw new Refusal('already_imported', { id: document.id, document: reply });
@@ -42,7 +42,7 @@ const marking = (route, mark) => ({
   ...route,
   access: 'member',
   evenDeleted: true,
-  handle: async call => presentDocument(call.db, await mark(call, call.document)),
+  handle: async call => presentDocument(call, await mark(call, call.document)),
 });
 
 export const documentRoutes = [
@@ -52,9 +52,9 @@ export const documentRoutes = [
     access: 'member',
     summary: 'List and search documents, newest capture first',
     query: listQuery,
-    async handle({ db, company, query }) {
-      const { rows, nextCursor } = await listDocuments(db, company.id, query);
-      return { items: await presentDocuments(db, rows), nextCursor };
+    async handle(call) {
+      const { rows, nextCursor } = await listDocuments(call.db, call.company.id, call.query);
+      return { items: await presentDocuments(call, rows), nextCursor };
     },
   },
   {
@@ -71,7 +71,7 @@ export const documentRoutes = [
     path: '/documents/:documentId',
     access: 'member',
     summary: 'One document, with its timeline',
-    handle: ({ db, document }) => presentDocument(db, document),
+    handle: call => presentDocument(call, call.document),
   },
   marking(
     {

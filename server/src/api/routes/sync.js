@@ -3,7 +3,7 @@ import { presentDocuments } from '../../documents/records/present.js';
 
 const PAGE = 1000;
 
-async function changesSince({ db, installation, company, query }) {
+async function changesSince({ db, clock, installation, company, query }) {
   const { epoch } = installation;
   // After a restore, the device's cursor counts changes that this database never had. One that is
   // ahead of ours gives away a database that was copied back by hand, with its old epoch.
@@ -20,7 +20,7 @@ async function changesSince({ db, installation, company, query }) {
   return {
     epoch,
     reset,
-    items: await presentDocuments(db, rows),
+    items: await presentDocuments({ db, clock }, rows),
     cursor: rows.at(-1)?.seq ?? after,
     more: rows.length === query.limit,
   };

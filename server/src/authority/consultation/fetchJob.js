@@ -1,8 +1,9 @@
+import { isVoid } from '#core';
 import { changeDocument, findDocument } from '../../documents/records/records.js';
 import { HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
 import { jobsAhead } from '../jobs/queue.js';
 import { distributionScope, isXmlReleased, lacksContent } from './requests.js';
-import { isVoid, receiveItem, recordVerdict } from './verdicts.js';
+import { receiveItem, recordVerdict } from './verdicts.js';
 
 // NT 2014.002. A few of the 20 are left for the documents that users open while a backlog drains.
 const PER_HOUR = 20;

@@ -1,4 +1,4 @@
-import { checkConsult, cnpjRoot, EVENT_KINDS, Refusal } from '#core';
+import { checkConsult, cnpjRoot, EVENT_KINDS, isVoid, Refusal } from '#core';
 import { passed, requireCertificate } from '../certificates/store.js';
 import { priorityOf, requestJob, showProgress } from '../jobs/answers.js';
 import { opaqueName } from '../jobs/pacing.js';
@@ -6,7 +6,6 @@ import { enqueue } from '../jobs/queue.js';
 import { lockCompany } from '../../accounts/members/memberships.js';
 import { authorizersToAsk } from '../sefaz/addresses.js';
 import { familyOf } from '../sefaz/services.js';
-import { isVoid } from './verdicts.js';
 
 /** Consultations are counted by certificate, which a head office shares with its branches. */
 export const consultScope = (services, company, { model }, ...more) =>

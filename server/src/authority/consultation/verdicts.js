@@ -1,11 +1,9 @@
-import { checkKey, keyFields, Refusal } from '#core';
+import { checkKey, isVoid, keyFields, Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
 import { captureDocument, changeDocument, findDocument } from '../../documents/records/records.js';
 import { attachXml, refreshContent } from '../../documents/files/attach.js';
 
 // Only what is in this file sets a status, and only from the authority's own words.
-
-export const isVoid = verdict => verdict === 'cancelled' || verdict === 'denied';
 
 export const isVerdict = meaning =>
   isVoid(meaning) || ['authorized', 'not_found'].includes(meaning);

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { isPrintable } from '#core';
+import { flagsOf, isPrintable } from '#core';
 
 /** Which PDF the document gets: its full form, the pages that were imported, or a summary. */
 export function pdfKindOf(row) {
@@ -30,7 +30,7 @@ const INTERNAL = {
   searchText: undefined,
 };
 
-function presentRow(row, events) {
+function presentRow(row, events, now) {
   const pdfKind = pdfKindOf(row);
   return {
     ...row,
@@ -39,6 +39,9 @@ function presentRow(row, events) {
     bookmarked: Boolean(row.bookmarked),
     consulting: Boolean(row.consulting),
     notAParty: Boolean(row.notAParty),
+    cancelledByFile: Boolean(row.cancelledByFile),
+    addressedElsewhere: Boolean(row.addressedElsewhere),
+    flags: flagsOf(row, now),
     details: JSON.parse(row.details),
     hasXml: Boolean(row.xmlFileId),
     xmlVersion: xmlVersionOf(row),
@@ -51,7 +54,7 @@ function presentRow(row, events) {
 }
 
 /** Rows as the API shows them, each with its timeline. */
-export async function presentDocuments(db, rows) {
+export async function presentDocuments({ db, clock }, rows) {
   if (!rows.length) return [];
   const timelines = new Map(rows.map(row => [row.id, []]));
   const events = await db
@@ -63,7 +66,7 @@ export async function presentDocuments(db, rows) {
     .orderBy('events.createdAt')
     .execute();
   for (const event of events) timelines.get(event.documentId).push(event);
-  return rows.map(row => presentRow(row, timelines.get(row.id)));
+  return rows.map(row => presentRow(row, timelines.get(row.id), clock.now()));
 }
 
-export const presentDocument = async (db, row) => (await presentDocuments(db, [row]))[0];
+export const presentDocument = async (call, row) => (await presentDocuments(call, [row]))[0];

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, notify, Text } from '../../../components';
-import { DeclarationChip, nameOfKey, StatusChip, totalOf } from '../../standing';
+import { DeclarationChip, nameOfKey, StandingChips, totalOf } from '../../standing';
 
 /** Who issued it, for how much, and its key. The children are its actions. */
 export function DocumentHero({ document, children }) {
@@ -22,7 +22,7 @@ export function DocumentHero({ document, children }) {
           variant="section"
           style={styles.name}
         >{`${nameOfKey(accessKey)} · ${seriesName} ${series}`}</Text>
-        <StatusChip status={document.status} />
+        <StandingChips document={document} />
       </View>
       <View>
         <Text variant="title" selectable>

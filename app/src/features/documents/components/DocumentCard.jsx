@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Disc, Icon, IconButton, Text, Touchable, useCardStyle } from '../../../components';
 import { sizes, useTheme } from '../../../theme';
-import { DeclarationChip, issuedOn, nameOfKey, StatusChip, totalOf } from '../../standing';
+import { DeclarationChip, issuedOn, nameOfKey, StandingChips, totalOf } from '../../standing';
 import { BookmarkStar } from '../../detail';
 
 /** The checkbox and the star lie over the card and not inside it, since controls must not nest. */
@@ -64,7 +64,7 @@ export const DocumentCard = memo(function DocumentCard({
           ]}
         >
           <View style={styles.chips}>
-            <StatusChip status={document.status} />
+            <StandingChips document={document} />
             <DeclarationChip document={document} />
           </View>
           <Text variant="caption">{issuedOn(document)}</Text>

@@ -2,6 +2,7 @@ import { createAccountTables } from './firstRelease/accounts.js';
 import { createAuthorityTables } from './firstRelease/authority.js';
 import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
+import { addStanding } from './secondRelease/standing.js';
 
 /** A released migration never changes: add the next one below it. */
 export const migrations = {
@@ -11,6 +12,11 @@ export const migrations = {
       await createDocumentTables(db);
       await createFileTables(db);
       await createAuthorityTables(db);
+    },
+  },
+  '002-second-release': {
+    async up(db) {
+      await addStanding(db);
     },
   },
 };
