@@ -4,7 +4,9 @@ import { systemClock } from './base/clock.js';
 import { openDatabase } from './base/db/open.js';
 import { readInstallation } from './base/installation.js';
 import { listen } from './api/listen.js';
+import { createTurns } from './base/turns.js';
 import { openVault } from './base/vault.js';
+import { createWorkers } from './base/workers.js';
 import { createApp } from './api/app.js';
 import { keepPruningReplies } from './api/http/idempotency.js';
 import { startAuthority } from './authority/start.js';
@@ -33,8 +35,10 @@ export async function startServer(settings, options = {}) {
     const installation = await readInstallation(db, settings);
     const vault = await openVault(db, settings);
     const reader = createReader();
-    closers.push(reader.close);
-    const services = { settings, clock, log, db, installation, vault, reader };
+    const workers = createWorkers();
+    closers.push(reader.close, workers.close);
+    const turns = createTurns(db);
+    const services = { settings, clock, log, db, installation, vault, reader, workers, turns };
 
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.settled);

@@ -1,3 +1,3 @@
-import { PostgresAdapter } from 'kysely';
+import { PostgresIntrospector } from 'kysely';
 
-export const isPostgres = db => db.getExecutor().adapter instanceof PostgresAdapter;
+export const isPostgres = db => db.introspection instanceof PostgresIntrospector;
