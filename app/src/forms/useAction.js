@@ -1,16 +1,36 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
-/** A button's request, for screens with no fields: `{ run, busy, failure }`. */
-export function useAction(work) {
-  const [state, setState] = useState({ busy: false, failure: null });
+const IDLE = { busy: false, args: [], failure: null };
+
+/**
+ * What a button does. `run(...args)` gives whether the work succeeded, and does nothing while the
+ * last run is `busy` with its `args`. A `failure` stays until the next run or `clear()`, and also
+ * goes to `onFailure`. With `once`, a success stays busy, for a screen that is on its way out.
+ */
+export function useAction(work, { once = false, onFailure } = {}) {
+  const [state, setState] = useState(IDLE);
+  // A double tap, a scanner's Enter or the camera's next frame can come before the next render.
+  const running = useRef(false);
+
+  function settle(failure) {
+    running.current = false;
+    setState({ ...IDLE, failure });
+  }
+
   async function run(...args) {
-    setState({ busy: true, failure: null });
+    if (running.current) return false;
+    running.current = true;
+    setState({ ...IDLE, busy: true, args });
     try {
       await work(...args);
-      setState({ busy: false, failure: null });
+      if (!once) settle(null);
+      return true;
     } catch (failure) {
-      setState({ busy: false, failure });
+      settle(failure);
+      onFailure?.(failure);
+      return false;
     }
   }
-  return { ...state, run };
+
+  return { ...state, run, clear: () => setState(now => ({ ...now, failure: null })) };
 }

@@ -1,6 +1,6 @@
 import { checkForm } from '@taxdocs/core';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useAction } from './useAction';
 
 const resolverFor = rules => typed => {
   const { values, problems } = checkForm(rules, typed);
@@ -15,21 +15,15 @@ const resolverFor = rules => typed => {
 export function useCheckedForm(rules, send, { initial, blame = {} } = {}) {
   const blank = Object.fromEntries(Object.keys(rules).map(name => [name, '']));
   const form = useForm({ resolver: resolverFor(rules), defaultValues: { ...blank, ...initial } });
-  const [failure, setFailure] = useState(null);
-  const busy = form.formState.isSubmitting;
-
-  const attempt = form.handleSubmit(async values => {
-    try {
-      await send(values);
-    } catch (error) {
-      if (blame[error.code]) form.setError(blame[error.code], { type: error.code });
-      else setFailure(error);
-    }
-  });
-  function submit() {
-    if (busy) return;
-    setFailure(null);
-    attempt();
-  }
-  return { ...form, submit, busy, failure };
+  const { run, busy, failure } = useAction(
+    form.handleSubmit(async values => {
+      try {
+        await send(values);
+      } catch (error) {
+        if (!blame[error.code]) throw error;
+        form.setError(blame[error.code], { type: error.code });
+      }
+    }),
+  );
+  return { ...form, submit: () => void run(), busy, failure };
 }

@@ -15,8 +15,8 @@ export const strings = {
   tabs: {
     Documents: ['Documents', 'Documentos'],
     Bookmarks: ['Bookmarks', 'Favoritos'],
-    Pending: ['Pending', 'Pendências'],
-    Settings: ['Settings', 'Ajustes'],
+    Pending: ['Pending', 'Fila de envio'],
+    Settings: ['Settings', 'Configurações'],
   },
   banner: {
     sandbox: ['Sandbox: answers are invented', 'Simulação: as respostas são fictícias'],

@@ -38,18 +38,22 @@ export const accountErrors = {
   invalid_role: [
     422,
     'Choose a role: operator or admin',
-    'Escolha um papel: operador ou administrador',
+    'Escolha um perfil: operador ou administrador',
   ],
   company_exists: [
     409,
     'You already have a company with this CNPJ',
     'Você já tem uma empresa com este CNPJ',
   ],
-  already_member: [409, 'This person is already a member', 'Esta pessoa já é membro'],
+  already_member: [
+    409,
+    'This person is already a member',
+    'Esta pessoa já é usuária desta empresa',
+  ],
   last_admin: [
     409,
     'A company needs an administrator. Promote another member first',
-    'A empresa precisa de um administrador. Promova outro membro antes',
+    'A empresa precisa de um administrador. Promova outro usuário antes',
   ],
   company_limit: [
     403,
@@ -59,7 +63,7 @@ export const accountErrors = {
   member_limit: [
     403,
     "The plan's limit of members is {{limit}}, counting invitations. Ask whoever runs this server for a larger plan",
-    'O limite de membros do plano é {{limit}}, contando os convites. Peça um plano maior a quem mantém este servidor',
+    'O limite de usuários do plano é {{limit}}, contando os convites. Peça um plano maior a quem mantém este servidor',
   ],
   unknown_account: [404, 'No account has this email', 'Nenhuma conta tem este e-mail'],
   unknown_plan: [422, 'The plans are: {{plans}}', 'Os planos são: {{plans}}'],

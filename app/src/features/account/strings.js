@@ -80,23 +80,23 @@ addStrings('account', {
     },
     validUntil: ['Valid until {{date}}', 'Válido até {{date}}'],
     Receiving: {
-      title: ['Receiving', 'Recebimento'],
+      title: ['Receiving', 'Busca automática na Sefaz'],
       hint: [
         'Consult after capture, receive automatically',
-        'Consultar após capturar, receber automaticamente',
+        'Consultar após capturar, buscar novos documentos',
       ],
     },
     Members: {
-      title: ['Members', 'Membros'],
-      hint: ['Invite people and set their roles', 'Convide pessoas e defina seus papéis'],
+      title: ['Members', 'Usuários'],
+      hint: ['Invite people and set their roles', 'Convide pessoas e defina seus perfis'],
     },
     requests_one: [
       '1 member asked for their data to be deleted',
-      '1 membro pediu a exclusão dos seus dados',
+      '1 usuário pediu a exclusão dos seus dados',
     ],
     requests_other: [
       '{{count}} members asked for their data to be deleted',
-      '{{count}} membros pediram a exclusão dos seus dados',
+      '{{count}} usuários pediram a exclusão dos seus dados',
     ],
     Export: {
       title: ['Export for accounting', 'Exportar para a contabilidade'],
@@ -111,7 +111,7 @@ addStrings('account', {
       unlimited: ['Unlimited', 'Ilimitado'],
     },
     documentsPerMonth: ['Documents this month', 'Documentos neste mês'],
-    members: ['Members and invitations', 'Membros e convites'],
+    members: ['Members and invitations', 'Usuários e convites'],
     companies: ['Companies', 'Empresas'],
     used: ['{{used}} of {{limit}}', '{{used}} de {{limit}}'],
     over: [

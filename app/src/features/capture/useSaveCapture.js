@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { notify } from '../../components';
+import { useAction } from '../../forms';
 import { describeError } from '../../i18n/describeError';
 import { useOpenDocument } from '../standing';
 import { saveReads } from './tray';
@@ -9,24 +9,13 @@ import { saveReads } from './tray';
 export function useSaveCapture() {
   const dispatch = useDispatch();
   const openDocument = useOpenDocument();
-  const [saving, setSaving] = useState(false);
-  // A scanner's Enter, or the camera's next frame, can come before the next render.
-  const busy = useRef(false);
-
-  async function save(capture) {
-    if (busy.current) return;
-    busy.current = true;
-    setSaving(true);
-    try {
+  const { run, busy } = useAction(
+    async capture => {
       const { alreadyHeld } = await dispatch(saveReads([capture]));
       if (alreadyHeld.length) notify.info(describeError({ code: 'already_imported' }));
       openDocument(capture.accessKey, { replace: true });
-    } catch (error) {
-      notify.error(error);
-      busy.current = false;
-      setSaving(false);
-    }
-  }
-
-  return { save, saving };
+    },
+    { once: true, onFailure: notify.error },
+  );
+  return { save: run, saving: busy };
 }

@@ -10,11 +10,11 @@ addStrings('companies', {
   add: ['Add company', 'Cadastrar empresa'],
   name: ['Company name', 'Nome da empresa'],
   state: ['State (UF)', 'Estado (UF)'],
-  role: ['Role', 'Papel'],
+  role: ['Role', 'Perfil'],
   roles: { operator: ['Operator', 'Operador'], admin: ['Administrator', 'Administrador'] },
   rolesHint: [
     'Operators capture, consult, manifest and share. Administrators also manage the certificate and the members.',
-    'Operadores capturam, consultam, manifestam e compartilham. Administradores também cuidam do certificado e dos membros.',
+    'Operadores capturam, consultam, manifestam e compartilham. Administradores também cuidam do certificado e dos usuários.',
   ],
   invite: {
     title: ['Invite someone', 'Convidar alguém'],

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAction } from '../../forms';
 import { refreshCompanies, selectCompany } from '../../store/slices/session';
 
 /** Reloads the companies when that is possible. Offline, the last known ones serve. */
@@ -15,22 +16,12 @@ export const freshenCompanies = () => async dispatch => {
 export function useCompanySetting() {
   const dispatch = useDispatch();
   const company = useSelector(selectCompany);
-  const [{ saving, error }, setState] = useState({});
+  const { run, args, failure } = useAction(async (name, request) => {
+    await request(company.id);
+    await dispatch(freshenCompanies());
+  });
 
   useEffect(() => void dispatch(freshenCompanies()), [dispatch]);
 
-  async function save(name, request) {
-    setState({ saving: name });
-    try {
-      await request(company.id);
-      await dispatch(freshenCompanies());
-      setState({});
-      return true;
-    } catch (failure) {
-      setState({ error: failure });
-      return false;
-    }
-  }
-
-  return { company, isAdmin: company.role === 'admin', save, saving, error };
+  return { company, isAdmin: company.role === 'admin', save: run, saving: args[0], error: failure };
 }

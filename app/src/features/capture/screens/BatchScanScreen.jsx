@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { notify } from '../../../components';
+import { useAction } from '../../../forms';
 import { describeError } from '../../../i18n/describeError';
 import { selectDocument } from '../../../store/slices/documents';
 import { CameraStage } from '../components/CameraStage';
@@ -18,7 +18,6 @@ export function BatchScanScreen() {
   const store = useStore();
   const navigation = useNavigation();
   const [signal, give] = useSignal();
-  const [saving, setSaving] = useState(false);
 
   function verdictOn(accessKey) {
     if (selectRead(store.getState(), accessKey)) return ['waiting', 'repeatedTitle'];
@@ -40,18 +39,15 @@ export function BatchScanScreen() {
     }
   }
 
-  async function saveAll() {
-    setSaving(true);
-    try {
+  const saveAll = useAction(
+    async () => {
       const captures = selectTray(store.getState()).map(read => read.capture);
       const { saved, alreadyHeld } = await dispatch(saveReads(captures.reverse()));
       notify.success(describeCounts({ saved: saved.length, held: alreadyHeld.length }, t));
       navigation.navigate('Tabs', { screen: 'Documents' }, { pop: true });
-    } catch (error) {
-      notify.error(error);
-      setSaving(false);
-    }
-  }
+    },
+    { once: true, onFailure: notify.error },
+  );
 
   return (
     <CameraStage
@@ -60,7 +56,7 @@ export function BatchScanScreen() {
       signal={signal}
       give={give}
       onCapture={onCapture}
-      panel={<TrayPanel saving={saving} onSave={saveAll} />}
+      panel={<TrayPanel saving={saveAll.busy} onSave={saveAll.run} />}
     />
   );
 }

@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ButtonRow, Choice, Field, Notice, notify, Sheet, Text } from '../../../components';
+import { useAction } from '../../../forms';
 import { describeError } from '../../../i18n/describeError';
 import { selectOnline } from '../../../store/slices/documents';
 import { selectCompany } from '../../../store/slices/session';
@@ -42,9 +43,8 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
   const hasCertificate = useSelector(state => checkCertificate(selectCompany(state)).ok);
   const [chosen, choose] = useState(null);
   const [text, setText] = useState('');
-  // One of: checked (a submission was blocked), saving, leaving (asked to close over typed text).
+  // One of: checked (a submission was blocked), leaving (asked to close over typed text).
   const [stage, setStage] = useState(null);
-  const [failure, setFailure] = useState(null);
 
   useEffect(() => {
     if (visible) dispatch(recheckCertificate());
@@ -66,20 +66,16 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
     else if (outcome.code !== 'operation_discarded') notify.error(outcome);
   }
 
-  async function submit() {
-    if (!check.ok) return setStage('checked');
-    setStage('saving');
-    try {
+  const { run, busy, failure } = useAction(
+    async () => {
       const keys = documents.map(document => document.accessKey);
       const queued = await dispatch(queueEvents(keys, { code, justification: text }));
       if (!queued.some(item => item.operationId)) throw queued[0];
       onClose();
-      return (onQueued ?? report)(queued);
-    } catch (error) {
-      setStage(null);
-      return setFailure(error);
-    }
-  }
+      (onQueued ?? report)(queued);
+    },
+    { once: true },
+  );
 
   if (!visible) return null;
   if (!hasCertificate) return <CertificatePrompt onClose={onClose} />;
@@ -99,8 +95,8 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
       <Button
         label={t('events.sheet.submit')}
         disabled={!code}
-        busy={stage === 'saving'}
-        onPress={submit}
+        busy={busy}
+        onPress={check.ok ? run : () => setStage('checked')}
       />
     );
 
@@ -112,7 +108,7 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
       footer={footer}
     >
       <Text tone="muted">
-        {t(codes.length || stage === 'saving' ? 'events.sheet.legalAct' : 'events.sheet.nothing')}
+        {t(codes.length || busy ? 'events.sheet.legalAct' : 'events.sheet.nothing')}
       </Text>
       {isDispute ? (
         <Text>{explanation(t, code, documents)}</Text>

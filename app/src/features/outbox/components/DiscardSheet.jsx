@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet, Notice, notify } from '../../../components';
+import { useAction } from '../../../forms';
 import { describeError } from '../../../i18n/describeError';
 import { discardOperation } from '../../../sync/actions';
 import { isUnreachable } from '../../../sync/engine/requests';
@@ -10,20 +10,11 @@ import { operationName } from './OperationCard';
 export function DiscardSheet({ operation, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState(null);
-
-  async function discard() {
-    setBusy(true);
-    try {
-      const result = await dispatch(discardOperation(operation.id));
-      onClose();
-      (result === 'discarded' ? notify.success : notify.problem)(t(`outbox.${result}`));
-    } catch (failure) {
-      setError(failure);
-      setBusy(false);
-    }
-  }
+  const { run, busy, failure } = useAction(async () => {
+    const result = await dispatch(discardOperation(operation.id));
+    onClose();
+    (result === 'discarded' ? notify.success : notify.problem)(t(`outbox.${result}`));
+  });
 
   return (
     <ConfirmSheet
@@ -31,11 +22,11 @@ export function DiscardSheet({ operation, onClose }) {
       onClose={onClose}
       title={t('outbox.discardTitle', { name: operationName(t, operation) })}
       message={t(operation.kind === 'create_doc' ? 'outbox.discardCapture' : 'outbox.discardOther')}
-      confirm={{ kind: 'danger', label: t('outbox.discard'), busy, onPress: discard }}
+      confirm={{ kind: 'danger', label: t('outbox.discard'), busy, onPress: run }}
     >
-      {error && (
+      {failure && (
         <Notice tone="bad">
-          {isUnreachable(error) ? t('outbox.discardNeedsServer') : describeError(error)}
+          {isUnreachable(failure) ? t('outbox.discardNeedsServer') : describeError(failure)}
         </Notice>
       )}
     </ConfirmSheet>
