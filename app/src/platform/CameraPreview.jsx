@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 // Android reports one code a frame, so any other kind would mask the key.
 const SCANNER = { barcodeTypes: ['code128', 'qr'] };
+const GOODS = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'itf14', 'code128', 'datamatrix'] };
 
 /**
  * expo-camera's zoom is a share of a maximum that it does not reveal: a power of it on iOS, and a
@@ -35,8 +36,9 @@ function usePermission(active) {
 /**
  * The live picture. `onCode` gets `{ text, isQr }` for each code in each frame, and `onStatus` gets
  * `{ ready, hasTorch, hasZoom }` or `{ problem }`. The camera is held only while `active`.
+ * With `goods` it reads the codes on products and boxes, and not those on documents.
  */
-export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
+export function CameraPreview({ active, goods, torch, zoom, onCode, onStatus, ref }) {
   const camera = useRef(null);
   const granted = usePermission(active);
   const running = active && granted;
@@ -57,7 +59,7 @@ export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
       facing="back"
       enableTorch={torch}
       zoom={shareOf(zoom)}
-      barcodeScannerSettings={SCANNER}
+      barcodeScannerSettings={goods ? GOODS : SCANNER}
       // Android's `data` is a text for display, which can differ from what the code holds.
       onBarcodeScanned={({ type, raw, data }) => onCode({ text: raw ?? data, isQr: type === 'qr' })}
       onCameraReady={() => onStatus({ ready: true, hasTorch: true, hasZoom: true })}

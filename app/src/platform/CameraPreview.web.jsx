@@ -8,6 +8,8 @@ const WANTED = {
   video: { facingMode: 'environment', width: { ideal: 1920 }, height: { ideal: 1080 } },
 };
 
+const GOODS = { formats: ['EAN13', 'EAN8', 'UPCA', 'ITF', 'Code128', 'DataMatrix'] };
+
 const REST_MS = 40;
 
 /** The decoder misses tilted and shadowed barcodes, so the still reader gets a frame this often. */
@@ -35,7 +37,7 @@ function frameOf(video, canvas) {
   return isBlack(pixels) ? null : pixels;
 }
 
-async function scanFrames(video, signal, onCode) {
+async function scanFrames(video, signal, goods, onCode) {
   const canvas = document.createElement('canvas');
   const startedAt = Date.now();
   let lastTry = startedAt;
@@ -43,8 +45,8 @@ async function scanFrames(video, signal, onCode) {
   while (!signal.aborted) {
     const pixels = frameOf(video, canvas);
     if (pixels) {
-      const grey = Date.now() - lastTry > STILL_READER_MS && toGrey(pixels);
-      const codes = await decodePixels(pixels);
+      const grey = !goods && Date.now() - lastTry > STILL_READER_MS && toGrey(pixels);
+      const codes = await decodePixels(pixels, goods ? GOODS : {});
       if (grey && !codes.length) {
         const texts = await readBarcodes(grey, { signal });
         codes.push(...texts.map(text => ({ text, isQr: false })));
@@ -60,7 +62,7 @@ async function scanFrames(video, signal, onCode) {
 const stopAll = stream => stream.getTracks().forEach(track => track.stop());
 
 /** See CameraPreview.jsx. */
-export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
+export function CameraPreview({ active, goods, torch, zoom, onCode, onStatus, ref }) {
   const video = useRef(null);
   const [track, setTrack] = useState(null);
   const report = useEffectEvent(code => onCode(code));
@@ -87,7 +89,7 @@ export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
         hasTorch: Boolean(abilities.torch),
         hasZoom: abilities.zoom?.max > 1,
       });
-      scanFrames(video.current, signal, code => report(code)).catch(() => fail('decoder'));
+      scanFrames(video.current, signal, goods, code => report(code)).catch(() => fail('decoder'));
     }
 
     onStatus({});
@@ -96,7 +98,7 @@ export function CameraPreview({ active, torch, zoom, onCode, onStatus, ref }) {
       ?.getUserMedia(WANTED)
       .then(start, error => fail(PROBLEMS[error.name] ?? 'unavailable'));
     return () => session.abort();
-  }, [active, onStatus]);
+  }, [active, goods, onStatus]);
 
   useEffect(() => {
     const { torch: hasTorch, zoom: range } = track?.getCapabilities?.() ?? {};

@@ -8,7 +8,7 @@ const SHORTEST_CODE = 4;
 
 /** Hears a USB or Bluetooth scanner type its code and Enter, wherever the focus is. Pasting too. */
 export function HandheldScanner({ onText }) {
-  const report = useEffectEvent(text => onText(text));
+  const report = useEffectEvent((text, how) => onText(text, how));
 
   useEffect(() => {
     let typed = '';
@@ -32,7 +32,8 @@ export function HandheldScanner({ onText }) {
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };
     window.addEventListener('keydown', onKeyDown, options);
-    window.addEventListener('paste', event => report(event.clipboardData.getData('text')), options);
+    const onPaste = event => report(event.clipboardData.getData('text'), { pasted: true });
+    window.addEventListener('paste', onPaste, options);
     return () => listening.abort();
   }, []);
 

@@ -29,9 +29,9 @@ export function useReading({ onCapture, give, heldKey }) {
     };
   }, [stream]);
 
-  function take(scan, source) {
+  function take(scan, source, how) {
     if (!scan.ok) return give(scan.half ? 'info' : 'bad', describeError(scan));
-    onCapture(captureOf(scan, source), { quiet: scan.quiet });
+    onCapture({ ...captureOf(scan, source), ...how }, { quiet: scan.quiet });
   }
 
   function onCode({ text, isQr }) {
@@ -41,11 +41,11 @@ export function useReading({ onCapture, give, heldKey }) {
     else take(scan, isQr ? 'qrcode' : 'barcode');
   }
 
-  function onText(text) {
+  function onText(text, how) {
     const scan = stream.enter(text, Date.now());
     if (isNoise(scan)) return give('bad', t('capture.camera.notAKey'));
     const source = /[|=]/.test(text) ? 'qrcode' : 'barcode';
-    for (const each of scan.keys?.map(readScan) ?? [scan]) take(each, source);
+    for (const each of scan.keys?.map(readScan) ?? [scan]) take(each, source, how);
   }
 
   async function readPhoto(takePhoto) {

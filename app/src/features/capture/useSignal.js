@@ -25,11 +25,11 @@ export function useSignal() {
     return () => clearTimeout(timer);
   }, [signal]);
 
-  function give(tone, message) {
+  function give(tone, message, { icon, detail } = {}) {
     // A device that cannot vibrate still shows the message.
     SIGNALS[tone].buzz().catch(() => {});
-    AccessibilityInfo.announceForAccessibility(message);
-    setSignal({ tone, message });
+    AccessibilityInfo.announceForAccessibility([message, detail].filter(Boolean).join('. '));
+    setSignal({ tone, message, icon, detail });
   }
 
   return [signal, give];

@@ -1,3 +1,4 @@
+import { formatTaxId } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -25,9 +26,16 @@ export function CameraBar({ title, torch, onTorch, style }) {
         <Text variant="title" role="heading" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" tone="text" numberOfLines={1}>
-          {company?.name}
-        </Text>
+        {company && (
+          <View style={styles.company}>
+            <Text variant="caption" tone="text" numberOfLines={1}>
+              {company.name}
+            </Text>
+            <Text variant="caption" tone="text">
+              {formatTaxId(company.cnpj)}
+            </Text>
+          </View>
+        )}
       </View>
       {onTorch ? (
         <IconButton
@@ -89,6 +97,13 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   titles: { flex: 1, alignItems: 'center' },
+  company: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
   button: {
     minWidth: sizes.touch,
     minHeight: sizes.touch,

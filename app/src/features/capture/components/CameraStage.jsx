@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, MenuRow, Notice, ProgressBar, Text } from '../../../components';
+import { Column, MenuRow, ProgressBar, Text } from '../../../components';
 import { CameraPreview } from '../../../platform/CameraPreview';
 import { HandheldScanner } from '../../../platform/HandheldScanner';
 import { FixedPalette, sizes, useTheme } from '../../../theme';
@@ -12,6 +12,7 @@ import { useCamera } from '../useCamera';
 import { useReading } from '../useReading';
 import { CameraBar, CameraButton, ZoomChoice } from './CameraControls';
 import { CameraProblem } from './CameraProblem';
+import { SignalNotice } from './SignalNotice';
 
 /** The panel lies over the foot of the camera, or beside it when the window is wider than tall. */
 export function usePanelPlace() {
@@ -35,11 +36,7 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
   const preview = useRef(null);
 
   const edge = { good: colors.good, waiting: colors.waiting, bad: colors.bad }[signal?.tone];
-  const message = signal && (
-    <Notice tone={signal.tone} icon={signal.tone === 'waiting' ? 'repeat' : undefined}>
-      {signal.message}
-    </Notice>
-  );
+  const message = signal && <SignalNotice {...signal} />;
   const offersPhoto = camera.ready && stalled && progress === null && !readingOptions.heldKey;
   // The guide keeps its place when a panel comes up over the foot.
   const foot = beside || (camera.problem && !hasPanel) ? insets.bottom : size;
