@@ -17,7 +17,10 @@ const project = platform => {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, path.join(__dirname, 'testing/nativeEdge.js')],
     transformIgnorePatterns: [
-      allowList.replace('(?!(', '(?!(immer|react-redux|@reduxjs|@shopify|react-error-boundary|'),
+      allowList.replace(
+        '(?!(',
+        '(?!(immer|react-redux|@reduxjs|@shopify|react-error-boundary|p-limit|yocto-queue|',
+      ),
       ...otherIgnores,
     ],
   };

@@ -1,6 +1,7 @@
 export * from './accounts/forms.js';
 export { readBarcodes } from './barcode/readBarcodes.js';
 export * from './bundles/names.js';
+export { coalesce } from './coalesce.js';
 export * from './documents/index.js';
 export * from './errors/index.js';
 export * from './events/index.js';

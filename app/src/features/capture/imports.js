@@ -1,7 +1,7 @@
 import { LIMITS } from '@taxdocs/core';
 import { newId } from '../../platform/ids';
 import { eraseKeptFile, keepFile } from '../../platform/keptFiles';
-import { createKeptList, nextOrder, selectPlace } from './keptList';
+import { createKeptList, nextOrder, selectPlace } from '../../sync/keptList';
 
 /**
  * Files on their way in: `{ id, order, name, type, kind, state }`. A file is waiting, working,

@@ -10,7 +10,7 @@ import { saveCaptures } from '../../sync/actions';
 import { BACKOFF_MS } from '../../sync/engine/send';
 import { extractKeys, sendFile } from './api/files';
 import { imports, pathOf, selectImports } from './imports';
-import { selectPlace } from './keptList';
+import { selectPlace } from '../../sync/keptList';
 import { readPicture } from './readPicture';
 import { captureOf } from './tray';
 

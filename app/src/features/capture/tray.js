@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDocument } from '../../store/slices/documents';
 import { saveCaptures } from '../../sync/actions';
-import { createKeptList, nextOrder, selectPlace } from './keptList';
+import { createKeptList, nextOrder, selectPlace } from '../../sync/keptList';
 
 /** Reads that are not saved yet: `{ id, order, capture }`, where the id is the access key. */
 const tray = createKeptList('tray');

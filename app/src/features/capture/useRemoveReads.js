@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { notify } from '../../components';
 import { titleOf } from './describeKey';
-import { selectPlace } from './keptList';
+import { selectPlace } from '../../sync/keptList';
 import { putInTray, removeFromTray } from './tray';
 
 /** Takes reads out of the tray, and offers to put them back. */

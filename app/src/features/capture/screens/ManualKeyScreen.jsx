@@ -21,7 +21,7 @@ import { sizes } from '../../../theme';
 import { Cautions } from '../components/Cautions';
 import { KeyField } from '../components/KeyField';
 import { factsOf, selectIssuerName } from '../describeKey';
-import { selectPlace } from '../keptList';
+import { selectPlace } from '../../../sync/keptList';
 import { charactersOf, isKeyLike, pasteKey } from '../keyEditing';
 import { captureOf } from '../tray';
 import { useSaveCapture } from '../useSaveCapture';

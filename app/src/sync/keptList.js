@@ -1,8 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import * as storage from '../../platform/storage';
-import { listeners } from '../../store/listeners';
-import { selectScope } from '../../store/scope';
-import { deviceDataErased } from '../../store/slices/documents';
+import * as storage from '../platform/storage';
+import { listeners } from '../store/listeners';
+import { selectScope } from '../store/scope';
+import { deviceDataErased } from '../store/slices/documents';
 
 const NOTHING = {};
 /** Stored with each item, so that a later release knows what to convert. */
