@@ -1,0 +1,92 @@
+import { hash } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { apiClient, succeeded } from '../../../testing/apiClient.js';
+import { passTime } from '../../../testing/authority.js';
+import {
+  installRelease,
+  releasedSqliteFile,
+  servedByRelease,
+} from '../../../testing/released/server.js';
+import { handClock, scratchInstallation } from '../../../testing/server.js';
+import { runTaxdocs } from '../../../testing/serverProcess.js';
+import { readSettings } from '../base/settings.js';
+import { startServer } from '../server.js';
+
+/** The two whose consultation and event were still queued. */
+const WAITING = [13, 14];
+const KEPT = `id accessKey model issuerCnpj number series issueDate totalCents status protocol
+  manifestation disputed bookmarked source createdAt createdBy deletedAt hasXml`.split(/\s+/);
+
+async function restoreBackup(env) {
+  const file = path.join(env.DATA_DIR, 'backup.sqlite');
+  writeFileSync(file, releasedSqliteFile());
+  expect(await runTaxdocs(env, 'restore', file)).toMatchObject({ status: 0 });
+  return servedByRelease('sqlite');
+}
+
+describe.each([
+  ['a database', installRelease],
+  ['a backup', restoreBackup],
+])('%s of release 1.0.0', (_, install) => {
+  let scratch, server, served, api, base, documents;
+  const numbered = number => documents.find(document => document.number === number);
+
+  beforeAll(async () => {
+    scratch = await scratchInstallation();
+    served = await install(scratch.env);
+    const settings = readSettings({ ...scratch.env, ENCRYPTION_KEY: served.encryptionKey });
+    server = await startServer(settings, { clock: handClock(served.now) });
+    await passTime(server, 10_000);
+    api = apiClient(server.url, served.account.token);
+    base = `/companies/${served.company.id}`;
+    documents = (await succeeded(api.get(`${base}/changes`))).items;
+  });
+  afterAll(() => server.close().finally(scratch.remove));
+
+  test('keeps its identity, sessions, passwords, members and certificate', async () => {
+    const { email, password } = served.account;
+    expect((await apiClient(server.url).post('/auth/sign-in', { email, password })).status).toBe(
+      200,
+    );
+    expect((await api.get('/health')).body.databaseId).toBe(served.health.databaseId);
+    expect((await api.get('/companies')).body.items).toMatchObject([served.company]);
+    expect((await api.get(`${base}/members`)).body.items).toMatchObject(served.members);
+  });
+
+  test('keeps every document and event', () => {
+    expect(documents).toHaveLength(served.documents.length);
+    for (const before of served.documents.filter(({ number }) => !WAITING.includes(number))) {
+      const kept = Object.fromEntries(KEPT.map(name => [name, before[name]]));
+      const events = before.events.map(({ id, code, state, justification, protocol }) =>
+        expect.objectContaining({ id, code, state, justification, protocol }),
+      );
+      expect(numbered(before.number)).toMatchObject({ ...kept, events });
+    }
+  });
+
+  test('serves every XML byte for byte, and every PDF', async () => {
+    for (const [id, sha256] of Object.entries(served.xmlHashes)) {
+      expect(hash('sha256', await succeeded(api.get(`/documents/${id}/xml`)))).toBe(sha256);
+    }
+    for (const { id, number, pdfKind } of served.documents.filter(each => each.pdfKind)) {
+      expect((await succeeded(api.get(`/documents/${id}/pdf`))).toString('latin1')).toMatch(
+        /^%PDF/,
+      );
+      if (!WAITING.includes(number)) expect(numbered(number).pdfKind).toBe(pdfKind);
+    }
+  });
+
+  test('runs the jobs that were waiting, with the stored certificate', () => {
+    expect(WAITING.map(numbered)).toMatchObject([
+      { status: 'authorized' },
+      { manifestation: 'confirmed', events: [{ state: 'accepted' }] },
+    ]);
+  });
+
+  test('answers a repeated write as it did', async () => {
+    const { key, body } = served.repeat;
+    const reply = await api.post(`${base}/documents`, body, { 'idempotency-key': key });
+    expect(reply).toMatchObject({ status: 201, body: { id: numbered(13).id } });
+  });
+});
