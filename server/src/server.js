@@ -1,17 +1,34 @@
 import { mkdirSync } from 'node:fs';
 import pino from 'pino';
+import { createMailer } from './accounts/mail/mailer.js';
+import { createApp } from './api/app.js';
+import { keepPruningReplies } from './api/http/idempotency.js';
+import { listen } from './api/listen.js';
+import { startAuthority } from './authority/start.js';
 import { systemClock } from './base/clock.js';
 import { openDatabase } from './base/db/open.js';
+import { watchDatabase } from './base/db/outage.js';
+import { clearScratch, lockFolder } from './base/folderLock.js';
 import { readInstallation } from './base/installation.js';
-import { listen } from './api/listen.js';
+import { SetupError } from './base/setupError.js';
 import { createTurns } from './base/turns.js';
 import { openVault } from './base/vault.js';
 import { createWorkers } from './base/workers.js';
-import { createApp } from './api/app.js';
-import { keepPruningReplies } from './api/http/idempotency.js';
-import { startAuthority } from './authority/start.js';
 import { createReader } from './formats/extraction/index.js';
-import { createMailer } from './accounts/mail/mailer.js';
+
+/** Gives the function that frees it. Only servers on PostgreSQL may share a folder. */
+function takeDataFolder({ DATA_DIR, DATABASE_URL }) {
+  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  const unlock = DATABASE_URL ? () => {} : lockFolder(DATA_DIR);
+  if (!unlock) {
+    throw new SetupError(
+      `The data folder ${DATA_DIR} is in use by another server.\n` +
+        'Stop that one, or set DATA_DIR to another folder. Only PostgreSQL serves several.',
+    );
+  }
+  clearScratch(DATA_DIR);
+  return unlock;
+}
 
 /**
  * Opens everything that the routes depend on, and listens. Tests pass their own clock, log and
@@ -29,7 +46,7 @@ export async function startServer(settings, options = {}) {
   };
 
   try {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    closers.push(takeDataFolder(settings));
     const db = await openDatabase(settings, { log, inMemory: options.inMemory });
     closers.push(() => db.destroy());
     const installation = await readInstallation(db, settings);
@@ -40,6 +57,7 @@ export async function startServer(settings, options = {}) {
     const turns = createTurns(db);
     const services = { settings, clock, log, db, installation, vault, reader, workers, turns };
 
+    services.databaseWatch = watchDatabase(db);
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.settled);
     await startAuthority(services, closers, options);

@@ -14,6 +14,21 @@ export const requestErrors = {
     'Too many attempts. Try again in a few minutes',
     'Tentativas demais. Tente de novo em alguns minutos',
   ],
+  uploads_busy: [
+    429,
+    'The server is busy with other files. Send this one again shortly',
+    'O servidor está ocupado com outros arquivos. Envie este de novo em instantes',
+  ],
+  database_down: [
+    503,
+    'The server cannot reach its database. Try again shortly',
+    'O servidor está sem acesso ao banco de dados. Tente de novo em instantes',
+  ],
+  database_full: [
+    503,
+    'The server has no space left to save. Tell whoever hosts it',
+    'O servidor está sem espaço para gravar. Avise quem o administra',
+  ],
   internal: [500, 'Something went wrong. Try again', 'Algo deu errado. Tente de novo'],
   unreachable: [
     503,

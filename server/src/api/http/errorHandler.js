@@ -16,10 +16,18 @@ function asRefusal(error) {
   return null;
 }
 
-export const errorHandler = log => (error, request, response, _next) => {
-  const refusal = asRefusal(error);
-  if (!refusal) log.error({ route: request.route?.path, error: loggable(error) }, 'request failed');
+const RETRY_AFTER_SECONDS = { database_down: 5, database_full: 30, uploads_busy: 10 };
+
+export const errorHandler = services => (error, request, response, _next) => {
+  let refusal = asRefusal(error);
+  if (!refusal) {
+    const cause = services.databaseWatch.note(error);
+    const route = request.route?.path;
+    services.log.error({ route, cause, error: loggable(error) }, 'request failed');
+    refusal = new Refusal(cause ?? 'internal');
+  }
   if (response.headersSent) return response.destroy();
-  const reply = refusal ?? new Refusal('internal');
-  response.status(reply.status).json(reply);
+  const wait = RETRY_AFTER_SECONDS[refusal.code];
+  if (wait) response.set('Retry-After', wait);
+  response.status(refusal.status).json(refusal);
 };

@@ -35,13 +35,11 @@ function validated(schema, input) {
 }
 
 /** Serves one entry of routes.js: access rule, then input, then the handler. */
-export function mountRoute(app, route, services) {
+export function mountRoute(app, route, services, reserveUpload) {
   const transactional = route.transaction ?? route.method !== 'get';
   const guards = route.guards?.(services) ?? [];
 
-  app[route.method](route.path, ...guards, async (request, response) => {
-    // Before the body is read, so that a stranger's upload costs nothing.
-    const subject = await authorize(services, route, request);
+  async function serve(request, response, subject) {
     await (route.upload ? readUpload : readJson)(request, response);
     if (route.upload && !request.file) throw new Refusal('file_missing');
     const call = {
@@ -66,5 +64,18 @@ export function mountRoute(app, route, services) {
     if (response.headersSent) return;
     if (reply === undefined) response.status(204).end();
     else response.json(reply);
+  }
+
+  app[route.method](route.path, ...guards, async (request, response) => {
+    // Before the body is read, so that a stranger's upload costs nothing.
+    const subject = await authorize(services, route, request);
+    const length = Number(request.get('content-length'));
+    const free = route.upload && (await reserveUpload(subject.user.id, length));
+    try {
+      // A client that left while it waited would never finish its body.
+      if (!request.socket.destroyed) await serve(request, response, subject);
+    } finally {
+      if (free) free();
+    }
   });
 }

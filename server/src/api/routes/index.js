@@ -7,7 +7,7 @@ import { documentRoutes } from './documents.js';
 import { eventRoutes } from './events.js';
 import { feedRoutes } from './feed.js';
 import { fileRoutes } from './files.js';
-import { hostRoutes } from './health.js';
+import { healthRoutes } from './health.js';
 import { memberRoutes } from './members.js';
 import { planRoutes } from './plans.js';
 import { extractionRoutes } from './extraction.js';
@@ -16,7 +16,7 @@ import { syncRoutes } from './sync.js';
 
 /** The whole API. Each entry carries its access rule and schemas; see ../http/mountRoute.js. */
 export const routes = [
-  ...hostRoutes,
+  ...healthRoutes,
   ...accountRoutes,
   ...companyRoutes,
   ...memberRoutes,

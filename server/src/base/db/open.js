@@ -1,30 +1,7 @@
-import path from 'node:path';
-import SQLite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
-import { withKeptStatements } from './keptStatements.js';
+import { Kysely, Migrator } from 'kysely';
 import { migrations } from './migrations/index.js';
-
-export const sqliteFile = settings => path.join(settings.DATA_DIR, 'taxdocs.sqlite');
-
-function sqliteDialect(file) {
-  const database = new SQLite(file);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  // A deleted company must not linger in free pages.
-  database.pragma('secure_delete = ON');
-  // Up to 64 MB, which holds the search index of some 300,000 documents.
-  database.pragma('cache_size = -65536');
-  return new SqliteDialect({ database: withKeptStatements(database) });
-}
-
-function postgresDialect(connectionString, log) {
-  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString });
-  pool.on('error', error => log.warn({ code: error.code }, 'idle database connection lost'));
-  return new PostgresDialect({ pool });
-}
+import { postgresDialect } from './postgres.js';
+import { sqliteDialect, sqliteFile } from './sqlite.js';
 
 /** Opens the database and brings it to the current schema. */
 export async function openDatabase(settings, { log, inMemory = false }) {

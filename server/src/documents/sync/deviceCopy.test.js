@@ -7,7 +7,8 @@ import { giveCertificate } from '../../../../testing/authority.js';
 import { app, signedInDevice } from '../../../../testing/devices/device.js';
 import { seedDocuments } from '../../../../testing/seedDocuments.js';
 import { scratchInstallation, startTestServer } from '../../../../testing/server.js';
-import { openDatabase, sqliteFile } from '../../base/db/open.js';
+import { openDatabase } from '../../base/db/open.js';
+import { sqliteFile } from '../../base/db/sqlite.js';
 import { startServer } from '../../server.js';
 import { readSettings } from '../../base/settings.js';
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
+import { copyFile, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import SQLite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { sqliteFile } from '../../base/db/open.js';
+import { sqliteFile } from '../../base/db/sqlite.js';
 import { fingerprintOf, keySource, readKey } from '../../base/encryptionKey.js';
+import { withScratch } from '../../base/folderLock.js';
 import { installationOf } from '../../base/installation.js';
 import { SetupError } from '../../base/setupError.js';
 import {
@@ -19,11 +20,7 @@ import {
 // A backup is one SQLite file whichever engine it came from, so it restores into either.
 
 /** Gives `work` the settings of a scratch SQLite database inside `folder`. */
-async function withScratch(folder, work) {
-  await mkdir(folder, { recursive: true });
-  const DATA_DIR = await mkdtemp(path.join(folder, '.unfinished-'));
-  return work({ DATA_DIR }).finally(() => rm(DATA_DIR, { recursive: true, force: true }));
-}
+const withScratchDatabase = (folder, work) => withScratch(folder, DATA_DIR => work({ DATA_DIR }));
 
 /** The file takes its name only once it is whole and on disk. */
 async function publish(scratch, file) {
@@ -35,7 +32,7 @@ async function publish(scratch, file) {
 export async function backup(settings, { file }) {
   if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);
   const { keyFingerprint } = await withExistingDatabase(settings, db =>
-    withScratch(path.dirname(file), async scratch => {
+    withScratchDatabase(path.dirname(file), async scratch => {
       await (settings.DATABASE_URL
         ? withDatabase(scratch, copy => copyDatabase(db, copy))
         : sql`vacuum into ${sqliteFile(scratch)}`.execute(db));
@@ -84,19 +81,22 @@ export async function restore(settings, { file, replace }) {
     );
   }
 
-  const { authority, keyFingerprint } = await withScratch(settings.DATA_DIR, async scratch => {
-    await copyFile(file, sqliteFile(scratch));
-    if (!isSoundBackup(sqliteFile(scratch))) {
-      throw new SetupError(`${file} is not a whole taxdocs backup. Nothing was changed.`);
-    }
-    // A new epoch tells devices that their cursors belong to a history that is gone.
-    const installation = await withDatabase(scratch, async copy => {
-      await copy.updateTable('installation').set({ epoch: randomUUID() }).execute();
-      return installationOf(copy);
-    });
-    await install(scratch, settings);
-    return installation;
-  });
+  const { authority, keyFingerprint } = await withScratchDatabase(
+    settings.DATA_DIR,
+    async scratch => {
+      await copyFile(file, sqliteFile(scratch));
+      if (!isSoundBackup(sqliteFile(scratch))) {
+        throw new SetupError(`${file} is not a whole taxdocs backup. Nothing was changed.`);
+      }
+      // A new epoch tells devices that their cursors belong to a history that is gone.
+      const installation = await withDatabase(scratch, async copy => {
+        await copy.updateTable('installation').set({ epoch: randomUUID() }).execute();
+        return installationOf(copy);
+      });
+      await install(scratch, settings);
+      return installation;
+    },
+  );
   console.log(`Restored ${file}. Start the server with AUTHORITY=${authority}.`);
   if (!key || fingerprintOf(key) !== keyFingerprint) {
     console.log(`First put its key (fingerprint ${keyFingerprint}) in ${keySource(settings)}.`);

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import SQLite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { isPostgres } from '../../base/db/engine.js';
-import { openDatabase, sqliteFile } from '../../base/db/open.js';
+import { openDatabase } from '../../base/db/open.js';
+import { sqliteFile } from '../../base/db/sqlite.js';
 import { SetupError } from '../../base/setupError.js';
 
 const inUse = () =>

@@ -35,9 +35,9 @@ test('at SIGTERM a request that has begun is answered, and the exit is clean', a
 
 test('a busy port, another mode and a wrong command are explained with no stack', async () => {
   server = await spawnServer(env);
+  const { port } = new URL(server.url);
   const refusals = await Promise.all([
-    runTaxdocs({ ...env, PORT: new URL(server.url).port }),
-    runTaxdocs({ ...env, AUTHORITY: 'production' }),
+    runTaxdocs({ ...env, DATA_DIR: path.join(env.DATA_DIR, 'other'), PORT: port }),
     runTaxdocs(env, 'bakup'),
     runTaxdocs(env, 'backup'),
     runTaxdocs(env, '--land'),
@@ -45,13 +45,17 @@ test('a busy port, another mode and a wrong command are explained with no stack'
   expect(refusals).toEqual(
     [
       /^Port \d+ is in use/,
-      /^This database is in sandbox mode.*go-live/s,
       /^There is no command "bakup".*backup <file>/s,
       /^Usage: taxdocs backup <file>/,
       /^Usage: taxdocs start \[--lan]/,
     ].map(pattern => ({ status: 1, output: expect.stringMatching(pattern) })),
   );
   expect(refusals.map(({ output }) => output).join()).not.toMatch(/^\s+at /m);
+  await server.stop();
+  expect(await runTaxdocs({ ...env, AUTHORITY: 'production' })).toEqual({
+    status: 1,
+    output: expect.stringMatching(/^This database is in sandbox mode.*go-live.*\.\n$/s),
+  });
 });
 
 test('--lan serves HTTPS under a certificate that it keeps, and prints a QR code', async () => {

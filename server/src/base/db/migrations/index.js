@@ -2,6 +2,7 @@ import { createAccountTables } from './firstRelease/accounts.js';
 import { createAuthorityTables } from './firstRelease/authority.js';
 import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
+import { addRoomProbes } from './secondRelease/host.js';
 import { addStanding } from './secondRelease/standing.js';
 
 /** A released migration never changes: add the next one below it. */
@@ -16,6 +17,7 @@ export const migrations = {
   },
   '002-second-release': {
     async up(db) {
+      await addRoomProbes(db);
       await addStanding(db);
     },
   },
