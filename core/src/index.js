@@ -1,6 +1,6 @@
 export * from './accounts/forms.js';
 export { readBarcodes } from './barcode/readBarcodes.js';
-export * from './bundles/names.js';
+export * from './bundles/index.js';
 export { coalesce } from './coalesce.js';
 export * from './documents/index.js';
 export * from './errors/index.js';

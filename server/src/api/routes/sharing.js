@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { documentFileName, FILE_TYPES, Refusal } from '#core';
-import { pdfVersionOf, xmlVersionOf } from '../../documents/records/present.js';
+import { pdfVersionOf, xmlVersionOf } from '../../documents/records/printed.js';
 import { readFile } from '../../documents/files/store.js';
 import { exported, exportName, sendExport } from '../../documents/sharing/export.js';
 import { openExportLink, sealExportLink } from '../../documents/sharing/exportLinks.js';
@@ -28,7 +28,12 @@ export const sharingRoutes = [
     access: 'member',
     summary: 'The PDF, once the document is authorized. The header File-Version is its pdfVersion',
     async handle(call) {
-      sendFile(call, 'pdf', await drawPdf(call, call.document), pdfVersionOf(call.document));
+      sendFile(
+        call,
+        'pdf',
+        await drawPdf(call, call.document),
+        pdfVersionOf(call.document, call.clock.now()),
+      );
     },
   },
   {

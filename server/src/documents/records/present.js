@@ -1,25 +1,5 @@
-import { hash } from 'node:crypto';
-import { flagsOf, isPrintable } from '#core';
-
-/** Which PDF the document gets: its full form, the pages that were imported, or a summary. */
-export function pdfKindOf(row) {
-  if (!isPrintable(row)) return null;
-  if (row.xmlFileId) return 'full';
-  return row.pdfFileId ? 'imported' : 'summary';
-}
-
-/** Changes exactly when the PDF would, so that devices know to replace their copy. */
-export function pdfVersionOf(row) {
-  const kind = pdfKindOf(row);
-  if (!kind) return null;
-  const printed = [row.verdict, row.protocol, row.xmlFileId, row.xmlCheck, row.pdfFileId];
-  if (kind === 'summary') {
-    printed.push(row.verdictAt, row.issuerName, row.issueDate, row.totalCents, row.manifestation);
-  }
-  return hash('sha1', JSON.stringify(printed)).slice(0, 12);
-}
-
-export const xmlVersionOf = row => row.xmlFileId?.slice(-12) ?? null;
+import { flagsOf } from '#core';
+import { pdfKindOf, pdfVersionOf, xmlVersionOf } from './printed.js';
 
 // JSON leaves these out. Taking them off with a rest pattern costs several times as much.
 const INTERNAL = {
@@ -27,6 +7,8 @@ const INTERNAL = {
   xmlFileId: undefined,
   pdfFileId: undefined,
   pdfPages: undefined,
+  undrawableXmlId: undefined,
+  undrawablePdfId: undefined,
   searchText: undefined,
 };
 
@@ -46,7 +28,7 @@ function presentRow(row, events, now) {
     hasXml: Boolean(row.xmlFileId),
     xmlVersion: xmlVersionOf(row),
     pdfKind,
-    pdfVersion: pdfVersionOf(row),
+    pdfVersion: pdfVersionOf(row, now),
     pdfUrl: pdfKind && `/documents/${row.id}/pdf`,
     syncState: 'synced',
     events,

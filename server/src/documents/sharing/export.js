@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { bundleFileName } from '#core';
 import { createArchive } from '#core/bundles/archive.js';
-import { pdfKindOf } from '../records/present.js';
+import { pdfKindOf } from '../records/printed.js';
 import { readFile } from '../files/store.js';
 import { loggable } from '../../base/loggable.js';
 import { drawPdf } from './pdf.js';

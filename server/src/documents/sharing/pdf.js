@@ -1,5 +1,5 @@
 import { Refusal } from '#core';
-import { pdfKindOf } from '../records/present.js';
+import { pdfKindOf } from '../records/printed.js';
 import { readFile } from '../files/store.js';
 import { printImported, printSummary, printXml } from '../../formats/printing/index.js';
 

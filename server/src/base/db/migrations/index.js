@@ -3,6 +3,7 @@ import { createAuthorityTables } from './firstRelease/authority.js';
 import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
 import { addRoomProbes } from './secondRelease/host.js';
+import { addSharing } from './secondRelease/sharing.js';
 import { addStanding } from './secondRelease/standing.js';
 
 /** A released migration never changes: add the next one below it. */
@@ -19,6 +20,7 @@ export const migrations = {
     async up(db) {
       await addRoomProbes(db);
       await addStanding(db);
+      await addSharing(db);
     },
   },
 };
