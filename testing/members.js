@@ -29,3 +29,12 @@ export async function mailTo({ services }, email) {
 
 export const linkMailedTo = async (server, email) =>
   (await mailTo(server, email)).at(-1).match(/^https?:\S+$/m)[0];
+
+/** Follows the confirmation link that the account was last sent, so that notices reach it. */
+export async function verifyAddress(server, { email }, headers) {
+  const token = (await mailTo(server, email))
+    .join('')
+    .match(/(?<=\/panel\/confirm\/)\S+/g)
+    .at(-1);
+  await succeeded(server.api.post('/auth/confirm', { token }, headers));
+}

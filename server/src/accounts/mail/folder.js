@@ -10,11 +10,15 @@ const tagOf = emailOrId => hashOf(emailOrId).slice(0, 16);
 /** Where mail goes when no SMTP server is set: one readable text file for each message. */
 export function mailFolder({ settings, clock }) {
   const folder = path.join(settings.DATA_DIR, 'mail');
+  let written = 0;
   return {
     async write({ to, companyId = '', subject, text }) {
       // The name carries tags of the recipient and the company, by which `forget` finds the file.
       const time = isoTime(clock).replaceAll(':', '');
-      const name = [time, tagOf(to), tagOf(companyId), randomBytes(4).toString('hex')].join('-');
+      const order = String(written++).padStart(6, '0');
+      const name = [time, order, tagOf(to), tagOf(companyId), randomBytes(4).toString('hex')].join(
+        '-',
+      );
       await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(
         path.join(folder, `${name}.txt`),

@@ -20,6 +20,23 @@ export const resetMessage = {
     ),
 };
 
+export const confirmationMessage = {
+  en: ({ link }) =>
+    message(
+      'Confirm your email for Tax Document Manager',
+      'Open this link to confirm your address and get notices about your documents. It works for seven days.',
+      link,
+      'If you did not create an account, ignore this message: no notice will be sent to you.',
+    ),
+  pt: ({ link }) =>
+    message(
+      'Confirme seu e-mail no Gestor de Documentos Fiscais',
+      'Abra este link para confirmar seu endereço e receber avisos sobre seus documentos. Ele vale por sete dias.',
+      link,
+      'Se você não criou uma conta, ignore esta mensagem: nenhum aviso será enviado a você.',
+    ),
+};
+
 export const invitationMessage = {
   en: ({ link, company }) =>
     message(

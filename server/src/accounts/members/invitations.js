@@ -5,12 +5,14 @@ import { admit, checkCredentials } from '../users/signIn.js';
 import { hashOf, newToken } from '../../base/tokens.js';
 import { inTransaction } from '../../base/db/transaction.js';
 import { createUser, findUser, hashPassword } from '../users/users.js';
+import { markVerified } from '../users/verification.js';
 import { isoTime } from '../../base/clock.js';
 import { invitationMessage, languageOf } from '../mail/messages.js';
 import { planOfCompany } from '../plans/index.js';
 import { addMembership, lockCompany, membersOf } from './memberships.js';
 
 const LINK_MS = 7 * 24 * 3_600_000;
+const TOKEN_LENGTH = newToken().length;
 const SHOWN = ['id', 'email', 'role', 'expiresAt'];
 
 export const openInvitations = ({ db, clock }, companyId) =>
@@ -22,7 +24,7 @@ export const openInvitations = ({ db, clock }, companyId) =>
     .orderBy('email')
     .execute();
 
-async function recordInvitation(call, { email, role }, token) {
+async function recordInvitation(call, { email, role }, { token, proof }) {
   const { db, clock, company, user } = call;
   await lockCompany(db, company.id);
   await db
@@ -46,6 +48,7 @@ async function recordInvitation(call, { email, role }, token) {
       email,
       role,
       tokenHash: hashOf(token),
+      proofHash: hashOf(proof),
       expiresAt: isoTime(clock, LINK_MS),
     })
     .returning(SHOWN)
@@ -60,27 +63,30 @@ export async function invite(call, fields) {
     [`invitation of ${fields.email} by ${user.id}`, 5],
     addressLimit(call, 'invitation'),
   ]);
-  const token = newToken();
-  const invitation = await inTransaction(call, call => recordInvitation(call, fields, token));
-  const link = mailer.link(`/panel/invitation/${token}`);
+  const secrets = { token: newToken(), proof: newToken() };
+  const invitation = await inTransaction(call, call => recordInvitation(call, fields, secrets));
+  const link = mailer.link(`/panel/invitation/${secrets.token}`);
+  // The admin sees `link` too, so only the part that the mail adds shows whose address it is.
+  const mailedLink = `${link}_${secrets.proof}`;
   const mailed = await mailer.send({
     to: invitation.email,
     companyId: company.id,
-    ...invitationMessage[languageOf(request)]({ link, company: company.name }),
+    ...invitationMessage[languageOf(request)]({ link: mailedLink, company: company.name }),
   });
   return { ...invitation, link, mailed };
 }
 
-async function findInvitation({ db, clock }, token) {
+async function findInvitation({ db, clock }, presented) {
+  const [token, proof] = [presented.slice(0, TOKEN_LENGTH), presented.slice(TOKEN_LENGTH + 1)];
   const invitation = await db
     .selectFrom('invitations')
     .innerJoin('companies', 'companies.id', 'invitations.companyId')
-    .select(['invitations.id', 'companyId', 'name', 'cnpj', 'email', 'role'])
+    .select(['invitations.id', 'companyId', 'name', 'cnpj', 'email', 'role', 'proofHash'])
     .where('tokenHash', '=', hashOf(token))
     .where('expiresAt', '>', isoTime(clock))
     .executeTakeFirst();
   if (!invitation) throw new Refusal('link_expired');
-  return invitation;
+  return { ...invitation, cameByMail: invitation.proofHash === hashOf(proof) };
 }
 
 export async function describeInvitation(call, token) {
@@ -97,7 +103,7 @@ async function hashNewPassword(password) {
 
 /** The admin sees the link too, so it never opens an existing account without its password. */
 export async function acceptInvitation(call, { token, password }) {
-  const { id, email, role, companyId } = await findInvitation(call, token);
+  const { id, email, role, companyId, cameByMail } = await findInvitation(call, token);
   const known =
     (await findUser(call.db, email)) && (await checkCredentials(call, { email, password }));
   const passwordHash = !known && (await hashNewPassword(password));
@@ -109,6 +115,7 @@ export async function acceptInvitation(call, { token, password }) {
       .executeTakeFirst();
     if (!numDeletedRows) throw new Refusal('link_expired');
     const user = known ?? (await createUser(call, { email, passwordHash }));
+    if (cameByMail) await markVerified(call, user);
     const session = await admit(call, user);
     await addMembership(call.db, { userId: user.id, companyId, role });
     return { ...session, companyId };

@@ -3,10 +3,11 @@ import { Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
 import { languageOf, resetMessage } from '../mail/messages.js';
 import { addressLimit, clearAttempts, countAttempt, passwordLimits } from './attempts.js';
-import { endSessions, openSession } from './sessions.js';
+import { expireSessions, openSession } from './sessions.js';
 import { hashOf, newToken } from '../../base/tokens.js';
 import { inTransaction } from '../../base/db/transaction.js';
 import { hashPassword } from './users.js';
+import { markVerified } from './verification.js';
 
 const LINK_MS = 3_600_000;
 const REPLY_AFTER_MS = 250;
@@ -32,6 +33,22 @@ export async function askForReset(call, email) {
   await pause;
 }
 
+const liveLink =
+  ({ clock }, token) =>
+  eb =>
+    eb('resetHash', '=', hashOf(token)).and('resetExpiresAt', '>', isoTime(clock));
+
+/** Whose link it is, so that a spent one is refused before a password is typed. */
+export async function describeReset(call, token) {
+  const user = await call.db
+    .selectFrom('users')
+    .select('email')
+    .where(liveLink(call, token))
+    .executeTakeFirst();
+  if (!user) throw new Refusal('link_expired');
+  return user;
+}
+
 /** Sets the password, signs every device out, and signs this one in. */
 export async function completeReset(call, { token, password }) {
   await countAttempt(call, [addressLimit(call, 'link')]);
@@ -40,14 +57,13 @@ export async function completeReset(call, { token, password }) {
     const user = await call.db
       .updateTable('users')
       .set({ passwordHash, resetHash: null, resetExpiresAt: null })
-      .where('resetHash', '=', hashOf(token))
-      .where('resetExpiresAt', '>', isoTime(call.clock))
+      .where(liveLink(call, token))
       .returningAll()
       .executeTakeFirst();
     if (!user) throw new Refusal('link_expired');
-    await endSessions(call.db, user.id, 'unauthenticated');
+    await expireSessions(call.db, { userId: user.id });
     const [fromHere, fromAnywhere] = passwordLimits(call, user.email);
     await clearAttempts(call.db, [fromHere, fromAnywhere]);
-    return openSession(call, user);
+    return openSession(call, await markVerified(call, user));
   });
 }

@@ -138,6 +138,44 @@ describe('resetting a password', () => {
   test("the mail is in the asker's language", async () => {
     const { email } = await signUp(server.url);
     await ask(email, { 'accept-language': 'pt-BR' });
-    expect((await mailTo(server, email))[0]).toContain('Redefina sua senha');
+    expect((await mailTo(server, email)).join()).toContain('Redefina sua senha');
+  });
+});
+
+describe('verifying an address', () => {
+  const verifiedAt = async ({ token }) =>
+    (await succeeded(apiClient(server.url, token).get('/account'))).verifiedAt;
+  const follow = link => server.api.post('/auth/confirm', { token: tokenOfLink(link) });
+
+  test('signing up mails a link, which a newer one replaces and which may be followed twice', async () => {
+    const account = await signUp(server.url);
+    const first = await linkMailedTo(server, account.email);
+    await succeeded(account.api.post('/account/confirmation-link'));
+    expect([(await follow(first)).status, await verifiedAt(account)]).toEqual([410, null]);
+    const second = await linkMailedTo(server, account.email);
+    const confirmed = await succeeded(follow(second));
+    expect(confirmed).toEqual({ email: account.email, verifiedAt: await verifiedAt(account) });
+    clock.advance(MINUTE);
+    expect(await succeeded(follow(second))).toEqual(confirmed);
+    clock.advance(7 * 24 * 60 * MINUTE);
+    expect((await follow(second)).status).toBe(410);
+  });
+
+  test('a reset link verifies it too, and says when it is spent', async () => {
+    const { email } = await signUp(server.url);
+    await server.api.post('/auth/reset', { email });
+    const token = tokenOfLink(await linkMailedTo(server, email));
+    expect(await succeeded(server.api.post('/auth/reset/describe', { token }))).toEqual({ email });
+    const session = await succeeded(
+      server.api.post('/auth/reset/complete', { token, password: 'a new password' }),
+    );
+    expect(await verifiedAt(session)).toEqual(expect.any(String));
+    expect((await server.api.post('/auth/reset/describe', { token })).status).toBe(410);
+  });
+
+  test('the link cannot be asked for without end', async () => {
+    const { api } = await signUp(server.url);
+    for (let sent = 0; sent < 5; sent++) await succeeded(api.post('/account/confirmation-link'));
+    expect((await api.post('/account/confirmation-link')).status).toBe(429);
   });
 });

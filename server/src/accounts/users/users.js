@@ -3,7 +3,7 @@ import argon2 from 'argon2';
 import { Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
 
-export const USER_FIELDS = ['id', 'email', 'createdAt', 'deletionRequestedAt'];
+export const USER_FIELDS = ['id', 'email', 'createdAt', 'verifiedAt', 'deletionRequestedAt'];
 
 export const presentUser = user => Object.fromEntries(USER_FIELDS.map(name => [name, user[name]]));
 

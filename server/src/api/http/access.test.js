@@ -15,7 +15,9 @@ const RULES = {
     'POST /auth/refresh',
     'POST /auth/sign-out',
     'POST /auth/reset',
+    'POST /auth/reset/describe',
     'POST /auth/reset/complete',
+    'POST /auth/confirm',
     'POST /invitations/describe',
     'POST /invitations/accept',
     'POST /demo',
@@ -25,6 +27,7 @@ const RULES = {
   user: [
     'GET /account',
     'DELETE /account',
+    'POST /account/confirmation-link',
     'POST /account/deletion-request',
     'DELETE /account/deletion-request',
     'GET /companies',

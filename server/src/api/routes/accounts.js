@@ -4,12 +4,18 @@ import { isoTime } from '../../base/clock.js';
 import { addressLimit, countAttempt } from '../../accounts/users/attempts.js';
 import { companiesOnlyAdministeredBy, eraseAccount, eraseTraces } from '../erasure/erasure.js';
 import { formSchema } from './formSchema.js';
-import { askForReset, completeReset } from '../../accounts/users/reset.js';
+import { askForReset, completeReset, describeReset } from '../../accounts/users/reset.js';
 import { closeSession, openSession, refreshSession } from '../../accounts/users/sessions.js';
 import { admit, checkCredentials } from '../../accounts/users/signIn.js';
 import { inTransaction } from '../../base/db/transaction.js';
 import { createUser, hashPassword, presentUser } from '../../accounts/users/users.js';
+import {
+  confirmAddress,
+  newConfirmation,
+  resendConfirmation,
+} from '../../accounts/users/verification.js';
 
+const linkBody = z.object({ token: z.string() });
 const refreshBody = z.object({ refreshToken: z.string() });
 
 async function setDeletionRequest({ db, user }, deletionRequestedAt) {
@@ -22,16 +28,19 @@ export const accountRoutes = [
     method: 'post',
     path: '/auth/sign-up',
     access: 'public',
-    summary: 'Create an account',
+    summary: 'Create an account, and mail the link that confirms its address',
     body: formSchema(FORMS.signUp),
     transaction: false,
     async handle(call) {
       if (call.settings.SIGN_UP === 'closed') throw new Refusal('sign_up_closed');
       await countAttempt(call, [addressLimit(call, 'sign-up')]);
       const passwordHash = await hashPassword(call.body.password);
-      return inTransaction(call, async call =>
-        openSession(call, await createUser(call, { email: call.body.email, passwordHash })),
-      );
+      const [session, message] = await inTransaction(call, async call => {
+        const user = await createUser(call, { email: call.body.email, passwordHash });
+        return [await openSession(call, user), await newConfirmation(call, user)];
+      });
+      call.mailer.inBackground(() => call.mailer.send(message));
+      return session;
     },
   },
   {
@@ -74,12 +83,37 @@ export const accountRoutes = [
   },
   {
     method: 'post',
+    path: '/auth/reset/describe',
+    access: 'public',
+    summary: "The email that a reset link's token is for",
+    body: linkBody,
+    transaction: false,
+    handle: call => describeReset(call, call.body.token),
+  },
+  {
+    method: 'post',
     path: '/auth/reset/complete',
     access: 'public',
     summary: "Set a new password with a reset link's token, and sign in",
     body: formSchema(FORMS.newPassword).extend({ token: z.string() }),
     transaction: false,
     handle: call => completeReset(call, call.body),
+  },
+  {
+    method: 'post',
+    path: '/auth/confirm',
+    access: 'public',
+    summary: "Verify an email with a confirmation link's token",
+    body: linkBody,
+    handle: call => confirmAddress(call, call.body.token),
+  },
+  {
+    method: 'post',
+    path: '/account/confirmation-link',
+    access: 'user',
+    summary: "Mail a new link that confirms the user's email",
+    transaction: false,
+    handle: resendConfirmation,
   },
   {
     method: 'get',

@@ -153,7 +153,7 @@ test('when other software breaks the sequence, the feed turns off and the admin 
   await mailer.settled();
   const folder = path.join(settings.DATA_DIR, 'mail');
   const mail = readdirSync(folder).map(name => readFileSync(path.join(folder, name), 'utf8'));
-  expect(mail.filter(text => text.includes(account.email))).toEqual([
+  expect(mail.filter(text => text.includes(account.email) && !text.includes('/confirm/'))).toEqual([
     expect.stringContaining('turned off'),
   ]);
 

@@ -2,6 +2,7 @@ import { createAccountTables } from './firstRelease/accounts.js';
 import { createAuthorityTables } from './firstRelease/authority.js';
 import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
+import { addAccountStates } from './secondRelease/accounts.js';
 import { addRoomProbes } from './secondRelease/host.js';
 import { addSharing } from './secondRelease/sharing.js';
 import { addStanding } from './secondRelease/standing.js';
@@ -20,6 +21,7 @@ export const migrations = {
     async up(db) {
       await addRoomProbes(db);
       await addStanding(db);
+      await addAccountStates(db);
       await addSharing(db);
     },
   },
