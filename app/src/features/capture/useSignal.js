@@ -6,18 +6,47 @@ import {
 } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { playSound, prepareSounds } from '../../platform/sounds';
 
-/** One knock for a new document, two for a repeated one and three for a wrong code. */
+/** One high beep and a knock for good, two of each for a repeat, and a long falling buzz for bad. */
 const SIGNALS = {
-  good: { shownMs: 2000, buzz: () => impactAsync(ImpactFeedbackStyle.Heavy) },
-  waiting: { shownMs: 2500, buzz: () => notificationAsync(NotificationFeedbackType.Warning) },
-  bad: { shownMs: 5000, buzz: () => notificationAsync(NotificationFeedbackType.Error) },
-  info: { shownMs: 5000, buzz: async () => {} },
+  good: {
+    shownMs: 2000,
+    sound: [[1760, 90]],
+    buzz: () => impactAsync(ImpactFeedbackStyle.Heavy),
+  },
+  waiting: {
+    shownMs: 3500,
+    sound: [
+      [880, 80],
+      [0, 70],
+      [880, 80],
+    ],
+    buzz: () => notificationAsync(NotificationFeedbackType.Warning),
+  },
+  bad: {
+    shownMs: 5000,
+    sound: [
+      [392, 220],
+      [262, 420],
+    ],
+    buzz: () => notificationAsync(NotificationFeedbackType.Error),
+  },
+  info: { shownMs: 5000 },
 };
+
+const SOUNDS = Object.values(SIGNALS).flatMap(({ sound }) => (sound ? [sound] : []));
+
+// A device that cannot vibrate or sound still shows the message.
+const ignore = () => {};
 
 /** What the scanner last had to say, and `give(tone, message)` to have it felt, seen and heard. */
 export function useSignal() {
   const [signal, setSignal] = useState(null);
+
+  useEffect(() => {
+    prepareSounds(SOUNDS).catch(ignore);
+  }, []);
 
   useEffect(() => {
     if (!signal) return;
@@ -26,8 +55,8 @@ export function useSignal() {
   }, [signal]);
 
   function give(tone, message, { icon, detail } = {}) {
-    // A device that cannot vibrate still shows the message.
-    SIGNALS[tone].buzz().catch(() => {});
+    const { sound, buzz } = SIGNALS[tone];
+    if (sound) Promise.all([playSound(sound), buzz()]).catch(ignore);
     AccessibilityInfo.announceForAccessibility([message, detail].filter(Boolean).join('. '));
     setSignal({ tone, message, icon, detail });
   }
