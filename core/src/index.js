@@ -2,6 +2,7 @@ export * from './accounts/forms.js';
 export { readBarcodes } from './barcode/readBarcodes.js';
 export * from './bundles/index.js';
 export { coalesce } from './coalesce.js';
+export * from './dock/index.js';
 export * from './documents/index.js';
 export * from './errors/index.js';
 export * from './events/index.js';

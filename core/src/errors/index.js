@@ -1,5 +1,6 @@
 import { accountErrors } from './accounts.js';
 import { authorityErrors } from './authority.js';
+import { dockErrors } from './dock.js';
 import { fileErrors } from './files.js';
 import { printingErrors } from './printing.js';
 import { requestErrors } from './requests.js';
@@ -15,6 +16,7 @@ export const ERRORS = {
   ...authorityErrors,
   ...sharingErrors,
   ...printingErrors,
+  ...dockErrors,
 };
 
 /** A refused scan that we can name (`details.lookalike`: a Pix code, say) is told by that name. */

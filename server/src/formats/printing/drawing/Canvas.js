@@ -13,6 +13,8 @@ export class Canvas {
   #words = '';
   #font = 0;
   #pen = { x: 0, y: 0 };
+  /** The page's JPEGs, by the names that its operators give them. */
+  pictures = new Map();
 
   constructor(width, height) {
     this.width = width;
@@ -64,6 +66,14 @@ export class Canvas {
     this.shade(x, y, width, height, [1, 1, 1]);
     const [across, down] = [width / columns, height / rows].map(step => (step * 10).toFixed(4));
     this.#fills += `q ${across} 0 0 -${down} ${this.#point(x, y)} cm\n${shapes}f Q\n`;
+  }
+
+  /** Stretches a JPEG over a box. */
+  picture(jpeg, x, y, width, height) {
+    const name = `Photo${this.pictures.size}`;
+    this.pictures.set(name, jpeg);
+    const placing = `${tenths(width)} 0 0 ${tenths(height)} ${this.#point(x, y + height)}`;
+    this.#fills += `q ${placing} cm /${name} Do Q\n`;
   }
 
   /** Large pale lines along the diagonal, beneath everything else. */

@@ -30,13 +30,23 @@ export const savePdf = async pdf =>
     }),
   );
 
+async function withPictures(pdf, Font, pictures) {
+  const XObject = {};
+  // A copy, since the library reads a JPEG from the start of its buffer.
+  for (const [name, jpeg] of pictures)
+    XObject[name] = (await pdf.embedJpg(new Uint8Array(jpeg))).ref;
+  return pdf.context.obj({ Font, XObject });
+}
+
 export async function writePdf(title, canvases) {
   const pdf = await newPdf(title);
   const { context } = pdf;
-  const resources = context.register(context.obj({ Font: embedFonts(pdf) }));
+  const Font = embedFonts(pdf);
+  const resources = context.register(context.obj({ Font }));
   for (const canvas of canvases) {
     const { node } = pdf.addPage([canvas.width, canvas.height]);
-    node.set(context.obj('Resources'), resources);
+    const own = canvas.pictures.size > 0 && (await withPictures(pdf, Font, canvas.pictures));
+    node.set(context.obj('Resources'), own || resources);
     node.set(context.obj('Contents'), addStream(pdf, canvas.toBytes()));
   }
   return savePdf(pdf);

@@ -1,0 +1,5 @@
+export * from './arrivals.js';
+export * from './checks.js';
+export * from './goods.js';
+export * from './loads.js';
+export * from './moves.js';

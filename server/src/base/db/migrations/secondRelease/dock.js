@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { ownedBy, required } from '../columns.js';
+
+/** The first release recorded no arrivals, but a code that a camera read was paper in hand. */
+async function countScansAsArrivals(db) {
+  // The new change numbers lie past every device's cursor, and stay distinct.
+  await sql`update documents set
+      "arrivedAt" = "createdAt",
+      "arrivedBy" = (select email from users where users.id = documents."createdBy"),
+      seq = seq + (select "changeSeq" from companies where companies.id = documents."companyId")
+    where source in ('barcode', 'qrcode')`.execute(db);
+  await sql`update companies set "changeSeq" = 2 * "changeSeq"
+    where id in (select "companyId" from documents where "arrivedAt" is not null)`.execute(db);
+}
+
+export async function addDock(db) {
+  await db.schema.alterTable('documents').addColumn('dock', 'text').execute();
+  await db.schema
+    .createTable('photos')
+    .addColumn('documentId', 'text', ownedBy('documents'))
+    .addColumn('id', 'text', required)
+    .addColumn('fileId', 'text', ownedBy('files'))
+    .addPrimaryKeyConstraint('photoKey', ['documentId', 'id'])
+    .execute();
+  await db.schema.createIndex('filePhotos').on('photos').column('fileId').execute();
+  await countScansAsArrivals(db);
+}
