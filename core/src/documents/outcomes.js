@@ -22,7 +22,7 @@ export function consultOutcome({ consulting, status, authorityCode, authorityMes
 }
 
 export function eventOutcome({ state, authorityCode, authorityMessage }) {
-  if (state === 'accepted') return SUCCESS;
+  if (state === 'accepted') return authorityCode ? failure(authorityCode) : SUCCESS;
   if (state === 'rejected')
     return failure(authorityCode ?? 'authority_refused', { reason: authorityMessage });
   return failure('authority_pending');

@@ -38,6 +38,7 @@ const awaitsConclusion = document =>
   document.model === '55' &&
   document.verdict === 'authorized' &&
   (document.manifestation === 'none' || document.manifestation === 'aware') &&
+  !document.concludedElsewhere &&
   !isForAnother(document);
 
 function isDeadlineNear(document, now) {

@@ -2,7 +2,7 @@ export const authorityErrors = {
   certificate_missing: [
     422,
     'Upload a digital certificate in Settings',
-    'Envie um certificado digital em Ajustes',
+    'Envie um certificado digital em Configurações',
   ],
   certificate_expired: [422, 'Certificate expired on {{date}}', 'O certificado venceu em {{date}}'],
   certificate_unreadable: [
@@ -49,7 +49,7 @@ export const authorityErrors = {
   consult_unavailable: [
     422,
     'Sefaz offers buyers no lookup for a CF-e, so it stays pending',
-    'A Sefaz não oferece consulta de CF-e ao comprador, por isso ele fica pendente',
+    'A Sefaz não oferece consulta de CF-e ao comprador, por isso ele fica como não consultado',
   ],
   unknown_to_authority: [
     422,
@@ -94,6 +94,47 @@ export const authorityErrors = {
     'A cancelled or denied document takes no events',
     'Um documento cancelado ou denegado não aceita eventos',
   ],
+  event_for_another: [
+    422,
+    'This document is addressed to another CNPJ, and only that company can declare anything on it',
+    'Este documento é destinado a outro CNPJ, e só ele pode se manifestar',
+  ],
+  event_on_own_issue: [
+    422,
+    'The company issued this NF-e itself, and only its recipient can manifest',
+    'Esta NF-e foi emitida pela própria empresa, e só o destinatário pode se manifestar',
+  ],
+  event_not_tomador: [
+    422,
+    'Only the company that contracted the freight (the tomador) can dispute it',
+    'Só o tomador do serviço pode registrar o desacordo',
+  ],
+  event_document_replaced: [
+    422,
+    'This CT-e has been replaced by another',
+    'Este CT-e já foi substituído por outro',
+  ],
+  event_too_late: [422, 'The deadline for this event has passed', 'O prazo deste evento já passou'],
+  event_registered_elsewhere: [
+    422,
+    'Already registered elsewhere, perhaps by your accountant. This one was not recorded',
+    'Já registrado por outro sistema, talvez o do contador. Este envio não foi gravado',
+  ],
+  event_concluded_elsewhere: [
+    422,
+    'This NF-e already has a final manifestation, registered elsewhere',
+    'Esta NF-e já tem manifestação conclusiva, registrada por outro sistema',
+  ],
+  event_unlinked: [
+    202,
+    'The event is on record, but the authority does not hold this document, so nothing is declared yet',
+    'O evento foi registrado, mas não vinculado: a Sefaz não tem este documento, e nada foi declarado ainda',
+  ],
+  event_outcome_unknown: [
+    202,
+    'Sent, but no answer came, so it may or may not be registered. We keep asking',
+    'Enviado, mas sem resposta: pode ou não ter sido registrado. Continuamos consultando',
+  ],
   justification_too_short: [
     422,
     'The justification needs at least 15 characters',
@@ -106,8 +147,13 @@ export const authorityErrors = {
   ],
   feed_read_elsewhere: [
     409,
-    'Other software, perhaps your accountant’s, reads this CNPJ’s documents too, so the authority blocked it for an hour',
-    'Outro sistema, talvez o do contador, também lê os documentos deste CNPJ, e a Sefaz o bloqueou por uma hora',
+    'Other software, perhaps your accountant’s, reads this CNPJ’s documents too, so the authority blocks it',
+    'Outro sistema, talvez o do contador, também busca os documentos deste CNPJ, e por isso a Sefaz o bloqueia',
+  ],
+  feed_blocked: [
+    409,
+    'The authority has blocked this CNPJ’s searches for a while',
+    'A Sefaz bloqueou temporariamente as buscas deste CNPJ',
   ],
   feed_refused: [
     409,
@@ -117,6 +163,16 @@ export const authorityErrors = {
   feed_held_elsewhere: [
     409,
     'Another account already receives this CNPJ’s documents automatically',
-    'Outra conta já recebe automaticamente os documentos deste CNPJ',
+    'Outra conta já faz a busca automática dos documentos deste CNPJ',
+  ],
+  feed_off: [
+    409,
+    'Turn on “Receive documents automatically” first',
+    'Ligue antes a “Busca automática na Sefaz”',
+  ],
+  connection_tested_too_often: [
+    429,
+    'The connection was tested 10 times in the last hour. Try again later',
+    'A conexão foi testada 10 vezes na última hora. Tente de novo mais tarde',
   ],
 };

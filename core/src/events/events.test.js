@@ -3,8 +3,10 @@ import {
   brasiliaDay,
   checkCertificate,
   checkEvent,
+  checkEventRequest,
   cleanJustification,
   eventDeadline,
+  eventsReleasingXml,
   isAddressedElsewhere,
   offeredEvents,
 } from './index.js';
@@ -12,6 +14,12 @@ import {
 const nfe = { model: '55', status: 'authorized', manifestation: 'none', events: [] };
 const cte = { ...nfe, model: '57', disputed: false };
 const CONCLUSIVE = ['210200', '210220', '210240'];
+const NOW = Date.parse('2027-01-20T12:00:00-03:00');
+const since = day => ({ ...nfe, authorizedAt: `${day}T12:00:00-03:00` });
+const after = (document, code, authorityCode, state = 'rejected') => ({
+  ...document,
+  events: [{ code, state, authorityCode }],
+});
 
 test.each([
   ['a new NF-e', nfe, ['210200', '210210', '210220', '210240']],
@@ -35,8 +43,39 @@ test.each([
     ['610110'],
   ],
   ['a disputed CT-e', { ...cte, disputed: true }, []],
+  ['an NF-e on its tenth day', since('2027-01-10'), ['210200', '210210', '210220', '210240']],
+  ['an NF-e past ten days', since('2027-01-09'), CONCLUSIVE],
+  ['an NF-e past 90 days, until the authority says so', since('2026-01-09'), CONCLUSIVE],
+  ['an NF-e too late for "Aware"', after(nfe, '210210', 'event_too_late'), CONCLUSIVE],
+  ['an NF-e too late for a conclusion', after(nfe, '210220', 'event_too_late'), []],
+  [
+    'an NF-e with an unlinked "Aware"',
+    after(nfe, '210210', 'event_unlinked', 'accepted'),
+    CONCLUSIVE,
+  ],
+  ['an NF-e with an unlinked conclusion', after(nfe, '210200', 'event_unlinked', 'accepted'), []],
+  ['an NF-e concluded elsewhere', { ...nfe, concludedElsewhere: true }, []],
+  ["another's NF-e, says the authority", { ...nfe, notAParty: true }, []],
+  ["another's CT-e, says its XML", { ...cte, addressedElsewhere: true }, []],
+  ["the company's own NF-e", { ...nfe, notServed: 'own_issue' }, []],
+  ['a CT-e of another tomador', after(cte, '610110', 'event_not_tomador'), []],
+  ['a CT-e disputed elsewhere', after(cte, '610110', 'event_registered_elsewhere'), []],
 ])('%s is offered the right events', (_, document, codes) => {
-  expect(offeredEvents(document)).toEqual(codes);
+  expect(offeredEvents(document, NOW)).toEqual(codes);
+});
+
+test('the way to the XML is "Aware", then a conclusive event, and none once it cannot come', () => {
+  const ways = document => eventsReleasingXml(document, NOW);
+  expect(ways(nfe)).toEqual(['210210', '210200', '210240']);
+  expect(ways(since('2027-01-01'))).toEqual(['210200', '210240']);
+  expect(ways({ ...nfe, notServed: 'too_old' })).toEqual([]);
+  expect(ways({ ...nfe, manifestation: 'aware' })).toEqual([]);
+});
+
+test('a person is not let send a late "Aware", but a program may put it to the authority', () => {
+  const [late, aware] = [since('2027-01-01'), { code: '210210' }];
+  expect(checkEvent(late, aware, NOW)).toEqual({ ok: false, code: 'event_too_late' });
+  expect(checkEventRequest(late, aware).ok).toBe(true);
 });
 
 test.each([

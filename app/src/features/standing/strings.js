@@ -3,6 +3,16 @@ import { addStrings } from '../../i18n';
 addStrings('standing', {
   unknownIssuer: ['Issuer not known yet', 'Emitente ainda não identificado'],
   disputed: ['Disputed', 'Em desacordo'],
+  concludedElsewhere: ['Manifested elsewhere', 'Manifestada por outro sistema'],
+  queued: ['Queued: {{act}}', 'Na fila: {{act}}'],
+  inDoubt: ['No answer yet: {{act}}', 'Sem resposta: {{act}}'],
+  acts: {
+    210200: ['confirmation', 'confirmação'],
+    210210: ['awareness', 'ciência'],
+    210220: ['unknown operation', 'desconhecimento'],
+    210240: ['operation not performed', 'operação não realizada'],
+    610110: ['disagreement', 'desacordo'],
+  },
   status: {
     pending: ['Pending', 'Pendente'],
     authorized: ['Authorized', 'Autorizado'],

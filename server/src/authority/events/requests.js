@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkEvent, cnpjRoot } from '#core';
+import { checkEventRequest, cnpjRoot } from '#core';
 import { passed, requireCertificate } from '../certificates/store.js';
 import { isoTime } from '../../base/clock.js';
 import { changeDocument, lockDocument } from '../../documents/records/records.js';
@@ -21,7 +21,7 @@ export async function requestEvent(call, company, held, { code, justification: t
     .where('documentId', '=', document.id)
     .execute();
   const { justification } = passed(
-    checkEvent({ ...document, events }, { code, justification: typed }),
+    checkEventRequest({ ...document, events }, { code, justification: typed }),
   );
   await requireCertificate(call, company);
 

@@ -50,7 +50,7 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
     if (visible) dispatch(recheckCertificate());
   }, [dispatch, visible]);
 
-  const offers = documents.map(offeredEvents);
+  const offers = documents.map(document => offeredEvents(document));
   const codes = [...EVENT_KINDS.keys()].filter(code => offers.some(offer => offer.includes(code)));
   const isDispute = codes.length === 1 && codes[0] === EVENT_CODES.disagreement;
   const code = isDispute ? codes[0] : codes.find(each => each === chosen);
