@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { capturedDocument, checkDigit, composeKey, searchTextOf } from '#core';
+import { capturedDocument, checkDigit, composeKey } from '#core';
 
 const TRADES = ['Distribuidora', 'Transportes', 'Indústria', 'Comércio', 'Laticínios', 'Papelaria'];
 const FAMILIES = ['São João', 'Araújo', 'Conceição', 'Ipê', 'Guimarães', 'Paraná', 'Três Rios'];
@@ -46,7 +46,7 @@ function seededRow(n, count, company) {
     disputed: 0,
     bookmarked: Number(n % 101 === 0),
   };
-  if (status === 'pending') return { ...row, searchText: searchTextOf(row) };
+  if (status === 'pending') return row;
 
   const totalCents = 1000 + ((n * 7907) % 5_000_000);
   const parties = [
@@ -68,7 +68,6 @@ function seededRow(n, count, company) {
     recipientName: company.name,
     recipientCnpj: company.cnpj,
     details: JSON.stringify({ nature: 'Venda de mercadoria', parties, values, itemCount: 3 }),
-    searchText: searchTextOf({ ...row, issuerName: issuer.name }),
   };
 }
 

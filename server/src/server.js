@@ -14,6 +14,7 @@ import { SetupError } from './base/setupError.js';
 import { createTurns } from './base/turns.js';
 import { openVault } from './base/vault.js';
 import { createWorkers } from './base/workers.js';
+import { keepIndexing } from './documents/listing/indexing.js';
 import { createReader } from './formats/extraction/index.js';
 
 /** Gives the function that frees it. Only servers on PostgreSQL may share a folder. */
@@ -61,7 +62,7 @@ export async function startServer(settings, options = {}) {
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.settled);
     await startAuthority(services, closers, options);
-    closers.push(keepPruningReplies(services));
+    closers.push(keepPruningReplies(services), keepIndexing(services));
 
     const listener = await listen(wrap(createApp(services)), settings);
     closers.push(listener.close);

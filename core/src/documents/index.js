@@ -1,4 +1,5 @@
 export * from './document.js';
+export * from './listing.js';
 export * from './search.js';
 export * from './outcomes.js';
 export * from './standing.js';

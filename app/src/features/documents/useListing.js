@@ -1,4 +1,4 @@
-import { filterDocuments } from '@taxdocs/core';
+import { filterDocuments, searchDocuments } from '@taxdocs/core';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectDocuments } from '../../store/slices/documents';
@@ -21,6 +21,9 @@ export function useListing({ order, filters, q, bookmarkedOnly }) {
     () => ORDERS[order](bookmarkedOnly ? filterDocuments(all, { bookmarked: true }) : all),
     [all, order, bookmarkedOnly],
   );
-  const matches = useMemo(() => filterDocuments(sorted, { ...filters, q }), [sorted, filters, q]);
+  const matches = useMemo(
+    () => searchDocuments(filterDocuments(sorted, filters), q),
+    [sorted, filters, q],
+  );
   return { matches, hasAny: sorted.length > 0 };
 }

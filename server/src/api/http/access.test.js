@@ -38,6 +38,8 @@ const RULES = {
   member: [
     'GET /companies/:companyId/plan',
     'GET /companies/:companyId/documents',
+    'GET /companies/:companyId/totals',
+    'GET /companies/:companyId/item-matches',
     'POST /companies/:companyId/documents',
     'POST /companies/:companyId/files',
     'GET /companies/:companyId/changes',

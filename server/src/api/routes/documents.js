@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { readScan, Refusal, SOURCES } from '#core';
 import { afterCapture } from '../../authority/consultation/requests.js';
 import { batchRoute } from './batch.js';
-import { listDocuments, listQuery } from '../../documents/listing/list.js';
 import { deleteDocument, restoreDocument, setBookmarked } from '../../documents/records/marks.js';
-import { presentDocument, presentDocuments } from '../../documents/records/present.js';
+import { presentDocument } from '../../documents/records/present.js';
 import { captureDocument } from '../../documents/records/records.js';
 
 const captureBody = z.object({
@@ -46,17 +45,6 @@ const marking = (route, mark) => ({
 });
 
 export const documentRoutes = [
-  {
-    method: 'get',
-    path: '/companies/:companyId/documents',
-    access: 'member',
-    summary: 'List and search documents, newest capture first',
-    query: listQuery,
-    async handle(call) {
-      const { rows, nextCursor } = await listDocuments(call.db, call.company.id, call.query);
-      return { items: await presentDocuments(call, rows), nextCursor };
-    },
-  },
   {
     method: 'post',
     path: '/companies/:companyId/documents',

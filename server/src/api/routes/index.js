@@ -8,6 +8,7 @@ import { eventRoutes } from './events.js';
 import { feedRoutes } from './feed.js';
 import { fileRoutes } from './files.js';
 import { healthRoutes } from './health.js';
+import { listingRoutes } from './listing.js';
 import { memberRoutes } from './members.js';
 import { planRoutes } from './plans.js';
 import { extractionRoutes } from './extraction.js';
@@ -23,6 +24,7 @@ export const routes = [
   ...planRoutes,
   ...demoRoutes,
   ...extractionRoutes,
+  ...listingRoutes,
   ...documentRoutes,
   ...certificateRoutes,
   ...consultationRoutes,

@@ -1,107 +1,152 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import {
-  checkKey,
-  isCnpj,
-  MANIFESTATIONS,
-  MODEL_NAMES,
-  MODELS,
-  searchTerms,
-  STATUSES,
-} from '#core';
+import { documentWords, hasTerm, isExactMatch, matchingLine, searchTerms } from '#core';
 import { isPostgres } from '../../base/db/engine.js';
+import { documentsFor, listFilters, rowCondition, termsOf } from './filters.js';
+import { withInstalments } from './indexing.js';
+import { entriesHolding, holdsTerms } from './textIndex.js';
 
-const bare = name => name.toLowerCase().replace(/[^a-z]|sat$/g, '');
-const modelOf = type => MODELS.find(model => bare(MODEL_NAMES[model]) === bare(type)) ?? type;
+/** How many of the newest documents a search tries first, and at most, for each one that it wants. */
+const FIRST_TRIED = 12;
+const MOST_TRIED = 130;
 
-const encodeCursor = row => Buffer.from(`${row.createdAt} ${row.id}`).toString('base64url');
+const MOST_MATCHES = 20_000;
+const MOST_LINES = 500;
+
+const encodeCursor = (...parts) => Buffer.from(parts.join(' ')).toString('base64url');
 const decodeCursor = cursor => Buffer.from(cursor, 'base64url').toString().split(' ');
 
-export const listQuery = z.object({
-  type: z.string().transform(modelOf).pipe(z.enum(MODELS)).optional(),
-  status: z.enum(STATUSES).optional(),
-  manifestation: z.enum(MANIFESTATIONS).optional(),
-  bookmarked: z.stringbool().optional(),
-  q: z.string().max(200).optional(),
-  from: z.iso.date().optional(),
-  to: z.iso.date().optional(),
+export const listQuery = listFilters.extend({
   cursor: z
     .string()
     .transform(decodeCursor)
-    .pipe(z.tuple([z.iso.datetime(), z.uuid()], 'not one that this API gave'))
+    .pipe(
+      z.tuple(
+        [z.iso.datetime(), z.uuid(), z.literal('exact').optional()],
+        'not one that this API gave',
+      ),
+    )
     .optional(),
   limit: z.coerce.number().int().min(1).max(500).optional(),
 });
 
-/** SQLite is quickest given each month that has documents, which one index seek apiece finds. */
-function monthIsWithin(db, companyId, { from = '0000-00', to = '9999-99' }) {
-  const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
-  if (isPostgres(db)) return sql`"issueMonth" between ${first} and ${last}`;
-  const earliest = bound => sql`(select min(issueMonth) from documents
-    where companyId = ${companyId} and deletedAt is null and issueMonth ${bound})`;
-  return sql`issueMonth in (with recursive months (held) as (
-      select ${earliest(sql`>= ${first}`)}
-      union all select ${earliest(sql`> held`)} from months where held < ${last})
-    select held from months where held <= ${last})`;
+const idsOf = async (db, query) => (await query.execute(db)).rows.map(row => row.id);
+
+/** Asking for ids alone lets both engines answer from an index, however many rows are passed over. */
+const newest = ({ source, where }, limit) => sql`select id, "createdAt" from ${source}
+  where ${where} order by "createdAt" desc, id desc limit ${limit}`;
+
+/** The matches among the `tried` newest documents. */
+function tryNewest(db, listing, terms, { tried, limit }) {
+  return sql`select id from (${newest(listing, tried)}) as newest
+    where (select ${holdsTerms(db, terms)} from "searchEntries" where "documentId" = id)
+    order by "createdAt" desc, id desc limit ${limit}`;
 }
 
-/** Until a document's day is known, its month is all that a range asks of it. */
-const dayIs = (eb, operator, day) => eb('issueDate', 'is', null).or('issueDate', operator, day);
-
-function hasTerm(db, term) {
-  const key = term.toUpperCase();
-  if (checkKey(key).ok) return sql`"accessKey" = ${key}`;
-  if (isCnpj(key)) return sql`"issuerCnpj" = ${key}`;
-  // With LIKE, PostgreSQL expects few matches and reads the whole table instead of the index.
-  if (isPostgres(db)) return sql`strpos("searchText", ${term}) > 0`;
-  // Twice as quick as instr. A term holds no wildcard: only letters, digits and a space.
-  return sql`searchText glob ${`*${term}*`}`;
+/** The matches are put in order before any row is opened, so that only a page of rows is. */
+function lookUp(db, { companyId, where }, terms, limit) {
+  const inOrder = sql`order by "capturedAt" desc, "documentId" desc`;
+  const fenced = isPostgres(db) ? sql`offset 0` : sql`limit -1`;
+  return sql`select "documentId" as id
+    from (${entriesHolding(db, companyId, terms)} ${inOrder} ${fenced}) as found
+    where exists (select 1 from documents where id = "documentId" and ${where} ${fenced})
+    ${inOrder} limit ${limit}`;
 }
 
-const conditions =
-  (db, companyId, { type, status, manifestation, bookmarked, q, from, to, cursor }) =>
-  eb =>
-    eb.and(
-      [
-        eb('companyId', '=', companyId),
-        eb('deletedAt', 'is', null),
-        type && eb('model', '=', type),
-        status && eb('status', '=', status),
-        manifestation && eb('manifestation', '=', manifestation),
-        bookmarked !== undefined && eb('bookmarked', '=', Number(bookmarked)),
-        (from || to) && monthIsWithin(db, companyId, { from, to }),
-        from && dayIs(eb, '>=', from),
-        to && dayIs(eb, '<=', to),
-        cursor && eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...cursor)),
-        ...searchTerms(q).map(term => hasTerm(db, term)),
-      ].filter(Boolean),
-    );
-
-/** SQLite knows nothing of which values are rare, so it is told the filter that usually narrows most. */
-function source(db, { type, status, manifestation, bookmarked, from, to }) {
-  const filter =
-    (bookmarked && 'bookmarked') ||
-    (status && status !== 'authorized' && 'status') ||
-    ((from || to) && 'issueMonth') ||
-    (manifestation && manifestation !== 'none' && 'manifestation') ||
-    (type && 'model');
-  if (!filter || isPostgres(db)) return sql`documents`;
-  return sql`documents indexed by ${sql.id(`documentsBy_${filter}`)}`;
+/**
+ * A text index gives every match, in no order, which is slow for a common word. But a common word
+ * fills a page from the newest documents, so a few of those are tried first to see which it is.
+ */
+async function search(db, listing, terms, limit) {
+  const among = share => idsOf(db, tryNewest(db, listing, terms, { tried: share * limit, limit }));
+  let ids = await among(FIRST_TRIED);
+  const isCommon = ids.length * MOST_TRIED >= limit * FIRST_TRIED;
+  if (isCommon && ids.length < limit) ids = await among(MOST_TRIED);
+  return ids.length === limit ? ids : idsOf(db, lookUp(db, listing, terms, limit));
 }
 
-/** One page of a company's documents, newest capture first: `{ rows, nextCursor }`. */
-export async function listDocuments(db, companyId, { limit = 50, ...filters }) {
-  // Asking for ids alone lets both engines answer from an index, however many rows are passed over.
-  const ids = sql`(select id from ${source(db, filters)}
-    where ${conditions(db, companyId, filters)}
-    order by "createdAt" desc, id desc limit ${limit + 1})`;
-  const found = await db
-    .selectFrom('documents')
+async function findIds(call, companyId, { cursor, ...filters }, limit) {
+  const { db } = call;
+  const terms = await termsOf(call, companyId, filters);
+  const rows = rowCondition(call, companyId, filters);
+  const fromTop = { companyId, source: documentsFor(db, filters), where: rows };
+  const onwards = cursor
+    ? { ...fromTop, where: sql`${rows} and ("createdAt", id) < (${cursor[0]}, ${cursor[1]})` }
+    : fromTop;
+  if (!terms.length) return idsOf(db, newest(onwards, limit));
+
+  const exact = { starts: terms.map(term => term.exact).filter(Boolean) };
+  if (!exact.starts.length) return search(db, onwards, terms, limit);
+  const inexact = [...terms, { ...exact, not: true }];
+  if (cursor && !cursor[2]) return search(db, onwards, inexact, limit);
+  const first = await idsOf(db, lookUp(db, onwards, [{ ...exact, isRare: true }, ...terms], limit));
+  if (first.length === limit) return first;
+  return [...first, ...(await search(db, fromTop, inexact, limit))].slice(0, limit);
+}
+
+async function rowsInOrder(query, ids) {
+  const rows = ids.length ? await query.where('id', 'in', ids).execute() : [];
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return ids.map(id => byId.get(id)).filter(Boolean);
+}
+
+const needsItsLines = terms => row => {
+  const words = documentWords(withInstalments(row));
+  return !terms.every(term => hasTerm(row.accessKey, words, term));
+};
+
+/** The item by which each row was found, by the row's id. */
+async function matchingLines(db, rows, terms) {
+  const byId = new Map(rows.map(row => [row.id, withInstalments(row)]));
+  if (!byId.size) return byId;
+  const held = await db
+    .selectFrom('documentLines')
     .selectAll()
-    .where('id', 'in', ids)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
+    .where('documentId', 'in', [...byId.keys()])
     .execute();
-  const rows = found.slice(0, limit);
-  return { rows, nextCursor: found.length > limit ? encodeCursor(rows.at(-1)) : null };
+  return new Map(
+    held.map(({ documentId: id, lines }) => [
+      id,
+      matchingLine(byId.get(id), JSON.parse(lines), terms),
+    ]),
+  );
+}
+
+/**
+ * One page of a company's documents, exact matches first and then newest capture first:
+ * `{ rows, lines, nextCursor }`. `lines` has the matching item of each that was found by one.
+ */
+export async function listDocuments(call, companyId, { limit = 50, ...query }) {
+  const ids = await findIds(call, companyId, query, limit + 1);
+  const rows = await rowsInOrder(call.db.selectFrom('documents').selectAll(), ids.slice(0, limit));
+  const terms = searchTerms(query.q);
+  const lines = await matchingLines(
+    call.db,
+    terms.length ? rows.filter(needsItsLines(terms)) : [],
+    terms,
+  );
+  if (ids.length <= limit || !rows.length) return { rows, lines, nextCursor: null };
+  const last = rows.at(-1);
+  const tier = isExactMatch(documentWords(withInstalments(last)), terms) ? ['exact'] : [];
+  return { rows, lines, nextCursor: encodeCursor(last.createdAt, last.id, ...tier) };
+}
+
+/**
+ * For a device, which has the documents but not their items: those that only an item makes a match,
+ * the newest with that `line`. `complete` is false when there were too many matches to look at.
+ */
+export async function findInside(call, companyId, query) {
+  const { db } = call;
+  const terms = searchTerms(query.q);
+  if (!terms.length) return { items: [], complete: true };
+  const ids = await findIds(call, companyId, query, MOST_MATCHES + 1);
+  const heads = db
+    .selectFrom('documents')
+    .select(['id', 'accessKey', 'number', 'issuerName', 'totalCents']);
+  const rows = (await rowsInOrder(heads, ids)).filter(needsItsLines(terms));
+  const lines = await matchingLines(db, rows.slice(0, MOST_LINES), terms);
+  return {
+    items: rows.map(({ id, accessKey }) => ({ accessKey, line: lines.get(id) ?? null })),
+    complete: ids.length <= MOST_MATCHES,
+  };
 }

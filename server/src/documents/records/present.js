@@ -9,7 +9,6 @@ const INTERNAL = {
   pdfPages: undefined,
   undrawableXmlId: undefined,
   undrawablePdfId: undefined,
-  searchText: undefined,
 };
 
 function presentRow(row, events, now) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { capturedDocument, searchTextOf } from '#core';
+import { capturedDocument } from '#core';
 import { isoTime } from '../../base/clock.js';
 
 // Every write to a document goes through this file, inside a transaction, so that devices hear of it.
@@ -43,12 +43,11 @@ export async function lockDocument(db, { companyId, accessKey }) {
 /** Writes the fields and gives the new row. With no fields, it announces a change to its events. */
 export async function changeDocument(db, document, fields = {}) {
   const seq = await nextSeq(db, document.companyId);
-  const search = 'issuerName' in fields && { searchText: searchTextOf({ ...document, ...fields }) };
   // Date filters go by the month first, so it follows a day that disagrees with the key.
   const month = fields.issueDate && { issueMonth: fields.issueDate.slice(0, 7) };
   return db
     .updateTable('documents')
-    .set({ ...toColumns(fields), ...search, ...month, seq })
+    .set({ ...toColumns(fields), ...month, seq })
     .where('id', '=', document.id)
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -87,7 +86,6 @@ export async function captureDocument({ db, clock }, { companyId, userId = null,
       ...origin,
       id: randomUUID(),
       companyId,
-      searchText: searchTextOf(fields),
       seq,
     })
     .returningAll()

@@ -67,10 +67,14 @@ async function* rowsOf(db, table) {
   await sql`close copied`.execute(db);
 }
 
-/** The tables of a SQLite database in the order they were made, which puts owners first. */
+/**
+ * The tables of a SQLite database in the order they were made, which puts owners first. The search
+ * index differs by engine and is left out: the server builds it again.
+ */
 async function tablesOf(sqlite) {
   const { rows } = await sql`select name from sqlite_master where type = 'table'
-    and name not like 'sqlite%' and name not like 'kysely%' order by rowid`.execute(sqlite);
+    and name not like 'sqlite%' and name not like 'kysely%' and name not like 'search%'
+    order by rowid`.execute(sqlite);
   return rows.map(row => row.name);
 }
 

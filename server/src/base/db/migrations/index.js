@@ -4,6 +4,7 @@ import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
 import { addAccountStates } from './secondRelease/accounts.js';
 import { addRoomProbes } from './secondRelease/host.js';
+import { addListing } from './secondRelease/listing.js';
 import { addSharing } from './secondRelease/sharing.js';
 import { addStanding } from './secondRelease/standing.js';
 
@@ -21,6 +22,7 @@ export const migrations = {
     async up(db) {
       await addRoomProbes(db);
       await addStanding(db);
+      await addListing(db);
       await addAccountStates(db);
       await addSharing(db);
     },

@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import { documentWords, KEY_PIECE_ANYWHERE, lineWords } from '#core';
+import { isPostgres } from '../../base/db/engine.js';
+
+// `searchEntries` holds each document's words as core gives them, and they alone decide a match.
+// The engine's text index (FTS5, or GIN over a tsvector) only says which entries are worth reading.
+
+const GROUP = 4;
+/** Words that so many documents have that looking them up costs more than it narrows. */
+const COMMON = [' ltda', ' comercio', ' industria', ' dos', ' das', ' para'];
+
+export const tagOf = companyId => companyId.slice(0, 8);
+
+const dueWord = day => ` @${day.replaceAll('-', '')}`;
+
+/** The key's whole groups of four that lie in a piece of it, when the first begins at `start`. */
+const groupWords = (piece, start) =>
+  (piece.slice(start).toLowerCase().match(/.{4}/g) ?? []).map(group => ` *${group} `);
+
+/** What is stored for a document: core's words, and ours for its key's groups and its due days. */
+export function entryWords(document, lines) {
+  const words = [
+    documentWords(document),
+    ...lines.map(lineWords),
+    ...groupWords(document.accessKey, 0),
+    ...(document.instalments ?? []).map(({ dueDate }) => (dueDate ? dueWord(dueDate) : '')),
+  ];
+  return ` ${[...new Set(words.join('').split(' ').filter(Boolean))].join(' ')} `;
+}
+
+/** A term that finds the documents with an instalment on one of the days. */
+export const dueTerm = days => ({ starts: days.map(day => `${dueWord(day)} `) });
+
+const contains = (db, column, text) =>
+  sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${text}) > 0`;
+
+function holdsTerm(db, { starts, keyPiece }) {
+  const ways = starts.map(start => contains(db, 'words', start));
+  if (keyPiece?.length >= KEY_PIECE_ANYWHERE) ways.push(contains(db, 'key', keyPiece));
+  else if (keyPiece) ways.push(sql`"key" like ${`%${keyPiece}`}`);
+  return sql`(${sql.join(ways, sql` or `)})`;
+}
+
+/** Core's `hasTerm` for every term, as a condition on an entry. One with `not` must be absent. */
+export const holdsTerms = (db, terms) =>
+  sql.join(
+    terms.map(term => (term.not ? sql`not ${holdsTerm(db, term)}` : holdsTerm(db, term))),
+    sql` and `,
+  );
+
+/** The ways to find a term in the index, each a list of words that must all be there. */
+function lookupsOf({ starts, keyPiece }) {
+  const lookups = starts.map(start => [start]);
+  if (!keyPiece) return lookups;
+  if (keyPiece.length < KEY_PIECE_ANYWHERE)
+    return [...lookups, groupWords(keyPiece.slice(-GROUP), 0)];
+  const shifts = keyPiece.length === 44 ? [0] : [0, 1, 2, 3];
+  return [...lookups, ...shifts.map(start => groupWords(keyPiece, start))];
+}
+
+/** The terms that narrow most for their cost: one known to be rare, or those not short or common. */
+function worthLookingUp(terms) {
+  const present = terms.filter(term => !term.not);
+  const uncommon = present.filter(({ starts }) => !COMMON.some(word => word.startsWith(starts[0])));
+  const long = uncommon.filter(({ starts }) => starts.every(start => start.trim().length > 2));
+  return [present.filter(term => term.isRare), long, uncommon, present].find(some => some.length);
+}
+
+const DIALECTS = {
+  postgres: { and: ' & ', or: ' | ', whole: word => `'${word}'`, prefix: word => `'${word}':*` },
+  sqlite: { and: ' AND ', or: ' OR ', whole: word => `"${word}"`, prefix: word => `"${word}"*` },
+};
+
+/** Core's words hold only letters, digits and its signs, so none needs escaping. */
+function indexQuery(db, companyId, terms) {
+  const { and, or, whole, prefix } = DIALECTS[isPostgres(db) ? 'postgres' : 'sqlite'];
+  const token = word => (word.endsWith(' ') ? whole : prefix)(tagOf(companyId) + word.trim());
+  const all = words => `(${words.map(token).join(and)})`;
+  return worthLookingUp(terms)
+    .map(term => `(${lookupsOf(term).map(all).join(or)})`)
+    .join(and);
+}
+
+/** A query for the entries that hold the terms. Two companies may share a tag, so check whose they are. */
+export function entriesHolding(db, companyId, terms) {
+  const query = indexQuery(db, companyId, terms);
+  const indexed = isPostgres(db)
+    ? sql`"searchEntries" where replace(rtrim(words), ' ', ' ' || tag)::tsvector @@ ${query}::tsquery`
+    : sql`searchEntries where position in (select rowid from searchIndex where searchIndex match ${query})`;
+  return sql`select "documentId", "capturedAt" from ${indexed} and ${holdsTerms(db, terms)}`;
+}
