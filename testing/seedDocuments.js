@@ -73,9 +73,9 @@ function seededRow(n, count, company) {
 
 /**
  * Fills a company straight through the database (`server.services.db`), far faster than the API.
- * The documents have no files. Gives their keys, oldest first.
+ * The documents have no files. `columnsOf(row)` adds to each. Gives their keys, oldest first.
  */
-export async function seedDocuments(db, company, count) {
+export async function seedDocuments(db, company, count, columnsOf = () => ({})) {
   const keys = [];
   await db.transaction().execute(async transaction => {
     const { changeSeq } = await transaction
@@ -88,7 +88,7 @@ export async function seedDocuments(db, company, count) {
       const rows = Array.from({ length: Math.min(ROWS_PER_INSERT, count - start) }, (_, i) => ({
         ...seededRow(start + i, count, company),
         seq: changeSeq - count + start + i + 1,
-      }));
+      })).map(row => Object.assign(row, columnsOf(row)));
       await transaction.insertInto('documents').values(rows).execute();
       keys.push(...rows.map(row => row.accessKey));
     }
