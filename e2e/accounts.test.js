@@ -79,14 +79,14 @@ test('Acceptance check 1: a company with an invalid CNPJ shows "Invalid CNPJ" an
   expect(await saved()).toEqual([{ cnpj: '45723174000110' }]);
 });
 
-test('a wrong password is refused, and the right one leads through the company picker', async () => {
+test('a wrong password is refused, and the right one leads through the company picker to the address', async () => {
   const account = await signUpWithCompany(panel.url);
   const { page } = await panel.open({ path: '/panel/bookmarks' });
   await signInAs(page, { ...account, password: 'not this one' });
   await shown(page, 'Wrong email or password');
   await signInAs(page, account);
   await button(page, /Comércio Demo Ltda.*45\.723\.174\/0001-10/).click();
-  await shown(page, EMPTY);
+  await page.waitForURL(`/panel/c/${account.company.id}/bookmarks`);
 });
 
 test('an invited person joins as an operator, asks for deletion, and is erased by the admin', async () => {

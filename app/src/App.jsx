@@ -3,7 +3,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ToastHost } from './components/ToastHost';
 import { CrashScreen, keepSession } from './features/account';
 import { keepSyncing } from './sync/keepSyncing';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -21,7 +20,6 @@ export function App() {
           <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
             <AppNavigator />
           </ErrorBoundary>
-          <ToastHost />
         </SafeAreaProvider>
       </Provider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { sizes, useTheme } from '../theme';
+import { atTextSize, sizes, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -41,7 +41,10 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline, { color: colors.text }]}
+          style={atTextSize(
+            [styles.input, props.multiline && styles.multiline, { color: colors.text }],
+            props,
+          )}
           {...props}
         />
         {trailing}

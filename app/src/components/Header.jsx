@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, useTheme } from '../theme';
+import { useHeaderLayout } from './headerHeights';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,6 +29,7 @@ export function Header({ title, back = true, onBack, children }) {
   };
   return (
     <View
+      onLayout={useHeaderLayout()}
       style={[
         styles.header,
         padding,
@@ -43,7 +45,13 @@ export function Header({ title, back = true, onBack, children }) {
         />
       )}
       {title ? (
-        <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}
@@ -54,7 +62,7 @@ export function Header({ title, back = true, onBack, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

@@ -1,11 +1,11 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { monospace, useTheme } from '../theme';
+import { atTextSize, monospace, useTheme } from '../theme';
 
 /** `variant` picks from the type scale, and `tone` names a colour of the theme. */
 export function Text({ variant = 'body', tone, style, ...props }) {
   const colors = useTheme();
   const color = colors[tone ?? DEFAULT_TONES[variant] ?? 'text'];
-  return <NativeText style={[variants[variant], { color }, style]} {...props} />;
+  return <NativeText style={atTextSize([variants[variant], { color }, style], props)} {...props} />;
 }
 
 const DEFAULT_TONES = { caption: 'muted', section: 'accent' };

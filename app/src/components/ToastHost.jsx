@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useTheme } from '../theme';
+import { sizes, useTheme } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { useTallestHeader } from './headerHeights';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -30,19 +31,36 @@ function ToastCard({ text1, isVisible, hide, props: { tone, action } }) {
 
 const config = { card: toast => <ToastCard {...toast} /> };
 
+/** Toasts come out from under the header, so that they never cover its buttons. */
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 68} />;
+  const top = Math.max(useSafeAreaInsets().top + sizes.header, useTallestHeader());
+  return (
+    <View style={[styles.host, { top }]}>
+      <Toast config={config} topOffset={8} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '90%',
     maxWidth: 460,
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingVertical: 5,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -7,14 +7,15 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { selectCompany } from '../store/slices/session';
+import { ToastHost } from '../components/ToastHost';
+import { placeOf } from '../store/slices/session';
 import { useTheme } from '../theme';
 import { AuthorityBanner } from './AuthorityBanner';
-import { linking } from './linking';
+import { BelowBanner } from './BelowBanner';
 import { anytimeScreens, companyScreens, signedOutScreens, userScreens } from './screens';
 import { Tabs } from './Tabs';
+import { useAddresses } from './useAddresses';
 
 const Stack = createNativeStackNavigator();
 
@@ -31,7 +32,8 @@ export function AppNavigator() {
   const navigation = useNavigationContainerRef();
   const phase = useSelector(state => state.session.phase);
   const authority = useSelector(state => state.session.server?.authority);
-  const companyId = useSelector(state => selectCompany(state)?.id);
+  const place = useSelector(state => placeOf(state.session));
+  const addresses = useAddresses(navigation);
   if (phase === 'starting') return null;
 
   const signedIn = phase === 'signedIn';
@@ -44,16 +46,15 @@ export function AppNavigator() {
       {banner && (
         <AuthorityBanner authority={authority} onPress={() => navigation.navigate('Sandbox')} />
       )}
-      {/* Measured below the banner, so that screens do not clear the status bar twice. */}
-      <SafeAreaProvider>
+      <BelowBanner banner={banner}>
         <NavigationContainer
           ref={navigation}
-          linking={linking}
+          {...addresses}
           theme={theme}
           documentTitle={{ formatter: () => t('common.appName') }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {[...screensFor(signedIn, companyId), ...anytimeScreens].map(
+            {[...screensFor(signedIn, place), ...anytimeScreens].map(
               ({ name, component, options, anytime }) => (
                 // A change of user or company closes the screens that belonged to the last one.
                 <Stack.Screen
@@ -61,13 +62,14 @@ export function AppNavigator() {
                   name={name}
                   component={component}
                   options={options}
-                  navigationKey={anytime ? name : `${phase}:${companyId}`}
+                  navigationKey={anytime ? name : `${phase}:${place}`}
                 />
               ),
             )}
           </Stack.Navigator>
         </NavigationContainer>
-      </SafeAreaProvider>
+        <ToastHost />
+      </BelowBanner>
     </>
   );
 }

@@ -19,10 +19,10 @@ function mirrorToDisk({ getState, dispatch }) {
     const [before, session] = [last, getState().session];
     if (session === before) return;
     last = session;
-    const { user, server, companies, companyId } = session;
+    const { user, server, companies, companiesKnown, companyId } = session;
     if (before.user && before.user.id !== user?.id) dispatch(remote.util.resetApiState());
     // On a full disk the last copy stays, and the outbox tells the user about the space.
-    const stored = { version: SESSION_VERSION, user, server, companies, companyId };
+    const stored = { version: SESSION_VERSION, user, server, companies, companiesKnown, companyId };
     if (user) storage.write({ session: stored }).catch(() => {});
   };
 }
@@ -39,10 +39,10 @@ export function keepSession(store) {
     store.subscribe(mirrorToDisk(store)),
     onSecretsChangedElsewhere(() => dispatch(followOtherTab())),
     // A plain expiry leaves the app usable. A removal or a deletion takes the documents away.
-    onSessionEnded(({ code }) =>
+    onSessionEnded(({ code, details }) =>
       dispatch(
         ['access_removed', 'account_deleted'].includes(code)
-          ? leave(code)
+          ? leave(code, details)
           : sessionChanged({ expired: true }),
       ),
     ),

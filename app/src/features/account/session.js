@@ -19,11 +19,22 @@ import {
   SIGNED_OUT,
 } from '../../store/slices/session';
 
-const SIGNED_IN = { phase: 'signedIn', expired: false, endReason: null };
+const SIGNED_IN = { phase: 'signedIn', expired: false, endReason: null, endDetails: null };
 
+/** The user is signed in whatever these two answer: what is missing comes with the next refresh. */
 async function fetchSession(user) {
-  const [server, companies] = await Promise.all([describeServer(), fetchCompanies()]);
-  return { ...SIGNED_IN, user, server, companies };
+  const [server, companies] = await Promise.all(
+    [describeServer(), fetchCompanies()].map(request => request.catch(() => null)),
+  );
+  // One of them may have heard that the account is gone.
+  if (!(await readTokens())) return SIGNED_OUT;
+  return {
+    ...SIGNED_IN,
+    user,
+    ...(server && { server }),
+    ...(companies && { companies }),
+    companiesKnown: Boolean(companies),
+  };
 }
 
 /** Being offline is no failure here: what the device holds stays on the screen. */
@@ -42,8 +53,8 @@ async function lastSession(address) {
   if (!tokens) return SIGNED_OUT;
   const { version, ...saved } = (await storage.read('session')) ?? {};
   if (saved.user?.id === tokens.user.id) return { ...SIGNED_IN, ...saved };
-  const session = await fetchSession(tokens.user).catch(() => SIGNED_OUT);
-  return { ...session, companyId: session.companies[0]?.id ?? null };
+  const session = await fetchSession(tokens.user);
+  return { ...session, companyId: session.companies?.[0]?.id ?? null };
 }
 
 /** Opens on what the device holds, without waiting for the network. */
@@ -71,7 +82,7 @@ function revoke(tokens) {
 
 /**
  * Signs in through any route that answers with tokens. The company picker follows, unless the reply
- * names a company, or the same user was already in one.
+ * or the address names a company, or the same user was already in one.
  */
 export const enterThrough = (path, body) => async (dispatch, getState) => {
   const reply = await postAnonymously(path, body);
@@ -85,17 +96,17 @@ export const enterThrough = (path, body) => async (dispatch, getState) => {
   if (before.user && !returning) dispatch(sessionChanged(SIGNED_OUT));
 
   const session = await fetchSession(reply.user);
-  const companyId = reply.companyId ?? (returning ? before.companyId : null);
-  dispatch(sessionChanged({ ...session, companyId }));
+  const named = reply.companyId && { destination: { companyId: reply.companyId } };
+  dispatch(sessionChanged({ ...session, ...named }));
 };
 
 /** Sync erases the cached documents when the user changes, and keeps their unsent work. */
 export const leave =
-  (endReason = null) =>
+  (endReason = null, endDetails = null) =>
   async (dispatch, getState) => {
     const scope = selectScope(getState());
     await forgetTokens();
-    dispatch(sessionChanged({ ...SIGNED_OUT, endReason }));
+    dispatch(sessionChanged({ ...SIGNED_OUT, endReason, endDetails }));
     if (scope && endReason === 'account_deleted')
       dispatch(deviceDataErased({ scope, everything: true }));
     await storage.remove(['session']);
@@ -103,6 +114,7 @@ export const leave =
 
 export const signOut = () => async dispatch => {
   revoke(await readTokens());
+  dispatch(sessionChanged({ destination: null }));
   await dispatch(leave());
 };
 

@@ -7,6 +7,16 @@ addStrings('companies', {
     'Add the company that receives the documents, or open the invitation that its administrator sent you.',
     'Cadastre a empresa que recebe os documentos, ou abra o convite que o administrador dela enviou.',
   ],
+  notLoaded: [
+    'You are signed in, but your companies could not be loaded.',
+    'Você entrou, mas não foi possível carregar suas empresas.',
+  ],
+  notYours: [
+    'That address is of a company that you are not in. Choose one of yours, or ask its administrator for an invitation.',
+    'Esse endereço é de uma empresa da qual você não faz parte. Escolha uma das suas ou peça um convite ao administrador dela.',
+  ],
+  allBranches: ['All branches', 'Todas as filiais'],
+  branches: ['{{count}} companies of CNPJ {{root}}', '{{count}} estabelecimentos do CNPJ {{root}}'],
   add: ['Add company', 'Cadastrar empresa'],
   name: ['Company name', 'Nome da empresa'],
   state: ['State (UF)', 'Estado (UF)'],

@@ -1,10 +1,12 @@
-import { cleanCnpj, formatTaxId, FORMS, isCnpj, STATES } from '@taxdocs/core';
+import { cleanCnpj, formatTaxId, FORMS, isCnpj, Refusal, STATES } from '@taxdocs/core';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { api } from '../../../api/client';
 import { Button, Sheet } from '../../../components';
 import { Failure, FormField, FormPills, useCheckedForm } from '../../../forms';
-import { refreshCompanies, sessionChanged } from '../../../store/slices/session';
+import { newId } from '../../../platform/ids';
+import { changeCompanies, goToCompany } from '../../../store/slices/session';
 
 const STATE_OPTIONS = STATES.map(uf => ({ value: uf, label: uf }));
 
@@ -14,15 +16,17 @@ const punctuated = text => (isCnpj(cleanCnpj(text)) ? formatTaxId(cleanCnpj(text
 export function AddCompanySheet({ visible, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  // The same fields keep their key, so saving again after a lost reply gives the same company.
+  const keys = useRef({});
   const form = useCheckedForm(
     FORMS.company,
     async fields => {
-      // Also after a refusal: "already exists" may be the echo of a reply that was lost.
-      const { data } = await api
-        .post('/companies', fields)
-        .finally(() => dispatch(refreshCompanies()));
+      const headers = { 'Idempotency-Key': (keys.current[JSON.stringify(fields)] ??= newId()) };
+      const { data } = await api.post('/companies', fields, { headers });
+      if (!data?.id) throw new Refusal('unreachable');
       onClose();
-      dispatch(sessionChanged({ companyId: data.id }));
+      dispatch(changeCompanies(held => [...held.filter(({ id }) => id !== data.id), data]));
+      dispatch(goToCompany(data.id));
     },
     { blame: { company_exists: 'cnpj' } },
   );
