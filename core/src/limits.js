@@ -6,6 +6,7 @@ export const LIMITS = {
   imagePixels: 50_000_000,
   xmlBytes: 10 * MB,
   xmlDepth: 64,
+  xmlElements: 600_000,
   zipEntries: 5000,
   zipBytes: 250 * MB,
   batch: 50,

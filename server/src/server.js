@@ -3,6 +3,7 @@ import pino from 'pino';
 import { createMailer } from './accounts/mail/mailer.js';
 import { createApp } from './api/app.js';
 import { keepPruningReplies } from './api/http/idempotency.js';
+import { consultIfDoubted } from './api/consultIfDoubted.js';
 import { listen } from './api/listen.js';
 import { startAuthority } from './authority/start.js';
 import { systemClock } from './base/clock.js';
@@ -15,6 +16,7 @@ import { createTurns } from './base/turns.js';
 import { openVault } from './base/vault.js';
 import { createWorkers } from './base/workers.js';
 import { keepIndexing } from './documents/listing/indexing.js';
+import { startRereading } from './documents/files/reread.js';
 import { createReader } from './formats/extraction/index.js';
 
 /** Gives the function that frees it. Only servers on PostgreSQL may share a folder. */
@@ -63,6 +65,8 @@ export async function startServer(settings, options = {}) {
     closers.push(services.mailer.settled);
     await startAuthority(services, closers, options);
     closers.push(keepPruningReplies(services), keepIndexing(services));
+    services.rereading = startRereading(services, consultIfDoubted);
+    closers.push(services.rereading.stop);
 
     const listener = await listen(wrap(createApp(services)), settings);
     closers.push(listener.close);

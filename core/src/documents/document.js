@@ -27,6 +27,33 @@ export function capturedDocument({ accessKey, source, issueDate = null, totalCen
   };
 }
 
-/** A PDF exists once the authority has authorized the document; a CF-e has no authority to ask. */
-export const isPrintable = ({ model, verdict }) =>
-  model === '59' || verdict === 'authorized' || verdict === 'cancelled';
+/**
+ * A PDF exists once the authority has authorized the document, or while its XML carries a protocol
+ * that the authority has not denied. A CF-e has no authority to ask.
+ */
+export const isPrintable = ({ model, verdict, ownProtocol }) =>
+  model === '59' ||
+  verdict === 'authorized' ||
+  verdict === 'cancelled' ||
+  (Boolean(ownProtocol) && verdict !== 'denied');
+
+const CORRECTION = '110110';
+
+/** The correction letter in force, since each replaces those before it. */
+export const latestCorrection = events =>
+  events
+    .filter(({ code, state }) => code === CORRECTION && state === 'accepted')
+    .sort((a, b) => b.sequence - a.sequence)[0];
+
+/** The lines that a search looks through, from a document's content: its items and its own order. */
+export function linesOf({ items, orderNumbers }) {
+  const lines = items.map(({ description, code, gtin, taxedGtin, orderNumber, totalCents }) => ({
+    description,
+    code,
+    gtin: gtin ?? taxedGtin ?? undefined,
+    order: orderNumber ?? undefined,
+    totalCents,
+  }));
+  const onItems = new Set(lines.map(({ order }) => order));
+  return [...lines, ...orderNumbers.filter(order => !onItems.has(order)).map(order => ({ order }))];
+}

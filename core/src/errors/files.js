@@ -4,6 +4,7 @@ export const fileErrors = {
     'No access key found in this file',
     'Nenhuma chave de acesso encontrada neste arquivo',
   ],
+  file_not_held: [404, 'This document has no such file', 'Este documento não tem esse arquivo'],
   file_missing: [422, 'Send a file in the field "file"', 'Envie um arquivo no campo "file"'],
   file_unreadable: [
     422,
@@ -13,8 +14,8 @@ export const fileErrors = {
   file_too_large: [413, 'The file is larger than 25 MB', 'O arquivo tem mais de 25 MB'],
   unsupported_file: [
     422,
-    'This is not an image, PDF, XML or ZIP file',
-    'O arquivo não é imagem, PDF, XML nem ZIP',
+    'This is not an image, PDF, XML, ZIP or email file',
+    'O arquivo não é imagem, PDF, XML, ZIP nem e-mail',
   ],
   pdf_locked: [422, 'This PDF is locked with a password', 'Este PDF está protegido por senha'],
   pdf_broken: [422, 'This PDF is damaged or incomplete', 'Este PDF está danificado ou incompleto'],
@@ -47,14 +48,16 @@ export const fileErrors = {
   ],
   xml_broken: [
     422,
-    'This XML is damaged or incomplete ({{reason}})',
-    'Este XML está danificado ou incompleto ({{reason}})',
+    'This XML is damaged or incomplete, near "{{reason}}"',
+    'Este XML está danificado ou incompleto, perto de "{{reason}}"',
   ],
-  xml_wrong_encoding: [
+  xml_too_many: [
     422,
-    'This XML was saved in an encoding that it does not declare. Ask for the original, or save it as UTF-8',
-    'Este XML foi salvo em uma codificação que ele não declara. Peça o original ou salve-o em UTF-8',
+    'The XML holds more than 5,000 documents or 600,000 elements',
+    'O XML tem mais de 5.000 documentos ou 600.000 elementos',
   ],
+  mail_empty: [422, 'This email has no attachments', 'Este e-mail não tem anexos'],
+  mail_broken: [422, 'This email is damaged', 'Este e-mail está danificado'],
   xml_too_large: [422, 'The XML is larger than 10 MB', 'O XML tem mais de 10 MB'],
   xml_too_deep: [422, 'The XML is nested more than 64 levels deep', 'O XML tem mais de 64 níveis'],
   xml_has_dtd: [422, 'An XML with a DTD is not accepted', 'XML com DTD não é aceito'],
@@ -75,8 +78,8 @@ export const fileErrors = {
   ],
   zip_nested: [
     422,
-    'This is a ZIP inside a ZIP. Import it on its own',
-    'Este é um ZIP dentro de outro. Importe-o separadamente',
+    'This file is packed inside too many others. Import it on its own',
+    'Este arquivo está dentro de arquivos demais. Importe-o separadamente',
   ],
   zip_too_many: [422, 'The ZIP has more than 5,000 entries', 'O ZIP tem mais de 5.000 arquivos'],
   zip_too_large: [

@@ -32,8 +32,11 @@ async function capture(call) {
     call,
     created ? await afterCapture(call, company, document) : document,
   );
-  if (!created) throw new Refusal('already_imported', { id: document.id, document: reply });
-  return reply;
+  if (created) return reply;
+  // Thrown, it would take back the blanks that this capture has filled.
+  const refusal = new Refusal('already_imported', { id: document.id, document: reply });
+  call.response.status(refusal.status);
+  return refusal.toJSON();
 }
 
 /** A route that marks one document and replies with it. */

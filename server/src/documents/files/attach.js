@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
-import { captureDocument, changeDocument, lockDocument } from '../records/records.js';
-import { refreshContent } from './content.js';
 import { readXml } from '../../formats/model/readXml.js';
+import { blanksFilled, captureDocument, lockDocument } from '../records/records.js';
+import { refreshContent } from './content.js';
 import { storeFile } from './store.js';
+import { addToTimeline, timelineFacts } from './timeline.js';
 
 export { refreshContent };
 
@@ -14,7 +15,7 @@ async function linkFile(db, document, link) {
     .where('documentId', '=', document.id);
   await db
     .insertInto('documentFiles')
-    .values({ documentId: document.id, position, ...link })
+    .values({ documentId: document.id, position, ...link, name: link.name?.slice(-200) })
     .onConflict(conflict =>
       // The authority vouches for a file that it sends, even if the user had it first.
       link.origin === 'authority'
@@ -24,83 +25,61 @@ async function linkFile(db, document, link) {
     .execute();
 }
 
-async function addToTimeline(
-  { db, clock },
-  document,
-  { code, sequence, registered, ...event },
-  origin,
-) {
-  const same = {
-    documentId: document.id,
-    code,
-    sequence,
-    state: registered ? 'accepted' : 'rejected',
-  };
-  const told = {
-    justification: event.justification ?? null,
-    authorityMessage: event.message ?? null,
-    protocol: event.protocol ?? null,
-    createdAt: event.at ?? isoTime(clock),
-    origin: origin === 'imported' ? origin : 'authority',
-  };
-  const held = await db
-    .selectFrom('events')
-    .select(['id', 'origin'])
-    .where(eb => eb.and(same))
-    .executeTakeFirst();
-  if (!held)
-    await db
-      .insertInto('events')
-      .values({ id: randomUUID(), ...same, ...told })
-      .execute();
-  else if (held.origin === 'imported' && origin !== 'imported')
-    await db.updateTable('events').set(told).where('id', '=', held.id).execute();
-  return changeDocument(db, document);
-}
+/** What a file's link keeps of the protocol that the file carries. */
+export const protocolColumns = ({ ownProtocol = null }) => ({
+  hasProtocol: Number(Boolean(ownProtocol)),
+  protocol: ownProtocol,
+});
 
 /**
- * Keeps the XML of a document or of an event, capturing its key if need be. It never sets a status:
- * a file may be forged, or cancelled since. `origin` is imported, authority or sandbox.
+ * Keeps one part of an XML, a document or its events, capturing its key if need be. It never sets a
+ * status: a file may be forged, or cancelled since. `origin` is imported, authority or sandbox.
  */
-export async function attachXml(
-  call,
-  { companyId, userId, bytes, origin, source = 'xml', xml = readXml(bytes) },
-) {
-  const { db } = call;
-  const capture = { companyId, userId, accessKey: xml.accessKey, source };
+export async function attachPart(call, part, { companyId, userId, origin, source = 'xml', name }) {
+  const { db, clock, company } = call;
+  const capture = { companyId, userId, accessKey: part.accessKey, source };
   // Only a user brings a deleted document back.
   const held = origin !== 'imported' && (await lockDocument(db, capture));
   const { document, created } = held
     ? { document: held, created: false }
     : await captureDocument(call, capture);
 
-  const fileId = await storeFile(db, companyId, bytes);
-  const kind = xml.kind === 'event' ? 'event' : 'xml';
-  await linkFile(db, document, {
-    fileId,
-    kind,
-    origin,
-    hasProtocol: Number(Boolean(xml.hasProtocol)),
+  const fileId = await storeFile(db, companyId, part.bytes);
+  const isDocument = part.kind === 'document';
+  const kind = isDocument ? 'xml' : 'event';
+  await linkFile(db, document, { fileId, kind, origin, name, ...protocolColumns(part) });
+  await addToTimeline(db, document, part.events, { origin, now: isoTime(clock) });
+  const changed = await refreshContent(db, document, {
+    read: isDocument ? new Map([[fileId, part]]) : undefined,
+    cnpj: company?.id === companyId ? company.cnpj : undefined,
+    fields: part.events.length ? await timelineFacts(db, document) : undefined,
   });
-  const changed =
-    kind === 'event'
-      ? await addToTimeline(call, document, xml.event, origin)
-      : await refreshContent(db, document, { fileId, xml });
-  return { document: changed, created, xml };
+  return { document: changed, created };
 }
 
+/** The same for all of an XML, whose parts `xml` may be read already. Gives the first one's document. */
+export async function attachXml(call, { bytes, xml = readXml(bytes), ...owner }) {
+  const kept = [];
+  for (const part of xml.filter(({ refusal }) => !refusal)) {
+    kept.push(await attachPart(call, part, owner));
+  }
+  if (!kept.length) throw new Refusal(xml[0].refusal.code, xml[0].refusal.details);
+  return kept[0];
+}
+
+const UNKNOWN = { issuerName: null, issueDate: null, totalCents: null };
+
 /** Captures one document that was found in a PDF or picture. `fileId` is the PDF, kept with it. */
-export async function attachFound(
-  call,
-  { fileId, found: { pages, ownForm, ...found }, ...capture },
-) {
+export async function attachFound(call, { fileId, name, found, ...capture }) {
   const { document, created } = await captureDocument(call, { ...found, ...capture });
   if (!fileId) return { document, created };
   await linkFile(call.db, document, {
     fileId,
+    name,
     kind: 'pdf',
     origin: 'imported',
-    pages: ownForm ? JSON.stringify(pages) : null,
+    pages: found.ownForm ? JSON.stringify(found.pages) : null,
+    shown: JSON.stringify(blanksFilled(UNKNOWN, found)),
   });
   return { document: await refreshContent(call.db, document), created };
 }

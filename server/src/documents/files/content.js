@@ -1,76 +1,113 @@
-import { changeDocument } from '../records/records.js';
-import { digestsOf } from '../../formats/model/digest.js';
+import { linesOf } from '#core';
 import { readXml } from '../../formats/model/readXml.js';
+import { saveLines } from '../listing/indexing.js';
+import { blanksFilled, changeDocument } from '../records/records.js';
+import { chooseXml, filesOf, formsAmong, wasImported } from './choose.js';
+import { addCitations, dropCitations, keysCiting } from './citations.js';
+import { documentAmong, readXmls } from './readXmls.js';
 import { readFile } from './store.js';
 
-/** A copy's digests are worked out once, the first time that there is one to compare them with. */
-async function matchesDigest(db, copy, authorityDigest) {
-  let { digest } = copy;
-  if (!digest) {
-    digest = digestsOf(await readFile(db, copy.fileId)).join(' ');
-    await db
-      .updateTable('documentFiles')
-      .set({ digest })
-      .where('fileId', '=', copy.fileId)
-      .execute();
-  }
-  return digest.split(' ').includes(authorityDigest);
+const NO_CONTENT = {
+  items: [],
+  volumes: null,
+  orderNumbers: [],
+  instalments: [],
+  citedKeys: [],
+  notes: null,
+};
+
+/**
+ * Writes all that is kept beside a document from what is inside it. This runs whenever its XML has
+ * been chosen or read again. `replaces` says that an earlier content was written.
+ */
+async function saveContent(db, document, content, replaces) {
+  if (replaces) await dropCitations(db, document);
+  await addCitations(db, document, content.citedKeys);
+  const lines = linesOf(content);
+  if (replaces || lines.length) await saveLines(db, document, lines);
 }
 
-/** The XML that is printed, how far it can be trusted, and whether an imported copy is false. */
-async function chooseXml(db, copies, { authorityDigest }, hasPdf) {
-  const imported = copies
-    .filter(copy => copy.origin === 'imported')
-    .sort((a, b) => b.hasProtocol - a.hasProtocol);
-  const matching = [];
-  for (const copy of authorityDigest ? imported : []) {
-    if (await matchesDigest(db, copy, authorityDigest)) matching.push(copy);
-  }
-  const differs = Boolean(authorityDigest) && matching.length < imported.length;
+async function cnpjOf(db, { companyId }) {
+  const company = db.selectFrom('companies').select('cnpj').where('id', '=', companyId);
+  return (await company.executeTakeFirstOrThrow()).cnpj;
+}
 
-  const trusted = copies.find(copy => copy.origin === 'authority') ?? matching[0];
-  if (trusted) return { copy: trusted, check: 'verified', differs };
-  if (imported.length)
-    return { copy: imported[0], check: differs ? 'mismatch' : 'unverified', differs };
-  // What the sandbox invented never displaces a file of the user's.
-  return hasPdf || !copies.length ? {} : { copy: copies[0], check: 'verified' };
+function isAddressedElsewhere(model, { parties }, cnpj) {
+  if (model === '57' || model === '67') return parties.every(({ taxId }) => taxId !== cnpj);
+  const taxId = parties.find(({ role }) => role === 'recipient')?.taxId;
+  // A coupon often carries the CPF of whoever did the company's shopping.
+  return Boolean(taxId) && taxId !== cnpj && (model === '55' || taxId.length === 14);
+}
+
+/** A false copy fills only blanks, so that it cannot displace what the authority said. */
+const fieldsFrom = ({ fields }, document, check) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => value !== null && (check !== 'mismatch' || document[name] === null),
+    ),
+  );
+
+const instalmentsOf = ({ content: { instalments } }) =>
+  instalments.length ? JSON.stringify(instalments) : null;
+
+/** What the PDFs show fills the blanks, and replaces what the sandbox had invented. */
+function shownByPdfs(forms, document) {
+  const shown = Object.assign({}, ...forms.map(form => JSON.parse(form.shown)).reverse());
+  return document.xmlFileId ? { ...shown, purpose: null } : blanksFilled(document, shown);
 }
 
 /**
- * Decides which of the document's files is printed, and fills its record from that one.
- * `fresh` is `{ fileId, xml }` for a file that was just read, to spare reading it again.
+ * Decides which of the document's files is printed, and fills its record from that one. The caller
+ * may give what it has at hand: `read`, the parts just read by file id, the company's `cnpj`, and
+ * other `fields` to write.
  */
-export async function refreshContent(db, document, fresh) {
-  const files = await db
-    .selectFrom('documentFiles')
-    .selectAll()
-    .where('documentId', '=', document.id)
-    .orderBy('position')
-    .execute();
-  const pdf = files.find(file => file.kind === 'pdf' && file.pages);
-  const { copy, check, differs } = await chooseXml(
-    db,
-    files.filter(file => file.kind === 'xml'),
-    document,
-    Boolean(pdf),
-  );
+export async function refreshContent(db, document, { read, cnpj, fields } = {}) {
+  const files = await filesOf(db, document);
+  const forms = formsAmong(files);
+  const { copy, check, doubts } = await chooseXml(db, files, document, forms.length > 0);
   const choice = {
+    ...fields,
     xmlFileId: copy?.fileId ?? null,
     xmlCheck: check ?? null,
-    pdfFileId: pdf?.fileId ?? null,
-    pdfPages: pdf?.pages ?? null,
+    ownProtocol: copy?.protocol ?? null,
+    pdfFileId: forms[0]?.fileId ?? null,
+    pdfPages: forms[0]?.pages ?? null,
+    importedFiles: files.filter(wasImported).length,
   };
-  if (!copy) return changeDocument(db, document, { ...choice, details: null });
+  const replaces = Boolean(document.details);
+  if (!copy) {
+    const blank = {
+      details: null,
+      instalments: null,
+      addressedElsewhere: false,
+      ...shownByPdfs(forms, document),
+    };
+    const changed = await changeDocument(db, document, { ...choice, ...blank });
+    if (replaces) await saveContent(db, changed, NO_CONTENT, replaces);
+    return changed;
+  }
 
-  const { fields, details } =
-    copy.fileId === fresh?.fileId ? fresh.xml : readXml(await readFile(db, copy.fileId));
-  // A false copy fills only blanks, so that it cannot displace what the authority said.
-  const known = Object.entries(fields).filter(
-    ([name, value]) => value !== null && (check !== 'mismatch' || document[name] === null),
-  );
-  return changeDocument(db, document, {
+  let part = read?.get(copy.fileId);
+  if (!part && (copy.fileId !== document.xmlFileId || !replaces)) {
+    part = documentAmong(readXml(await readFile(db, copy.fileId)), document.accessKey);
+  }
+  const details = part?.details ?? JSON.parse(document.details);
+  const owner = cnpj ?? (await cnpjOf(db, document));
+  const changed = await changeDocument(db, document, {
     ...choice,
-    ...Object.fromEntries(known),
-    details: JSON.stringify({ ...details, ...(differs && { importedCopyDiffers: true }) }),
+    ...(part && { ...fieldsFrom(part, document, check), instalments: instalmentsOf(part) }),
+    addressedElsewhere: Boolean(details) && isAddressedElsewhere(document.model, details, owner),
+    details: details && JSON.stringify({ ...details, ...doubts }),
   });
+  if (part) await saveContent(db, changed, part.content, replaces);
+  return changed;
+}
+
+/** What is inside the document, from its XML, and which of the company's documents cite it. */
+export async function readContent(services, document) {
+  const { xmlFileId, companyId, accessKey } = document;
+  const files = xmlFileId ? [await readFile(services.db, xmlFileId)] : [];
+  const [parts = []] = await readXmls(services, companyId, files);
+  const content = documentAmong(parts, accessKey)?.content ?? NO_CONTENT;
+  return { ...content, citedBy: await keysCiting(services.db, document) };
 }

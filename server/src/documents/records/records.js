@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { capturedDocument } from '#core';
+import { capturedDocument, isVoid } from '#core';
 import { isoTime } from '../../base/clock.js';
 
 // Every write to a document goes through this file, inside a transaction, so that devices hear of it.
@@ -53,28 +53,45 @@ export async function changeDocument(db, document, fields = {}) {
     .executeTakeFirstOrThrow();
 }
 
-/** A deleted document keeps its files and events, and its verdict must be asked for again. */
-const REIMPORTED = {
-  deletedAt: null,
+/** A deleted document keeps its files and events, and an authorization must be asked for again. */
+const UNASKED = {
   status: 'pending',
   verdict: null,
   verdictAt: null,
   protocol: null,
   authorityCode: null,
   authorityMessage: null,
-  bookmarked: false,
 };
+
+/** A cancellation or a denial is never forgotten. */
+const reimported = ({ verdict }) => ({
+  deletedAt: null,
+  bookmarked: false,
+  ...(isVoid(verdict) ? { status: verdict } : UNASKED),
+});
+
+/** Of what a code or a PDF shows, the values that the document lacks. */
+export const blanksFilled = (document, shown) =>
+  Object.fromEntries(
+    ['issuerName', 'issueDate', 'totalCents']
+      .filter(name => document[name] === null && shown[name] != null)
+      .map(name => [name, shown[name]]),
+  );
 
 /** Adds the key to the company unless it is there: `{ document, created }`. */
 export async function captureDocument({ db, clock }, { companyId, userId = null, ...capture }) {
   const seq = await nextSeq(db, companyId);
   const held = await findDocument(db, companyId, capture.accessKey);
-  if (held && !held.deletedAt) return { document: held, created: false };
+  const filled = held && blanksFilled(held, capture);
+  if (held && !held.deletedAt) {
+    const hasNews = Object.keys(filled).length > 0;
+    return { document: hasNews ? await changeDocument(db, held, filled) : held, created: false };
+  }
 
   const origin = { source: capture.source, createdAt: isoTime(clock), createdBy: userId };
   if (held)
     return {
-      document: await changeDocument(db, held, { ...REIMPORTED, ...origin }),
+      document: await changeDocument(db, held, { ...reimported(held), ...filled, ...origin }),
       created: true,
     };
 

@@ -51,7 +51,7 @@ describe("a document's PDF", () => {
   beforeAll(async () => (account = await world.open()));
 
   test('is refused before authorization and after a denial, even with the XML at hand', async () => {
-    const pending = await importFile(account, sampleXmlBytes(newKey()));
+    const pending = await importFile(account, sampleXmlBytes(newKey(), { protocol: null }));
     const denied = await account.consult(await account.capture(newKey({ number: 7403 })));
     for (const document of [pending, denied]) {
       expect(await fetchPdf(account, document)).toMatchObject({

@@ -17,17 +17,22 @@ async function unpack(zip, entry) {
   return bytes;
 }
 
-async function list(bytes) {
+async function list(bytes, totals) {
   const zip = await yauzl.fromBufferPromise(bytes);
-  if (zip.entryCount > LIMITS.zipEntries) throw new Refusal('zip_too_many');
+  if (totals.entries + zip.entryCount > LIMITS.zipEntries) throw new Refusal('zip_too_many');
   const entries = [];
   for await (const entry of zip.eachEntry()) entries.push(entry);
   const unpackedSize = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
-  if (unpackedSize > LIMITS.zipBytes) throw new Refusal('zip_too_large');
+  if (totals.bytes + unpackedSize > LIMITS.zipBytes) throw new Refusal('zip_too_large');
+  totals.entries += entries.length;
+  totals.bytes += unpackedSize;
   return entries
     .filter(entry => !CLUTTER.test(entry.fileName))
     .map(entry => ({ name: entry.fileName, read: () => unpack(zip, entry).catch(asBrokenZip) }));
 }
 
-/** The files of a ZIP as `{ name, read() }`, after checking its limits and before unpacking any. */
-export const zipEntries = bytes => list(bytes).catch(asBrokenZip);
+/**
+ * The files of a ZIP as `{ name, read() }`, before unpacking any. They are added to `totals`, which
+ * all the archives of one upload share, unless that would pass a limit.
+ */
+export const zipEntries = (bytes, totals) => list(bytes, totals).catch(asBrokenZip);

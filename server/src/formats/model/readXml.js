@@ -1,136 +1,148 @@
-import { XMLSerializer } from '@xmldom/xmldom';
-import { checkKey, parseCents, Refusal } from '#core';
-import { readDocument } from '../printing/reading/document.js';
-import { parseDom } from '../xml/dom.js';
-import { child, descendant, parseXml, textAt } from '../xml/tree.js';
-import { readEvent } from './readEvent.js';
-
-const CONTENT_NAMES = ['infNFe', 'infCte', 'infCFe'];
+import { gunzipSync } from 'node:zlib';
+import { checkKey, LIMITS, Refusal } from '#core';
+import { descendant, outermost, parseXml } from '../xml/tree.js';
+import { sourceOf } from '../xml/write.js';
+import { contentsOf, keyIn, modelOf } from './document.js';
+import { eventsIn } from './events.js';
+import { factsOf } from './facts.js';
 
 // The elements of documents that we do not keep. Each of these may cite keys that we would.
-const OTHER_DOCUMENTS = {
-  infMDFe: 'MDF-e',
-  infBPe: 'BP-e',
-  infNF3e: 'NF3e',
-  infNFCom: 'NFCom',
-  infNFSe: 'NFS-e',
-  InfNfse: 'NFS-e',
-};
+const OTHER_DOCUMENTS = new Map([
+  ['infMDFe', 'MDF-e'],
+  ['infBPe', 'BP-e'],
+  ['infNF3e', 'NF3e'],
+  ['infNFCom', 'NFCom'],
+  ['infNFSe', 'NFS-e'],
+  ['InfNfse', 'NFS-e'],
+]);
 
-/** The signed part of each document in the tree. A CT-e's "infNFe" is a citation, and has no "ide". */
-export const contentNodes = node =>
-  CONTENT_NAMES.includes(node.name) && child(node, 'ide')
-    ? [node]
-    : node.children.flatMap(contentNodes);
+const ESCAPED_XML = /<(\w+:)?(infNFe|infCte|infCFe|infEvento)\s+(Id|versao)=/;
 
-function validKey(text = '') {
-  const checked = checkKey(
-    text
-      .trim()
-      .toUpperCase()
-      .replace(/^[A-Z]+/, ''),
-  );
+function validKey(text) {
+  const checked = checkKey(keyIn(text));
   if (!checked.ok) throw new Refusal(checked.code, checked);
   return checked.key;
 }
 
-const clip = text => text?.slice(0, 200) || null;
+/** As plain data, which can cross between threads. */
+export const refused = ({ code, details }) => ({ refusal: { code, details } });
 
-function partiesOf(read) {
-  const { issuer, recipient, sender, dispatcher, receiver, payer, shipping } = read;
-  const roles = {
-    issuer,
-    recipient,
-    sender,
-    dispatcher,
-    receiver,
-    payer,
-    carrier: shipping?.carrier,
-  };
-  return Object.entries(roles)
-    .filter(([, party]) => party?.name || party?.id)
-    .map(([role, party]) => ({
-      role,
-      name: clip(party.name),
-      taxId: clip(party.id),
-      city: clip(party.city),
-      uf: clip(party.state),
-    }));
-}
-
-function valuesOf({ totals = {}, cargo, icms, reformTotals, reform }) {
-  const amounts = {
-    products: totals.vProd,
-    cargo: cargo?.vCarga,
-    freight: totals.vFrete,
-    insurance: totals.vSeg,
-    discount: totals.vDesc,
-    other: totals.vOutro,
-    receivable: totals.vRec,
-    icms: totals.vICMS ?? icms?.vICMS,
-    icmsSt: totals.vST,
-    ipi: totals.vIPI,
-    ibsState: reformTotals?.vIBSUF ?? reform?.state.value,
-    ibsCity: reformTotals?.vIBSMun ?? reform?.city.value,
-    cbs: reformTotals?.vCBS ?? reform?.federal.value,
-  };
-  return Object.entries(amounts)
-    .map(([kind, amount]) => ({ kind, cents: parseCents(amount) }))
-    .filter(value => value.cents);
-}
-
-/** What a document's XML adds to its record. It is read by the code that prints it, so both agree. */
-function readFields(bytes) {
-  const read = readDocument(bytes, {});
-  // A CT-e is owed by its tomador, whoever receives the goods.
-  const addressee = read.model === '57' || read.model === '67' ? read.payer : read.recipient;
-  return {
-    hasProtocol: Boolean(read.protocol),
-    fields: {
-      issuerName: clip(read.issuer.name),
-      issueDate: /^\d{4}-\d\d-\d\d/.exec(read.issuedAt)?.[0] ?? null,
-      totalCents: parseCents(read.total),
-      recipientName: clip(addressee?.name),
-      recipientCnpj: clip(addressee?.id),
-    },
-    details: {
-      nature: clip(read.nature ?? read.ide?.natOp),
-      parties: partiesOf(read),
-      values: valuesOf(read),
-      itemCount: read.items?.length ?? 0,
-    },
-  };
-}
-
-/** What an XML is: `{ kind: 'document' | 'event' | 'lot', accessKey, … }`. Anything else is refused. */
-export function readXml(bytes) {
-  const root = parseXml(bytes);
-  const contents = contentNodes(root);
-  if (contents.length > 1) return { kind: 'lot' };
-
-  const [content] = contents;
-  if (content && !content.attributes.chCanc) {
-    return { kind: 'document', accessKey: validKey(content.attributes.Id), ...readFields(bytes) };
+/** A refusal concerns one part, and the others go on. */
+function orRefused(read) {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return [refused(error)];
   }
-  const found = readEvent(root, content);
-  if (found) return { kind: 'event', accessKey: validKey(found.key), event: found.event };
-
-  const other = Object.keys(OTHER_DOCUMENTS).find(name => descendant(root, name));
-  if (other) throw new Refusal('unsupported_model', { name: OTHER_DOCUMENTS[other] });
-  throw new Refusal(textAt(root, 'chNFe') ? 'xml_summary_only' : 'no_key');
 }
 
-/** The documents of a lot, each as an XML of its own with its protocol where it has one. */
-export function splitLot(bytes) {
-  const lot = parseDom(bytes);
-  return Array.from(lot.getElementsByTagNameNS('*', 'ide'))
-    .filter(ide => CONTENT_NAMES.includes(ide.parentNode.localName))
-    .map(ide => {
-      const signed = ide.parentNode.parentNode;
-      const whole = /Proc$/.test(signed.parentNode.localName) ? signed.parentNode : signed;
-      if (whole === lot.documentElement) throw new Refusal('xml_several_documents');
-      return Buffer.from(
-        `<?xml version="1.0" encoding="UTF-8"?>${new XMLSerializer().serializeToString(whole)}`,
-      );
-    });
+const fileOf = node => Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>${sourceOf(node)}`);
+
+/** What is a document's own in a lot: its signed element, with its protocol where they are joined. */
+function unitOf({ parent: signed }) {
+  return /Proc$/.test(signed.parent?.name) && contentsOf(signed.parent).length === 1
+    ? signed.parent
+    : signed;
 }
+
+const eventsAbout = (told, accessKey) =>
+  told.filter(({ key }) => keyIn(key) === accessKey).map(({ event }) => event);
+
+const documentPart = (content, scope, told, bytes) => {
+  const accessKey = validKey(content.attributes.Id);
+  const facts = factsOf(modelOf(content, scope));
+  return { kind: 'document', accessKey, bytes, events: eventsAbout(told, accessKey), ...facts };
+};
+
+function cutOutDocuments(contents) {
+  const units = new Map();
+  for (const content of contents) {
+    if (units.has(content.parent)) throw new Refusal('xml_several_documents');
+    units.set(content.parent, content);
+  }
+  return contents.flatMap(content =>
+    orRefused(() => {
+      const unit = unitOf(content);
+      return [documentPart(content, unit, eventsIn(unit), fileOf(unit))];
+    }),
+  );
+}
+
+const eventPart = (told, bytes) =>
+  orRefused(() => {
+    const accessKey = validKey(told[0].key);
+    return [{ kind: 'event', accessKey, bytes, events: told.map(({ event }) => event) }];
+  });
+
+/** A file about one key is kept whole. Of any other, each document and event is cut out. */
+function ownParts(root, bytes) {
+  const contents = contentsOf(root);
+  const told = eventsIn(root);
+  if (Math.max(contents.length, told.length) > LIMITS.zipEntries) throw new Refusal('xml_too_many');
+  const isOneKey = told.every(({ key }) => keyIn(key) === keyIn(told[0].key));
+  if (!contents.length && told.length && isOneKey) return eventPart(told, bytes);
+
+  const documents =
+    contents.length === 1
+      ? orRefused(() => [documentPart(contents[0], root, told, bytes)])
+      : cutOutDocuments(contents);
+  const taken = new Set(
+    documents.flatMap(({ accessKey, events = [] }) =>
+      events.map(event => JSON.stringify([accessKey, event])),
+    ),
+  );
+  const others = told.filter(({ key, event }) => !taken.has(JSON.stringify([keyIn(key), event])));
+  const holders = new Map();
+  const bytesOf = holder =>
+    holders.get(holder) ?? holders.set(holder, holder.tag ? fileOf(holder) : bytes).get(holder);
+  return [...documents, ...others.flatMap(each => eventPart([each], bytesOf(each.holder)))];
+}
+
+/** The XML that the authority's distribution packs into a "docZip". */
+function unzipDocument(node) {
+  try {
+    return gunzipSync(Buffer.from(node.text, 'base64'), { maxOutputLength: LIMITS.xmlBytes });
+  } catch (error) {
+    if (error.code === 'ERR_BUFFER_TOO_LARGE') throw new Refusal('xml_too_large');
+    throw new Refusal('xml_broken', { reason: 'docZip' });
+  }
+}
+
+const isWrapper = node =>
+  node.name === 'docZip' || (!node.children.length && ESCAPED_XML.test(node.text));
+
+/** The files that a service's reply carries, packed or as text. They open one level deep. */
+function wrappedParts(root) {
+  let room = LIMITS.fileBytes;
+  const signed = new Set(contentsOf(root));
+  return outermost(root, node => signed.has(node) || isWrapper(node))
+    .filter(node => !signed.has(node))
+    .flatMap(node =>
+      orRefused(() => {
+        if (room < 0) throw new Refusal('file_too_large');
+        // Counted as full until it is known to be less, so that no number of failures takes long.
+        room -= LIMITS.xmlBytes;
+        const bytes = node.name === 'docZip' ? unzipDocument(node) : Buffer.from(node.text.trim());
+        room += LIMITS.xmlBytes - bytes.length;
+        return partsOf(bytes, () => []);
+      }),
+    );
+}
+
+function partsOf(bytes, unwrap) {
+  const root = parseXml(bytes);
+  const others = outermost(root, node => OTHER_DOCUMENTS.has(node.name)).map(({ name }) =>
+    refused(new Refusal('unsupported_model', { name: OTHER_DOCUMENTS.get(name) })),
+  );
+  const parts = [...ownParts(root, bytes), ...unwrap(root), ...others];
+  if (parts.length) return parts;
+  const namesKey = descendant(root, 'chNFe') ?? descendant(root, 'chCTe');
+  throw new Refusal(namesKey ? 'xml_summary_only' : 'no_key');
+}
+
+/**
+ * All that an XML holds, from one parse. Each part is `{ refusal }` or
+ * `{ kind: 'document' | 'event', accessKey, bytes, events }`, and a document also has its facts.
+ */
+export const readXml = bytes => orRefused(() => partsOf(bytes, wrappedParts));

@@ -1,4 +1,5 @@
 import { MODEL_NAMES } from '#core';
+import { readDocument } from '../model/document.js';
 import { writePdf } from './drawing/file.js';
 import { couponExtract } from './forms/couponExtract.js';
 import { dacte, dacteOs } from './forms/dacte.js';
@@ -7,7 +8,7 @@ import { danfeNfce } from './forms/danfeNfce.js';
 import { sampleCodesSheet } from './forms/sampleCodes.js';
 import { summarySheet } from './forms/summary.js';
 import { markedPages } from './imported/markedPages.js';
-import { readDocument } from './reading/document.js';
+import { forPaper } from './forPaper.js';
 
 /*
  * Each function gives the bytes of a PDF, and the same input gives the same bytes. `marks` is
@@ -18,7 +19,7 @@ const FORMS = { 55: danfe, 65: danfeNfce, 57: dacte, 67: dacteOs, 59: couponExtr
 
 /** The official form of an NF-e, NFC-e, CT-e, CT-e OS or CF-e. */
 export async function printXml(xmlBytes, marks = {}) {
-  const document = readDocument(xmlBytes, marks);
+  const document = forPaper(readDocument(xmlBytes), marks);
   const { model, number, issuer } = document;
   const title = `${MODEL_NAMES[model]} ${number} - ${issuer.name}`;
   return writePdf(title, FORMS[model](document, marks));

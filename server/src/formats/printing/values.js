@@ -39,9 +39,18 @@ export const authorityMoment = iso =>
 
 export const taxId = (id = '') => formatTaxId(id);
 
-export const postcode = (text = '') => text.replace(/^(\d{5})(\d{3})$/, '$1-$2');
+export const partyId = party => (party ? taxId(party.id) || party.foreignId : '');
 
-export const phone = (text = '') => text.replace(/^([1-9]\d)(\d{4,5})(\d{4})$/, '($1) $2-$3');
+/** Brazil's masks fit no address abroad. */
+const masked = (field, pattern, mask) => party =>
+  party.state === 'EX' ? party[field] : party[field].replace(pattern, mask);
+
+export const postcode = masked('postcode', /^(\d{5})(\d{3})$/, '$1-$2');
+
+export const phone = masked('phone', /^([1-9]\d)(\d{4,5})(\d{4})$/, '($1) $2-$3');
+
+export const remarkLines = remarks =>
+  remarks.map(({ name, text }) => joined(': ', name, text)).join('\n');
 
 export const documentNumber = number =>
   String(number)

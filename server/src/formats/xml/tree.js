@@ -1,35 +1,85 @@
 import { decodeBuffer } from 'encoding-sniffer';
-import { SaxesParser } from 'saxes';
+import { Parser } from 'htmlparser2';
+import { chardet } from 'jschardet';
 import { LIMITS, Refusal } from '#core';
 
+// Left to choose among all encodings, or from the head of a file alone, the detector is often wrong.
+const DETECTION = { includeEncodings: ['utf-8', 'windows-1252'], maxBytes: LIMITS.xmlBytes };
+
+/** Labels lie, so the bytes decide. */
 export const decodeXml = bytes =>
-  decodeBuffer(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {
+  decodeBuffer(bytes, {
+    userEncoding: chardet.detect(bytes, DETECTION).encoding,
     defaultEncoding: 'UTF-8',
   });
 
-/** Parses bytes or text into `{ name, attributes, children, text }` nodes, named without prefixes. */
+/** What fails this, such as an address in angle brackets, is rubbish and no tag. */
+export const XML_NAME = /^[A-Za-z_][\w.:-]*$/;
+
+/** Nor is the spacing of a web page or an email that the XML was copied from. */
+const HTML_SPACING = new Set(['html', 'body', 'meta', 'pre', 'p', 'br', 'BR', 'hr']);
+
+const broken = reason => new Refusal('xml_broken', { reason });
+
+const element = (tag, attributes, parent) => ({
+  name: tag.slice(tag.indexOf(':') + 1),
+  tag,
+  attributes,
+  parent,
+  children: [],
+  // The text between the previous sibling and this element, and the text after its own last child.
+  before: parent?.text ?? '',
+  text: '',
+});
+
+/**
+ * Parses bytes or text into `{ name, attributes, parent, children, text }` nodes, named without
+ * prefixes. Rubbish around the elements is passed over, but an element left open is refused. Gives
+ * the root, or a nameless node that holds several.
+ */
 export function parseXml(input) {
   if (input.length > LIMITS.xmlBytes) throw new Refusal('xml_too_large');
-  const open = [{ children: [], text: '' }];
-  const addText = text => (open[open.length - 1].text += text);
-  const parser = new SaxesParser();
-  parser.on('doctype', () => {
-    throw new Refusal('xml_has_dtd');
-  });
-  parser.on('error', error => {
-    throw new Refusal('xml_broken', { reason: error.message });
-  });
-  parser.on('opentag', ({ name, attributes }) => {
-    if (open.length > LIMITS.xmlDepth) throw new Refusal('xml_too_deep');
-    const node = { name: name.slice(name.indexOf(':') + 1), attributes, children: [], text: '' };
-    open[open.length - 1].children.push(node);
-    open.push(node);
-  });
-  parser.on('closetag', () => open.pop());
-  parser.on('text', addText);
-  parser.on('cdata', addText);
-  parser.write((typeof input === 'string' ? input : decodeXml(input)).trimStart()).close();
-  return open[0].children[0];
+  const top = element('', {}, null);
+  const outer = [];
+  let current = top;
+  let count = 0;
+  let lastOpenedAt;
+  let hasEnded = false;
+
+  const handlers = {
+    onprocessinginstruction(name) {
+      if (/^!(doctype|entity)/i.test(name)) throw new Refusal('xml_has_dtd');
+    },
+    onopentag(tag, attributes) {
+      if (outer.push(current) > LIMITS.xmlDepth) throw new Refusal('xml_too_deep');
+      if (++count > LIMITS.xmlElements) throw new Refusal('xml_too_many');
+      if (HTML_SPACING.has(tag)) current.text += '\n';
+      if (HTML_SPACING.has(tag) || !XML_NAME.test(tag)) return;
+      const node = element(tag, attributes, current);
+      current.text = '';
+      current.children.push(node);
+      current = node;
+      lastOpenedAt = parser.endIndex;
+    },
+    onclosetag(tag, isImplied) {
+      const closed = current;
+      current = outer.pop() ?? top;
+      if (!isImplied || closed === current) return;
+      const isSelfClosing = !hasEnded && parser.endIndex === lastOpenedAt;
+      if (!isSelfClosing) throw broken(`<${tag.slice(0, 40)}>`);
+    },
+    ontext(text) {
+      current.text += text;
+    },
+  };
+  const parser = new Parser(handlers, { xmlMode: true });
+  const text = typeof input === 'string' ? input : decodeXml(input);
+  // XML reads every line ending as a line feed, and has no NUL. Signatures depend on the first.
+  parser.write(text.replace(/\r\n?/g, '\n').replaceAll('\0', ''));
+  hasEnded = true;
+  parser.end();
+  if (!top.children.length) throw broken(text.trim().slice(-20));
+  return top.children.length === 1 ? top.children[0] : top;
 }
 
 /** The node at a path of child names such as "emit/enderEmit", or undefined. */
@@ -51,4 +101,11 @@ export function descendant(node, name) {
     if (found) return found;
   }
   return undefined;
+}
+
+/** The nodes that pass the test, in the file's order, without looking inside them. */
+export function outermost(node, isWanted, found = []) {
+  if (isWanted(node)) found.push(node);
+  else for (const each of node.children) outermost(each, isWanted, found);
+  return found;
 }

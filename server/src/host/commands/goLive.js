@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { removeCertificates } from '../../authority/certificates/store.js';
 import { changeDocument } from '../../documents/records/records.js';
-import { refreshContent } from '../../documents/files/content.js';
+import { rereadDocument } from '../../documents/files/reread.js';
 import { installationOf } from '../../base/installation.js';
 import { SetupError } from '../../base/setupError.js';
 import { assertStopped, withExistingDatabase } from './database.js';
@@ -31,6 +31,7 @@ const UNREAD = {
   totalCents: null,
   recipientName: null,
   recipientCnpj: null,
+  purpose: null,
 };
 
 /** The authority never describes a consumer coupon: its date and total came from its QR code. */
@@ -62,7 +63,7 @@ async function carryOver(db) {
   const documents = await db.selectFrom('documents').selectAll().execute();
   for (const document of documents) {
     const fields = { ...UNJUDGED, ...(mayHoldInvention(document) && UNREAD) };
-    await refreshContent(db, await changeDocument(db, document, fields));
+    await rereadDocument(db, await changeDocument(db, document, fields));
   }
   // A new identity keeps devices from replaying their trial work in production.
   await db

@@ -5,6 +5,7 @@ import { createFileTables } from './firstRelease/files.js';
 import { addAccountStates } from './secondRelease/accounts.js';
 import { addRoomProbes } from './secondRelease/host.js';
 import { addListing } from './secondRelease/listing.js';
+import { addRecords } from './secondRelease/records.js';
 import { addSharing } from './secondRelease/sharing.js';
 import { addStanding } from './secondRelease/standing.js';
 
@@ -22,6 +23,7 @@ export const migrations = {
     async up(db) {
       await addRoomProbes(db);
       await addStanding(db);
+      await addRecords(db);
       await addListing(db);
       await addAccountStates(db);
       await addSharing(db);

@@ -11,6 +11,8 @@ import {
   isNonZero,
   joined,
   named,
+  partyId,
+  remarkLines,
 } from '../values.js';
 import {
   addressLine,
@@ -66,7 +68,7 @@ export function couponExtract(coupon, marks) {
   const { issuer, recipient, delivery, isTest, estimatedTaxes, issuedAt } = coupon;
   const name = `Extrato Nº ${isTest ? '000000' : coupon.number}`;
   const registrations = [
-    named('CNPJ', issuer.taxId),
+    named('CNPJ', partyId(issuer)),
     named('IE', issuer.stateId),
     named('IM', issuer.cityId),
   ];
@@ -96,7 +98,7 @@ export function couponExtract(coupon, marks) {
   const notes = (title, text) =>
     text && headed(stack([RULE, line(title, true)]), line(text, false, 7));
   return rollPages(coupon, marks, name, heading, [
-    line(`CPF/CNPJ do Consumidor: ${recipient?.taxId || 'Não identificado'}`),
+    line(`CPF/CNPJ do Consumidor: ${partyId(recipient) || 'Não identificado'}`),
     line(named('Razão Social/Nome', recipient?.name)),
     RULE,
     headed(legend, stack(coupon.items.map(itemLines))),
@@ -104,7 +106,7 @@ export function couponExtract(coupon, marks) {
     totalsBlock(coupon),
     paymentLines(coupon.payments),
     spreadIfAny('Troco R$', coupon.change),
-    notes('', coupon.fiscalRemarks.join('\n')),
+    notes('', remarkLines(coupon.fiscalRemarks)),
     notes('DADOS PARA ENTREGA', delivery && named('Endereço', addressLine(delivery))),
     notes('OBSERVAÇÕES DO CONTRIBUINTE', sellerNotes),
     together(

@@ -11,7 +11,7 @@ import {
   stack,
 } from '../layout/blocks.js';
 import { fieldRow, label } from '../layout/fields.js';
-import { NOBODY } from '../reading/nodes.js';
+import { NOBODY } from '../../model/nodes.js';
 import {
   documentNumber,
   isNonZero,
@@ -19,6 +19,7 @@ import {
   moment,
   named,
   nameOf,
+  partyId,
   seriesNumber,
 } from '../values.js';
 import { row, VALUE } from './dacteParts.js';
@@ -141,7 +142,11 @@ export function dacteHeader(transport) {
   const { issuer, ide, qr, payerRole } = transport;
   const codeWidth = barcodeColumn(transport.key, 272);
   const issuerWidth = WIDTH - codeWidth - QR_WIDTH;
-  const registrations = joined('\n', named('CNPJ/CPF', issuer.taxId), named('IE', issuer.stateId));
+  const registrations = joined(
+    '\n',
+    named('CNPJ/CPF', partyId(issuer)),
+    named('IE', issuer.stateId),
+  );
   const mode = middleBox(
     centred('MODAL', QR_WIDTH, 7),
     centred(nameOf(MODES, ide.modal), QR_WIDTH, 10, true),

@@ -1,5 +1,5 @@
 import { textBox } from '../layout/fields.js';
-import { day, decimal, joined, moment, named, nameOf, taxId } from '../values.js';
+import { day, decimal, joined, moment, named, nameOf, partyId, taxId } from '../values.js';
 import { MODES } from './dacteHeader.js';
 import { listOf, listSection, row, section } from './dacteParts.js';
 import { WIDTH } from './shared.js';
@@ -111,7 +111,7 @@ const vehiclesList = vehicles =>
     ['PLACA DO VEÍCULO', each => joined(' / ', each.placa, each.UF)],
     ['RENAVAM', each => each.RENAVAM],
     ['PROPRIETÁRIO', each => each.owner?.name],
-    ['CNPJ / CPF', each => each.owner?.taxId],
+    ['CNPJ / CPF', each => partyId(each.owner)],
   );
 
 export function modeSection({ ide, modeFields, containers, railways, vehicles, hazards }) {
@@ -138,7 +138,7 @@ export function modeSection({ ide, modeFields, containers, railways, vehicles, h
     listOf(
       railways,
       ['FERROVIA ENVOLVIDA', each => each.name],
-      ['CNPJ', each => each.taxId],
+      ['CNPJ', each => partyId(each)],
       ['INSCRIÇÃO ESTADUAL', each => each.stateId],
     ),
     listOf(

@@ -2,8 +2,21 @@ import { groupKey, keyFields } from '#core';
 import { atLeast, beside, framed, growing, stack, unbroken } from '../layout/blocks.js';
 import { field, inlineRow, textBox } from '../layout/fields.js';
 import { tableAcross } from '../layout/table.js';
-import { NOBODY } from '../reading/nodes.js';
-import { amount, day, decimal, freeText, isNonZero, joined, named, nameOf } from '../values.js';
+import { NOBODY } from '../../model/nodes.js';
+import {
+  amount,
+  day,
+  decimal,
+  freeText,
+  isNonZero,
+  joined,
+  named,
+  nameOf,
+  partyId,
+  phone,
+  postcode,
+  remarkLines,
+} from '../values.js';
 import { listSection, row, section, whole } from './dacteParts.js';
 import { billCells, hasAny, instalmentsTable, RIGHT, WIDTH } from './shared.js';
 
@@ -47,9 +60,9 @@ export function partyBox(role, someone, width) {
   const lines = stack([
     line([role, party.name]),
     line(['ENDEREÇO', joined(' - ', party.street, party.district)]),
-    line(['MUNICÍPIO', joined(' - ', party.city, party.state), 3], ['CEP', party.postcode]),
-    line(['CNPJ / CPF', party.taxId], ['INSC. ESTADUAL', party.stateId]),
-    line(['PAÍS', party.country], ['FONE', party.phone]),
+    line(['MUNICÍPIO', joined(' - ', party.city, party.state), 3], ['CEP', postcode(party)]),
+    line(['CNPJ / CPF', partyId(party)], ['INSC. ESTADUAL', party.stateId]),
+    line(['PAÍS', party.country], ['FONE', phone(party)]),
   ]);
   return unbroken(framed(lines, { padding: 1 }));
 }
@@ -64,13 +77,13 @@ export function payerBox({ payer }) {
     ),
     line(
       ['ENDEREÇO', joined(' - ', party.street, party.district), 5],
-      ['CEP', party.postcode],
+      ['CEP', postcode(party)],
       ['PAÍS', party.country, 2],
     ),
     line(
-      ['CNPJ / CPF', party.taxId, 2.5],
+      ['CNPJ / CPF', partyId(party), 2.5],
       ['INSC. ESTADUAL', party.stateId, 2.5],
-      ['FONE', party.phone, 3],
+      ['FONE', phone(party), 3],
     ),
   ]);
   return unbroken(framed(lines, { padding: 1 }));
@@ -174,7 +187,7 @@ function citedTable(entries, options) {
 export function sourcesSection(title, { sources, sender }, options) {
   const entries = sources.map(each => {
     const value = each.vNF ?? each.vDocFisc ?? each.vDoc;
-    const issuer = each.kind === 'infNF' && sender?.taxId;
+    const issuer = each.kind === 'infNF' && partyId(sender);
     const text = joined(
       ' - ',
       each.descOutros,
@@ -190,7 +203,7 @@ export function sourcesSection(title, { sources, sender }, options) {
 export function earlierSection({ earlierDocuments }) {
   const entries = earlierDocuments.map(each => [
     each.key ? 'CT-e' : 'Papel',
-    joined(' - ', each.issuer.name, each.issuer.taxId, day(each.dEmi)),
+    joined(' - ', each.issuer.name, partyId(each.issuer), day(each.dEmi)),
     each,
   ]);
   return entries.length > 0 && section('DOCUMENTOS DE TRANSPORTE ANTERIOR', citedTable(entries));
@@ -241,10 +254,10 @@ export function closingBoxes({ remarks, fiscalRemarks, totals, contingencyNote }
   const estimate = isNonZero(totals.vTotTrib) && `R$ ${decimal(totals.vTotTrib)}`;
   const issuers = joined(
     '\n',
-    remarks.join('\n'),
+    remarkLines(remarks),
     named('Valor aproximado dos tributos', estimate),
   );
-  const reserved = joined('\n', totals.infAdFisco, fiscalRemarks.join('\n'), contingencyNote);
+  const reserved = joined('\n', totals.infAdFisco, remarkLines(fiscalRemarks), contingencyNote);
   return atLeast(
     36,
     beside([

@@ -3,7 +3,7 @@ import { atLeast, beside, code, stack } from '../layout/blocks.js';
 import { textBox } from '../layout/fields.js';
 import { A4, paginate, roomOn } from '../layout/pages.js';
 import { pageMarks } from '../marks.js';
-import { joined } from '../values.js';
+import { joined, remarkLines } from '../values.js';
 import { danfeHeader, receiptStub } from './danfeHeader.js';
 import { itemsTable } from './danfeItems.js';
 import { additionalText } from './danfeNotes.js';
@@ -28,7 +28,7 @@ const QR_WIDTH = 104;
 function additionalData(invoice) {
   const { qr, contingencyNote, fiscalRemarks } = invoice;
   const width = WIDTH - AUTHORITY_WIDTH - (qr ? QR_WIDTH : 0);
-  const reserved = joined('\n', contingencyNote, fiscalRemarks.join('\n'));
+  const reserved = joined('\n', contingencyNote, remarkLines(fiscalRemarks));
   const boxes = beside([
     textBox('INFORMAÇÕES COMPLEMENTARES', additionalText(invoice), width),
     textBox('RESERVADO AO FISCO', reserved, AUTHORITY_WIDTH),

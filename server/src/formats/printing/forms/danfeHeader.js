@@ -10,7 +10,7 @@ import {
   stack,
 } from '../layout/blocks.js';
 import { fieldRow, label } from '../layout/fields.js';
-import { NOBODY } from '../reading/nodes.js';
+import { NOBODY } from '../../model/nodes.js';
 import {
   amount,
   day,
@@ -19,6 +19,7 @@ import {
   joined,
   named,
   nameOf,
+  partyId,
   seriesNumber,
 } from '../values.js';
 import {
@@ -133,7 +134,7 @@ export function danfeHeader(invoice, isReformLayout) {
         ['INSCRIÇÃO ESTADUAL', issuer.stateId],
         ['INSCRIÇÃO MUNICIPAL', issuer.cityId],
         ['INSCRIÇÃO ESTADUAL DO SUBST. TRIBUT.', issuer.substituteId],
-        ['CNPJ / CPF', issuer.taxId],
+        ['CNPJ / CPF', partyId(issuer)],
       ],
       WIDTH,
     ),

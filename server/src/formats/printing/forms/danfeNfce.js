@@ -8,6 +8,8 @@ import {
   joined,
   moment,
   named,
+  partyId,
+  remarkLines,
   seriesNumber,
 } from '../values.js';
 import {
@@ -64,7 +66,7 @@ const reformBlock = totals =>
   );
 
 function buyerBlock({ recipient, delivery }) {
-  const id = recipient?.taxId && `CONSUMIDOR - ${idName(recipient)} ${recipient.taxId}`;
+  const id = partyId(recipient) && `CONSUMIDOR - ${idName(recipient)} ${partyId(recipient)}`;
   return stack([
     middle(id || 'CONSUMIDOR NÃO IDENTIFICADO', true),
     recipient && middle(joined(' - ', recipient.name, addressLine(recipient))),
@@ -91,7 +93,7 @@ export function danfeNfce(invoice, marks) {
     together(middle('EMITIDA EM CONTINGÊNCIA', true, 10), middle('Pendente de autorização', true));
   const heading = [
     middle(issuer.name, true, 10),
-    middle(joined('  ', named(idName(issuer), issuer.taxId), named('IE', issuer.stateId))),
+    middle(joined('  ', named(idName(issuer), partyId(issuer)), named('IE', issuer.stateId))),
     middle(addressLine(issuer)),
     middle('Documento Auxiliar da Nota Fiscal de Consumidor Eletrônica', true, 7.5),
     pending,
@@ -104,7 +106,7 @@ export function danfeNfce(invoice, marks) {
   const fiscalMessage = joined(
     '\n',
     freeText(invoice.fiscalNotes),
-    invoice.fiscalRemarks.join('\n'),
+    remarkLines(invoice.fiscalRemarks),
     invoice.contingencyNote,
   );
   const sellerMessage = joined(
@@ -112,7 +114,7 @@ export function danfeNfce(invoice, marks) {
     isNonZero(totals.vTotTrib) &&
       `Tributos Totais Incidentes (Lei Federal 12.741/2012): R$ ${decimal(totals.vTotTrib)}`,
     freeText(invoice.notes),
-    invoice.remarks.join('\n'),
+    remarkLines(invoice.remarks),
   );
   return rollPages(invoice, marks, name, heading, [
     headed(legend, stack(items)),

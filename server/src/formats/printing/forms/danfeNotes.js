@@ -1,5 +1,14 @@
 import { groupKey } from '#core';
-import { decimal, freeText, isNonZero, joined, named, nameOf, taxId } from '../values.js';
+import {
+  decimal,
+  freeText,
+  isNonZero,
+  joined,
+  named,
+  nameOf,
+  remarkLines,
+  taxId,
+} from '../values.js';
 import { paymentName } from './payments.js';
 
 const REFERENCES = {
@@ -47,7 +56,7 @@ export function additionalText(invoice) {
     '\n',
     freeText(invoice.notes),
     named('Informações de interesse do Fisco', freeText(invoice.fiscalNotes)),
-    invoice.remarks.join('\n'),
+    remarkLines(invoice.remarks),
     invoice.references.map(referenceLine).join('\n'),
     joined(
       '  ',

@@ -1,7 +1,17 @@
 import { gap, prose, stack, unbroken } from '../layout/blocks.js';
 import { fieldRow, sectionsWith } from '../layout/fields.js';
-import { NOBODY } from '../reading/nodes.js';
-import { amount, clock, day, decimal, isNonZero, nameOf } from '../values.js';
+import { NOBODY } from '../../model/nodes.js';
+import {
+  amount,
+  clock,
+  day,
+  decimal,
+  isNonZero,
+  nameOf,
+  partyId,
+  phone,
+  postcode,
+} from '../values.js';
 import { billCells, CENTER, hasAny, instalmentsTable, RIGHT, WIDTH } from './shared.js';
 
 const FREIGHT_PAYERS = {
@@ -41,17 +51,17 @@ function rareAmounts(values, labels) {
 function partySection(title, party, [first, second, third] = []) {
   return whole(
     title,
-    row(['NOME / RAZÃO SOCIAL', party.name, 62], ['CNPJ / CPF', party.taxId, 21, CENTER], first),
+    row(['NOME / RAZÃO SOCIAL', party.name, 62], ['CNPJ / CPF', partyId(party), 21, CENTER], first),
     row(
       ['ENDEREÇO', party.street, 47],
       ['BAIRRO / DISTRITO', party.district, 24],
-      ['CEP', party.postcode, 12, CENTER],
+      ['CEP', postcode(party), 12, CENTER],
       second,
     ),
     row(
       ['MUNICÍPIO', party.state === 'EX' ? `${party.city} - ${party.country}` : party.city, 42],
       ['UF', party.state, 5, CENTER],
-      ['FONE / FAX', party.phone, 15, CENTER],
+      ['FONE / FAX', phone(party), 15, CENTER],
       ['INSCRIÇÃO ESTADUAL', party.stateId, 21, CENTER],
       third,
     ),
@@ -185,7 +195,7 @@ export function shippingSection({ shipping: { payer, carrier, vehicle, volumes }
       ['CÓDIGO ANTT', vehicle.RNTC, 11],
       ['PLACA DO VEÍCULO', vehicle.placa, 11],
       ['UF', vehicle.UF, 5, CENTER],
-      ['CNPJ / CPF', carrier.taxId, 18, CENTER],
+      ['CNPJ / CPF', partyId(carrier), 18, CENTER],
     ),
     row(
       ['ENDEREÇO', carrier.street, 49],

@@ -14,7 +14,7 @@ import {
 } from '../layout/blocks.js';
 import { paginate, ROLL } from '../layout/pages.js';
 import { pageMarks } from '../marks.js';
-import { decimal, isNonZero, joined } from '../values.js';
+import { decimal, isNonZero, joined, postcode } from '../values.js';
 import { paymentName } from './payments.js';
 
 /* Parts that the two till-roll forms have in common. */
@@ -58,8 +58,14 @@ export const quantityText = ({ quantity, unit, unitPrice }) =>
 export const paymentLines = payments =>
   stack(payments.map(each => spread(paymentName(each), decimal(each.value))));
 
-export const addressLine = ({ street, district, city, state, postcode }) =>
-  joined(', ', street, district, joined(' - ', city, state), postcode && `CEP ${postcode}`);
+export const addressLine = party =>
+  joined(
+    ', ',
+    party.street,
+    party.district,
+    joined(' - ', party.city, party.state),
+    party.postcode && `CEP ${postcode(party)}`,
+  );
 
 export const keyLine = key =>
   prose(groupKey(key), WIDTH, { size: SIZE, smallest: 6, bold: true, align: 'center' });

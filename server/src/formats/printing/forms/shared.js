@@ -1,10 +1,10 @@
-import { checkDigit, groupKey, STATE_CODES } from '#core';
+import { checkDigit, formatCents, groupKey, STATE_CODES } from '#core';
 import { barPattern } from '../drawing/codes.js';
 import { centred, code, framed, stack } from '../layout/blocks.js';
 import { field } from '../layout/fields.js';
 import { A4 } from '../layout/pages.js';
 import { tableAcross } from '../layout/table.js';
-import { amount, day, decimal, joined, named } from '../values.js';
+import { amount, day, decimal, joined, named, phone, postcode } from '../values.js';
 
 /* Parts that the A4 forms have in common. */
 
@@ -27,9 +27,9 @@ export const keyField = (key, width) =>
 export function issuerLines(issuer, width, size) {
   const lines = [
     issuer.street,
-    joined(' - ', issuer.district, issuer.postcode && `CEP ${issuer.postcode}`),
+    joined(' - ', issuer.district, issuer.postcode && `CEP ${postcode(issuer)}`),
     joined(' - ', issuer.city, issuer.state),
-    named('Fone', issuer.phone),
+    named('Fone', phone(issuer)),
   ];
   return [centred(issuer.name, width, size, true), centred(joined('\n', ...lines), width, 8)];
 }
@@ -87,6 +87,10 @@ export function instalmentsTable(instalments) {
     { title: 'VENCIMENTO', align: 'center' },
     { title: 'VALOR', least: 56, align: 'right' },
   ];
-  const rows = instalments.map(each => [each.nDup ?? '', day(each.dVenc), decimal(each.vDup)]);
+  const rows = instalments.map(each => [
+    each.number,
+    day(each.dueDate ?? ''),
+    each.cents === null ? '' : formatCents(each.cents),
+  ]);
   return rows.length > 0 && tableAcross(Math.min(rows.length, 4), columns, rows, WIDTH);
 }

@@ -1,5 +1,5 @@
-import { child, children } from '../../xml/tree.js';
-import { joined } from '../values.js';
+import { NOT_PURCHASES } from '#core';
+import { child, children } from '../xml/tree.js';
 import {
   all,
   allTexts,
@@ -16,6 +16,23 @@ import {
 /** Elements of a product that the law wants printed: lots, medicines, vehicles, arms and fuel. */
 const PARTICULARS = new Set(['rastro', 'med', 'veicProd', 'arma', 'comb']);
 
+/** By finNFe (NT 2025.002). */
+const PURPOSES = new Map([
+  ['2', 'complement'],
+  ['3', 'adjustment'],
+  ['4', 'return'],
+  ['5', 'credit'],
+  ['6', 'debit'],
+]);
+
+function purposeOf({ finNFe, tpNF }) {
+  const stated = PURPOSES.get(finNFe) ?? 'normal';
+  return tpNF === '0' && !NOT_PURCHASES.includes(stated) ? 'entry' : stated;
+}
+
+/** A product without one has "SEM GTIN", or zeros. */
+const gtinOf = (text = '') => (/^(?!0+$)\d{8,14}$/.test(text) ? text : null);
+
 export function readItem(node, index) {
   const productNode = child(node, 'prod');
   const taxes = child(node, 'imposto');
@@ -24,6 +41,9 @@ export function readItem(node, index) {
   return {
     position: node.attributes.nItem ?? String(index + 1),
     code: product.cProd ?? '',
+    gtin: gtinOf(product.cEAN),
+    taxedGtin: gtinOf(product.cEANTrib),
+    orderNumber: product.xPed || null,
     name: product.xProd ?? '',
     note: texts(node).infAdProd,
     unit: product.uCom ?? '',
@@ -67,19 +87,19 @@ function readShipping(node) {
 }
 
 /** An NF-e or NFC-e of layout 2.00 to 4.00. Groups of taxes keep the layout's own field names. */
-export function readInvoice(info, parent) {
+export function readInvoice(info) {
   const ide = texts(info, 'ide');
   const total = child(info, 'total');
   const extra = child(info, 'infAdic');
-  const supplement = texts(parent, 'infNFeSupl');
+  const supplement = texts(info.parent, 'infNFeSupl');
   // Before 4.00 each payment was a "pag" of its own.
   const payments = [...allTexts(info, 'pag/detPag'), ...allTexts(info, 'pag')];
   return {
     number: ide.nNF ?? '',
     issuedAt: ide.dhEmi ?? ide.dEmi ?? '',
-    leftAt: ide.dhSaiEnt ?? joined('T', ide.dSaiEnt, ide.hSaiEnt),
+    leftAt: ide.dhSaiEnt ?? [ide.dSaiEnt, ide.hSaiEnt].filter(Boolean).join('T'),
     direction: ide.tpNF ?? '',
-    nature: ide.natOp ?? '',
+    purpose: purposeOf(ide),
     recipient: readParty(child(info, 'dest')),
     pickup: readParty(child(info, 'retirada')),
     delivery: readParty(child(info, 'entrega')),

@@ -1,9 +1,9 @@
-import { child, children } from '../../xml/tree.js';
+import { child, children } from '../xml/tree.js';
 import { readItem } from './invoice.js';
-import { allTexts, readParty, readRemarks, texts } from './nodes.js';
+import { allTexts, couponTime, readParty, readRemarks, texts } from './nodes.js';
 
 /** A CF-e SAT. Its XML holds the parts of the QR's text, and not the text itself. */
-export function readCoupon(info, _parent, key) {
+export function readCoupon(info, key) {
   const ide = texts(info, 'ide');
   const total = child(info, 'total');
   const extra = child(info, 'infAdic');
@@ -13,7 +13,7 @@ export function readCoupon(info, _parent, key) {
   return {
     number: ide.nCFe ?? '',
     device: ide.nserieSAT ?? '',
-    issuedAt: stamp.replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5:$6'),
+    issuedAt: couponTime(ide),
     recipient,
     delivery: readParty(child(info, 'entrega')),
     items: children(info, 'det').map(readItem),

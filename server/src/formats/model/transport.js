@@ -1,8 +1,9 @@
-import { child, children } from '../../xml/tree.js';
+import { child, children } from '../xml/tree.js';
 import {
   all,
   allTexts,
   allValues,
+  plainText,
   readBilling,
   readParty,
   readReformTaxes,
@@ -56,8 +57,8 @@ const readRelatedKeys = (info, normal) => ({
 function leaves(node, found = new Map()) {
   for (const each of node?.children ?? []) {
     if (each.children.length > 0) leaves(each, found);
-    else if (found.has(each.name)) found.get(each.name).push(each.text.trim());
-    else found.set(each.name, [each.text.trim()]);
+    else if (found.has(each.name)) found.get(each.name).push(plainText(each));
+    else found.set(each.name, [plainText(each)]);
   }
   return found;
 }
@@ -88,7 +89,7 @@ function readMode(normal) {
 }
 
 /** A CT-e, simplified CT-e or CT-e OS. */
-export function readTransport(info, parent) {
+export function readTransport(info) {
   const ide = texts(info, 'ide');
   // A simplified CT-e has no infCTeNorm, and keeps the same groups one level up.
   const normal = child(info, 'infCTeNorm') ?? info;
@@ -136,6 +137,6 @@ export function readTransport(info, parent) {
     globalizedNotes: texts(normal, 'infGlobalizado').xObs,
     remarks: readRemarks(extra, 'ObsCont'),
     fiscalRemarks: readRemarks(extra, 'ObsFisco'),
-    qr: texts(parent, 'infCTeSupl').qrCodCTe,
+    qr: texts(info.parent, 'infCTeSupl').qrCodCTe,
   };
 }
