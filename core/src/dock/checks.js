@@ -1,3 +1,5 @@
+import { documentTitle, markedName } from '../bundles/names.js';
+
 // A check is `{ ticks, remarks }`. Ticks are grouped by person, as `{ by, at, ranges }`, which keeps
 // a note of 990 items small. A remark is `{ id, item, kind, quantity, note, photos, by, at }`.
 // Items count from 1, as on the DANFE. Ticks and remarks are sets, so nobody overwrites a colleague.
@@ -99,3 +101,6 @@ export function quantityReceived(item, remarks) {
   const { kind, quantity } = counts.reduce((latest, each) => (each.at < latest.at ? latest : each));
   return item.quantity + (kind === 'over' ? quantity : -quantity);
 }
+
+export const goodsReportName = (document, authority) =>
+  markedName(`Conferencia ${documentTitle(document)}`, 'pdf', authority);

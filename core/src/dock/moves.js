@@ -31,3 +31,10 @@ export function rightfulBranch(document, branches) {
   if (recipientCnpj || source === 'feed') return undefined;
   return branches.find(({ company, copy }) => isAddressedTo(company, copy))?.company;
 }
+
+/** Where Move may send it: its own branch, or any when the authority says only that it is not ours. */
+export function branchesToOffer(document, branches) {
+  const rightful = rightfulBranch(document, branches);
+  if (rightful) return [rightful];
+  return document.notAParty && !document.recipientCnpj ? branches.map(each => each.company) : [];
+}

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '#core';
 import { companiesOf } from '../../accounts/companies/records.js';
 import { isPostgres } from '../../base/db/engine.js';
+import { unsignDockWork } from '../../documents/dock/records.js';
 import { changeDocument } from '../../documents/records/records.js';
 import { forgetCursors } from '../../authority/feed/subscription.js';
 import {
@@ -31,6 +32,7 @@ async function eraseUser(db, user) {
   // Timelines show who declared each event, so devices must fetch them again.
   for (const document of declared) await changeDocument(db, document);
 
+  await unsignDockWork(db, user.email);
   await blankInReplies(db, user.email);
   await blankInReplies(db, user.id);
   await db

@@ -38,10 +38,10 @@ export async function lockWithSuccessor({ db, user }, row) {
   return [document, successor && opened(successor)];
 }
 
-/** Who and when. After a restore, a device sends its colleagues' work `unsigned`. */
-const signature = ({ clock, user }, document, { unsigned, ...times }) => ({
+/** Who and when. After a restore a device also sends its colleagues' work, but cannot sign for them. */
+const signature = ({ clock, user }, document, { by = user.email, ...times }) => ({
   ...trueTime(times, clock.now(), document),
-  by: unsigned ? null : user.email,
+  by: by === user.email ? by : null,
 });
 
 export async function recordArrival(call, row, { deliveryId, ...said }) {

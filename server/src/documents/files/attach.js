@@ -8,7 +8,7 @@ import { addToTimeline, timelineFacts } from './timeline.js';
 
 export { refreshContent };
 
-async function linkFile(db, document, link) {
+export async function linkFile(db, document, link) {
   const position = db
     .selectFrom('documentFiles')
     .select(eb => eb.fn.countAll().as('count'))

@@ -24,6 +24,7 @@ function presentRow(row, events, now) {
     addressedElsewhere: Boolean(row.addressedElsewhere),
     flags: flagsOf(row, now),
     details: JSON.parse(row.details),
+    dock: JSON.parse(row.dock),
     instalments: JSON.parse(row.instalments) ?? [],
     hasXml: Boolean(row.xmlFileId),
     xmlVersion: xmlVersionOf(row),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { removeCertificates } from '../../authority/certificates/store.js';
+import { dropTrialChecks } from '../../documents/dock/trial.js';
 import { changeDocument } from '../../documents/records/records.js';
 import { rereadDocument } from '../../documents/files/reread.js';
 import { installationOf } from '../../base/installation.js';
@@ -59,6 +60,7 @@ async function dropTrialRows(db) {
 }
 
 async function carryOver(db) {
+  await dropTrialChecks(db);
   await dropTrialRows(db);
   const documents = await db.selectFrom('documents').selectAll().execute();
   for (const document of documents) {

@@ -3,6 +3,7 @@ import { createAuthorityTables } from './firstRelease/authority.js';
 import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
 import { addAccountStates } from './secondRelease/accounts.js';
+import { addDock } from './secondRelease/dock.js';
 import { addRoomProbes } from './secondRelease/host.js';
 import { addListing } from './secondRelease/listing.js';
 import { addRecords } from './secondRelease/records.js';
@@ -27,6 +28,7 @@ export const migrations = {
       await addListing(db);
       await addAccountStates(db);
       await addSharing(db);
+      await addDock(db);
     },
   },
 };
