@@ -99,11 +99,3 @@ export const checkEvent = (document, event, now = Date.now()) =>
 /** The same for the API, which leaves to the authority what is only likely to be refused. */
 export const checkEventRequest = (document, event) =>
   checked(obstacleTo(document, event.code), event);
-
-/** Whether the authority or the XML says that the document is somebody else's. */
-export function isAddressedElsewhere({ model, recipientCnpj, notAParty, details }, { cnpj }) {
-  if (!recipientCnpj) return Boolean(notAParty);
-  // A CT-e rightly reaches the company whose goods it carries, whoever pays the freight.
-  const isFreightParty = model === '57' && details?.parties.some(party => party.taxId === cnpj);
-  return recipientCnpj !== cnpj && !isFreightParty;
-}

@@ -9,8 +9,8 @@ addStrings('detail', {
   view: ['View PDF', 'Ver PDF'],
   print: ['Print', 'Imprimir'],
   download: ['Download', 'Baixar'],
-  sharePdf: ['Share PDF', 'Enviar PDF'],
-  shareXml: ['Share XML', 'Enviar XML'],
+  sharePdf: ['Share PDF', 'Compartilhar PDF'],
+  shareXml: ['Share XML', 'Compartilhar XML'],
   details: ['Details', 'Detalhes'],
   partiesTitle: ['Parties', 'Participantes'],
   valuesTitle: ['Values', 'Valores'],
@@ -21,22 +21,100 @@ addStrings('detail', {
   nature: ['Operation', 'Natureza'],
   items: ['Items', 'Itens'],
   protocol: ['Protocol', 'Protocolo'],
+  ownProtocol: ['Protocol in the file', 'Protocolo no arquivo'],
   authorizedAt: ['Authorized on', 'Autorização'],
   consultedAt: ['Last consulted', 'Última consulta'],
   total: ['Total', 'Total'],
-  warnings: {
+  standing: {
+    cancelled: [
+      'The issuer cancelled it. Do not take the goods or book it.',
+      'O emitente cancelou o documento. Não receba a mercadoria nem o escriture.',
+    ],
+    denied: [
+      'The authority denied its use, so it covers no operation. Do not take the goods.',
+      'A Sefaz denegou o uso, e o documento não acoberta a operação. Não receba a mercadoria.',
+    ],
+    afterArrival: [
+      'The goods arrived, and this document does not cover them any more. Ask the issuer for a valid one.',
+      'A mercadoria chegou, e este documento não a acoberta mais. Peça um documento válido ao emitente.',
+    ],
+    afterConfirmation: [
+      'The operation was confirmed, and this document does not cover it any more. Ask the issuer for a valid one.',
+      'A operação foi confirmada, e este documento não a acoberta mais. Peça um documento válido ao emitente.',
+    ],
+    cancelledByFile: [
+      'An imported file holds its cancellation, which the authority has not confirmed.',
+      'Um arquivo importado traz o cancelamento, que a Sefaz ainda não confirmou.',
+    ],
+    couponCancelled: [
+      'An imported file holds its cancellation. The authority cannot be asked about a CF-e.',
+      'Um arquivo importado traz o cancelamento. A Sefaz não oferece consulta de CF-e.',
+    ],
+    cancelledOn: ['Cancelled on {{time}}.', 'Cancelamento em {{time}}.'],
+    reason: ['Reason: “{{reason}}”.', 'Justificativa: “{{reason}}”.'],
+    stillAuthorized: [
+      'On {{time}} the authority still gave it as authorized.',
+      'Em {{time}} a Sefaz ainda informava o uso autorizado.',
+    ],
+    differs: [
+      'The imported XML is not what the authority authorized. Do not rely on its values, and ask the issuer for the original.',
+      'O XML importado não é o que a Sefaz autorizou. Não confie nos valores dele e peça o original ao emitente.',
+    ],
     elsewhere: [
       'This document is not addressed to your company’s CNPJ.',
       'Este documento não é destinado ao CNPJ da sua empresa.',
     ],
-    mismatch: [
-      'The imported XML differs from the one that the authority authorized, so it is not printed as authorized. Ask the issuer for the original.',
-      'O XML importado difere do que a Sefaz autorizou e, por isso, não é impresso como autorizado. Peça o original ao emitente.',
+    addressee: ['It names {{name}}.', 'Nele consta {{name}}.'],
+    deadline: [
+      'Confirm or dispute the operation by {{day}}.',
+      'Confirme ou conteste a operação até {{day}}.',
+    ],
+    corrected: ['Correction letter of {{time}}:', 'Registrada em {{time}}:'],
+    notAPurchase: [
+      'It is not a purchase, so sums leave it out.',
+      'Não é uma compra e, por isso, fica fora das somas.',
+    ],
+    deniedByFile: [
+      'The protocol in the imported XML says that its use was denied.',
+      'O protocolo do XML importado informa uso denegado.',
     ],
     replaced: [
       'An imported XML differs from the one that the authority authorized. The PDF uses the authorized one.',
       'Um XML importado difere do que a Sefaz autorizou. O PDF usa o autorizado.',
     ],
+    protocolDiffers: [
+      'An imported XML has the authorized content, but not the authority’s protocol. The PDF prints the authority’s.',
+      'Um XML importado tem o conteúdo autorizado, mas não o protocolo da Sefaz. O PDF traz o da Sefaz.',
+    ],
+  },
+  settle: {
+    consult: ['Ask the authority', 'Confirmar na Sefaz'],
+    original: ['Import the original XML', 'Importar o XML original'],
+    remove: ['Remove from this company', 'Excluir desta empresa'],
+    manifest: ['Manifest now', 'Manifestar agora'],
+    letter: ['See it with the form', 'Ver junto do documento'],
+  },
+  deleted: {
+    notice: [
+      'Deleted on {{time}}. It is in no list or sum, and its files and events are kept.',
+      'Excluído em {{time}}. Está fora das listas e das somas, e seus arquivos e eventos continuam guardados.',
+    ],
+    restore: ['Restore', 'Restaurar'],
+  },
+  imported: {
+    open: ['Imported files ({{total}})', 'Arquivos importados ({{total}})'],
+    title: ['Imported files', 'Arquivos importados'],
+    hint: [
+      'As they came, with none of the marks that the document’s own PDF carries.',
+      'Como foram recebidos, sem os avisos que o PDF do documento traz.',
+    ],
+    download: ['Download {{name}}', 'Baixar {{name}}'],
+    share: ['Share {{name}}', 'Compartilhar {{name}}'],
+    kinds: {
+      xml: ['The document’s XML', 'XML do documento'],
+      event: ['An event’s XML', 'XML de evento'],
+      pdf: ['PDF', 'PDF'],
+    },
   },
   files: {
     title: ['PDF and XML', 'PDF e XML'],
@@ -67,7 +145,7 @@ addStrings('detail', {
       'Ele será baixado assim que a Sefaz o liberar.',
     ],
     aware: ['Register “Aware of operation”', 'Registrar “Ciência da Operação”'],
-    receive: ['Turn on automatic receiving', 'Ativar o recebimento automático'],
+    receive: ['Turn on automatic receiving', 'Ativar a busca automática na Sefaz'],
     importXml: ['Import the XML', 'Importar o XML'],
     extract: ['extract', 'extrato'],
   },

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { notify } from '../../components';
 import { deleteDocuments, setBookmarked, undoDelete } from '../../sync/actions';
 
-/** Bookmarking and deleting. Each resolves to whether it was saved, and tells the user if not. */
+/** Bookmarking, deleting and restoring. Each resolves to whether it was saved, and tells the user if not. */
 export function useMarks() {
   const dispatch = useDispatch();
   const { t } = useTranslation();
@@ -18,15 +18,20 @@ export function useMarks() {
         return false;
       }
     }
+    const restore = keys => saved(undoDelete(keys));
     async function remove(keys, message = t('documents.deleted')) {
       const done = await saved(deleteDocuments(keys));
       if (done)
         notify.success(message, {
           label: t('common.undo'),
-          onPress: () => saved(undoDelete(keys)),
+          onPress: () => restore(keys),
         });
       return done;
     }
-    return { bookmark: (keys, bookmarked) => saved(setBookmarked(keys, bookmarked)), remove };
+    return {
+      bookmark: (keys, bookmarked) => saved(setBookmarked(keys, bookmarked)),
+      remove,
+      restore,
+    };
   }, [dispatch, t]);
 }

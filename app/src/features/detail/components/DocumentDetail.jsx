@@ -1,17 +1,19 @@
-import { isAddressedElsewhere, offeredEvents } from '@taxdocs/core';
+import { offeredEvents, whyNoPdf } from '@taxdocs/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ActionTiles, Button, ButtonRow, Column, Notice, Text } from '../../../components';
+import { ActionTiles, Button, ButtonRow, Column, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { selectCompany } from '../../../store/slices/session';
 import { AuthorityNotice, EventSheet, Timeline, useConsult } from '../../events';
 import { usePdfActions } from '../../sharing';
+import { useSettlingActions } from '../useSettlingActions';
 import { DocumentFacts } from './DocumentFacts';
 import { DocumentFiles } from './DocumentFiles';
 import { DocumentHero } from './DocumentHero';
+import { StandingNotices } from './StandingNotices';
 
-export function DocumentDetail({ document, children }) {
+export function DocumentDetail({ document, onDelete, children }) {
   const { t } = useTranslation();
   const company = useSelector(selectCompany);
   const pdf = usePdfActions(document);
@@ -19,16 +21,17 @@ export function DocumentDetail({ document, children }) {
   const [declaring, setDeclaring] = useState(false);
   const declare = () => setDeclaring(true);
   const disabled = !pdf.available;
-
-  const warnings = [
-    isAddressedElsewhere(document, company) && 'elsewhere',
-    document.details?.importedCopyDiffers &&
-      (document.xmlCheck === 'mismatch' ? 'mismatch' : 'replaced'),
-  ].filter(Boolean);
+  const settling = useSettlingActions(document, {
+    consult,
+    declare,
+    view: pdf.view,
+    remove: onDelete,
+  });
 
   return (
     <Column>
       {children}
+      <StandingNotices document={document} actions={settling} />
       <DocumentHero document={document}>
         <ActionTiles
           actions={[
@@ -50,18 +53,9 @@ export function DocumentDetail({ document, children }) {
             { icon: 'refresh', label: t('documents.consult'), onPress: consult, busy: consulting },
           ]}
         />
-        {disabled && <Text variant="caption">{describeError({ code: 'pdf_unavailable' })}</Text>}
+        {disabled && <Text variant="caption">{describeError({ code: whyNoPdf(document) })}</Text>}
       </DocumentHero>
       <AuthorityNotice document={document} />
-      {warnings.map(warning => (
-        <Notice
-          key={warning}
-          tone={warning === 'mismatch' ? 'bad' : 'waiting'}
-          icon="exclamation-triangle"
-        >
-          {t(`detail.warnings.${warning}`)}
-        </Notice>
-      ))}
       <ButtonRow>
         <Button
           icon="share-alt"

@@ -40,6 +40,7 @@ export function DocumentFacts({ document }) {
             [label('issued'), issuedOn(document)],
             [label('nature'), details?.nature],
             [label('protocol'), document.protocol],
+            [label('ownProtocol'), document.protocol ? null : document.ownProtocol],
             [label('authorizedAt'), authorizedAt && formatMoment(authorizedAt)],
             [label('consultedAt'), lastConsultedAt && formatMoment(lastConsultedAt)],
           ]}

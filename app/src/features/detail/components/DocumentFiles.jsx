@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { EVENT_CODES, offeredEvents } from '@taxdocs/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '../../../components';
 import { usePickFile } from '../../capture';
+import { ImportedFilesSheet } from './ImportedFilesSheet';
 
 const FORM_NAMES = { 55: 'DANFE', 65: 'DANFE NFC-e', 57: 'DACTE', 67: 'DACTE OS' };
 
@@ -23,6 +25,7 @@ export function DocumentFiles({ document, company, onManifest, onShareXml }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pickFile = usePickFile();
+  const [listing, setListing] = useState(false);
   const text = (name, values) => t(`detail.files.${name}`, values);
   const { hasXml, pdfKind, xmlCheck } = document;
   const way = hasXml ? null : wayToXml(document, company);
@@ -60,6 +63,15 @@ export function DocumentFiles({ document, company, onManifest, onShareXml }) {
           onPress={() => onShareXml()}
         />
       )}
+      {document.importedFiles > 0 && (
+        <Button
+          kind="link"
+          icon="paperclip"
+          label={t('detail.imported.open', { total: document.importedFiles })}
+          onPress={() => setListing(true)}
+        />
+      )}
+      {listing && <ImportedFilesSheet document={document} onClose={() => setListing(false)} />}
     </Card>
   );
 }

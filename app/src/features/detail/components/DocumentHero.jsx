@@ -22,7 +22,9 @@ export function DocumentHero({ document, children }) {
           variant="section"
           style={styles.name}
         >{`${nameOfKey(accessKey)} · ${seriesName} ${series}`}</Text>
-        <StandingChips document={document} />
+        <View style={styles.chips}>
+          <StandingChips document={document} all />
+        </View>
       </View>
       <View>
         <Text variant="title" selectable>
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 6,
   },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
   name: { flexShrink: 1, textTransform: 'none' },
   key: { flexDirection: 'row', alignItems: 'center' },
   copy: { marginRight: -12, marginVertical: -6 },

@@ -1,36 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Column, EmptyState, IconButton, ListSkeleton, Screen } from '../../../components';
-import { selectDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
+import { selectAnyDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
 import { ConnectionBanner } from '../../outbox';
-import { useMarks } from '../useMarks';
+import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { BookmarkStar } from './BookmarkStar';
+import { DeletedDocument } from './DeletedDocument';
 import { DocumentDetail } from './DocumentDetail';
 
 /** One document under its header, as a screen (`back`) or beside the list. */
 export function DocumentPane({ accessKey, back, onDeleted }) {
   const { t } = useTranslation();
-  const { remove } = useMarks();
+  const { leaving, remove } = useDeleteAndLeave(accessKey, onDeleted);
   const loaded = useSelector(selectDocumentsLoaded);
-  const document = useSelector(state => selectDocument(state, accessKey));
+  const document = useSelector(state => selectAnyDocument(state, accessKey));
 
-  const actions = document && (
+  const isDeleted = Boolean(document?.deletedAt) && !leaving;
+  const Detail = isDeleted ? DeletedDocument : DocumentDetail;
+
+  const actions = document && !isDeleted && (
     <>
       <BookmarkStar document={document} />
-      <IconButton
-        icon="trash-o"
-        size={20}
-        label={t('documents.delete')}
-        onPress={async () => (await remove([accessKey])) && onDeleted()}
-      />
+      <IconButton icon="trash-o" size={20} label={t('documents.delete')} onPress={remove} />
     </>
   );
   return (
     <Screen title={t('detail.title')} back={back} actions={actions} scroll={false}>
       {document ? (
-        <DocumentDetail key={accessKey} document={document}>
+        <Detail key={accessKey} document={document} onDelete={remove}>
           {back && <ConnectionBanner />}
-        </DocumentDetail>
+        </Detail>
       ) : (
         <Column>
           {loaded ? (
