@@ -3,7 +3,7 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   fileBytes: 25 * MB,
   pdfPages: 200,
-  imagePixels: 50_000_000,
+  imagePixels: 64_000_000,
   xmlBytes: 10 * MB,
   xmlDepth: 64,
   xmlElements: 600_000,

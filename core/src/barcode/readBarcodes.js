@@ -76,11 +76,29 @@ function* readBands(sliceAt, softened, progress) {
   return [...agreed];
 }
 
+function* readSlices(sliceAt, patch, progress) {
+  const texts = yield* readBands(sliceAt, false, progress);
+  return texts.length || !patch.crisp ? texts : yield* readBands(sliceAt, true, progress);
+}
+
+/** Bars are half ink, so it is the margins round them that tip a slice towards light or dark. */
+function isOnDark(shades) {
+  const middle = shades.subarray(shades.length / 3, (2 * shades.length) / 3);
+  const meanOf = values => values.reduce((sum, value) => sum + value) / values.length;
+  return meanOf(shades) < 0.95 * meanOf(middle);
+}
+
+function inverted(shades) {
+  const lightest = shades.reduce((most, shade) => Math.max(most, shade));
+  return shades.map(shade => 1.15 * lightest - shade);
+}
+
 function* readPatch(picture, patch, progress) {
   const sliceAt = straighten(picture, patch);
   if (!sliceAt) return [];
-  const texts = yield* readBands(sliceAt, false, progress);
-  return texts.length || !patch.crisp ? texts : yield* readBands(sliceAt, true, progress);
+  const texts = yield* readSlices(sliceAt, patch, progress);
+  if (texts.length || !isOnDark(sliceAt(3))) return texts;
+  return yield* readSlices(slice => inverted(sliceAt(slice)), patch, progress);
 }
 
 /** Adds what it reads to `texts`, and yields the share done wherever it can be paused. */

@@ -5,6 +5,7 @@ export const fileErrors = {
     'Nenhuma chave de acesso encontrada neste arquivo',
   ],
   file_not_held: [404, 'This document has no such file', 'Este documento não tem esse arquivo'],
+  page_no_key: [422, 'No access key could be read', 'Não foi possível ler a chave de acesso'],
   file_missing: [422, 'Send a file in the field "file"', 'Envie um arquivo no campo "file"'],
   file_unreadable: [
     422,
@@ -25,16 +26,21 @@ export const fileErrors = {
     'This image is damaged or in a format that cannot be read',
     'Esta imagem está danificada ou em um formato ilegível',
   ],
+  image_heic: [
+    422,
+    'This is a HEIC photo, which cannot be read here. Import it in the phone app, or save it as JPEG',
+    'Esta foto é HEIC e não pode ser lida aqui. Importe-a pelo aplicativo do celular ou salve-a como JPEG',
+  ],
   image_too_large: [
     422,
-    'The image is larger than 50 megapixels',
-    'A imagem tem mais de 50 megapixels',
+    'The image is larger than 64 megapixels',
+    'A imagem tem mais de 64 megapixels',
   ],
   image_too_long: [422, 'The image has more than 200 pages', 'A imagem tem mais de 200 páginas'],
   reading_timeout: [
     422,
-    'This file takes too long to read. Split it into smaller ones',
-    'Este arquivo demora demais para ser lido. Divida-o em partes menores',
+    'A page of this file takes too long to read. Scan it again, or print it to a new PDF',
+    'Uma página deste arquivo demora demais para ser lida. Digitalize-o de novo ou imprima-o em um novo PDF',
   ],
   reading_too_heavy: [
     422,

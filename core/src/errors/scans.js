@@ -16,6 +16,16 @@ export const scanErrors = {
     'This is half of a CF-e key. Scan the other barcode too, or the QR code',
     'Esta é metade da chave de um CF-e. Leia também o outro código de barras, ou o QR code',
   ],
+  unconfirmed_halves: [
+    422,
+    'These two barcodes may be of different coupons. Compare the key with the printed one',
+    'Estes dois códigos de barras podem ser de cupons diferentes. Compare a chave com a impressa',
+  ],
+  rounded_key: [
+    422,
+    'A spreadsheet rounded this key into a number. Format its column as text, and copy the keys in again',
+    'Uma planilha arredondou esta chave como número. Formate a coluna como texto e copie as chaves de novo',
+  ],
   several_keys: [
     422,
     'This text holds several access keys. Use one at a time',

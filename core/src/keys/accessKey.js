@@ -41,6 +41,13 @@ function cautionsOf({ uf, issueMonth, issuerCnpj }) {
   ].filter(Boolean);
 }
 
+/** How many of the state, month, issuer and model of 44 characters make no sense. */
+export function doubtsAbout(characters) {
+  const fields = keyFields(characters);
+  const isModel = MODEL_NAMES[fields.model] ?? OTHER_MODEL_NAMES[fields.model];
+  return cautionsOf(fields).length + (isModel ? 0 : 1);
+}
+
 /** Checks a bare key: length, characters, check digit and model, in that order. */
 export function checkKey(key) {
   if (key.length !== KEY_LENGTH) return { ok: false, code: 'invalid_length' };

@@ -18,6 +18,7 @@ const isServiceInvoice = text => /^\d{9}[A-Z0-9]{12}\d{29}$|^HTTPS?:.*NFSE/.test
 /** Names the codes that people scan by mistake, from text in upper case with no separators. */
 export function lookalikeOf(text) {
   if (text.startsWith('000201') && text.includes('BRGOVBCBPIX')) return { lookalike: 'pix_code' };
+  if (/^\W*\d,?\d{0,16}E\+43\W*$/.test(text)) return { lookalike: 'rounded_key' };
   if (isBankSlip(text)) return { lookalike: 'bank_slip' };
   if (isContingencyBarcode(text)) return { lookalike: 'contingency_barcode' };
   if (isServiceInvoice(text)) return { lookalike: 'unsupported_model', name: 'NFS-e' };

@@ -18,7 +18,7 @@ function fieldsOf(text, { key, model, issueMonth }) {
   return { date: issuedAt.includes('-') ? issuedAt : fromHex(issuedAt), total: parameter('VNF') };
 }
 
-function dayWithin(month, date = '') {
+export function dayWithin(month, date = '') {
   const day = date.slice(0, 10);
   if (!/^\d{4}-\d{2}-\d{2}$/.test(day) || !day.startsWith(month)) return null;
   const [year, monthNumber, dayNumber] = day.split('-').map(Number);

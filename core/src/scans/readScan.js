@@ -1,4 +1,4 @@
-import { KEY_LENGTH, checkKey } from '../keys/accessKey.js';
+import { KEY_LENGTH, checkKey, doubtsAbout } from '../keys/accessKey.js';
 import { isBankSlip, lookalikeOf } from './lookalikes.js';
 import { qrDetails } from './qrDetails.js';
 
@@ -20,6 +20,16 @@ const tidy = text =>
     .replace(/^\][CQ]\d/, '')
     .toUpperCase();
 
+const isGroup = word => /^\d[\dA-Z]{3}$/.test(word ?? '');
+
+/** Eleven groups of four and no twelfth are meant as a key, whichever digit is wrong. */
+const isAllInFours = (words, first, next, scan) =>
+  !scan.ok &&
+  next - first === 11 &&
+  !isGroup(words[first - 1]) &&
+  !isGroup(words[next]) &&
+  words.slice(first, next).every(word => word.length === 4);
+
 /** Every run of 44 characters that starts and ends where a word does, with its verdict. */
 function candidatesIn(text) {
   const found = [];
@@ -33,7 +43,9 @@ function candidatesIn(text) {
       const scan = checkKey(joined);
       if (scan.code === 'invalid_length' || scan.code === 'invalid_characters') return;
       // Groups can line up by chance in a longer number, so they must also hold a real issuer.
-      if (next === first + 1 || scan.cautions?.length === 0) found.push(scan);
+      const isPlausible = scan.cautions ? scan.cautions.length === 0 : doubtsAbout(joined) === 0;
+      if (next === first + 1 || isPlausible || isAllInFours(words, first, next, scan))
+        found.push({ ...scan, ...(!scan.ok && { characters: joined }) });
     });
   }
   return found;
@@ -62,7 +74,11 @@ export function readScan(input) {
   const text = tidy(input);
   const compact = text.replace(SEPARATORS, '');
   const scan = verdictOn(text, compact);
-  if (!scan.ok) return { ...scan, ...lookalikeOf(compact) };
+  if (!scan.ok) {
+    // One mistyped key in some 100 passes as a bank slip, but most of it still makes sense as a key.
+    const isTypo = compact.length === KEY_LENGTH && doubtsAbout(compact) <= 1;
+    return isTypo ? scan : { ...scan, ...lookalikeOf(compact) };
+  }
   // One bank slip in some 200 passes as a key, but then its state, month and issuer make no sense.
   if (scan.cautions.length > 1 && isBankSlip(scan.key)) {
     return refuse('no_key', { lookalike: 'bank_slip' });

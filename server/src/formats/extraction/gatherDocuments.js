@@ -1,9 +1,10 @@
 // Turns what was read on each page into documents, and gives each its pages.
-import { Refusal } from '#core';
+import { accountForRest } from './otherPages.js';
 
 const isFormPage = page => page.role === 'form' || page.role === 'scan';
 
-const isKeyless = page => page.verdict.code === 'no_key' && page.role !== 'foreign';
+const isKeyless = page =>
+  page.verdict.code === 'no_key' && page.role !== 'foreign' && !page.suggestions?.length;
 
 /** A till receipt has its title on the first page and its key on the last. */
 function pagesLeadingTo(pages, index) {
@@ -32,7 +33,7 @@ function placesOfKeys(pages) {
       const inForm = isFormPage(page) || leading.length > 0;
       const indexes = inForm ? [...leading, index, ...pagesFollowing(pages, index)] : [index];
       const place = {
-        scan,
+        scan: { ...page.facts, ...scan },
         indexes,
         inForm,
         inPassing: !inForm && page.role === 'unknown' && !page.texts.length,
@@ -46,26 +47,38 @@ function placesOfKeys(pages) {
 function describeDocument(places) {
   const ownForm = places.some(place => place.inForm);
   const indexes = places.filter(place => place.inForm === ownForm).flatMap(place => place.indexes);
-  const { key, issueDate, totalCents } = Object.assign({}, ...places.map(place => place.scan));
+  const { key, issuerName, issueDate, totalCents } = Object.assign(
+    {},
+    ...places.map(place => place.scan),
+  );
   const pages = [...new Set(indexes)].sort((a, b) => a - b);
-  return { accessKey: key, pages, ownForm, issueDate, totalCents };
+  return { accessKey: key, pages, ownForm, issuerName, issueDate, totalCents };
 }
 
-function refusalOf(pages) {
-  const refusals = pages.map(page => page.verdict).filter(verdict => !verdict.ok);
-  const named = code => refusals.find(refusal => refusal.code === code && !refusal.lookalike);
-  const { code, name } = named('unsupported_model') ??
-    named('invalid_check_digit') ?? { code: 'no_key' };
-  return new Refusal(code, name && { name });
+/** A page whose printed digits spell a key that another page's code gave is that document's. */
+function withKnownDigits(pages) {
+  const scans = pages.flatMap(page => page.verdict.scans ?? []);
+  return pages.map(page => {
+    const known = page.suggestions?.map(({ characters }) =>
+      scans.find(scan => scan.key === characters),
+    );
+    if (!known?.length || !known.every(Boolean)) return page;
+    return { ...page, suggestions: [], verdict: { ok: true, scans: known } };
+  });
 }
 
-/** `pages` each have a `role` and the `verdict` of pickKeys. Throws the Refusal that says most. */
-export function gatherDocuments(pages) {
+/**
+ * Accounts for every page, counted from zero; each has a `role` and the `verdict` of pickKeys.
+ * `documents` are `{ accessKey, pages, ownForm, issuerName, issueDate, totalCents }` in page order,
+ * where `ownForm` says that the pages are the printed form. `unread` and `skipped` hold the rest.
+ */
+export function gatherDocuments(read) {
+  const pages = withKnownDigits(read);
   // Beside a real form, a key in a covering note or a packing list is merely cited.
   const hasForm = pages.some(page => isFormPage(page) && !isKeyless(page));
   const documents = placesOfKeys(pages)
     .filter(places => !hasForm || !places.every(place => place.inPassing))
-    .map(describeDocument);
-  if (!documents.length) throw refusalOf(pages);
-  return documents.sort((a, b) => a.pages[0] - b.pages[0]);
+    .map(describeDocument)
+    .sort((a, b) => a.pages[0] - b.pages[0]);
+  return { documents, ...accountForRest(pages, documents) };
 }

@@ -57,6 +57,12 @@ describe('the keys of an image', () => {
     ]);
   });
 
+  test('light codes on a dark ground are read', async () => {
+    expect(await keysIn((await photo(KEY)).negate().png().toBuffer())).toEqual([KEY]);
+    const qr = sharp(await codeImage('qrcode', RECEIPT_QR)).removeAlpha();
+    expect(await keysIn(qr.negate().png().toBuffer())).toEqual([RECEIPT]);
+  });
+
   test('a dim, blurred QR code is read', async () => {
     const qr = sharp(await codeImage('qrcode', RECEIPT_QR, { scale: 2 }));
     expect(await keysIn(qr.blur(2.2).linear(0.2, 30).png().toBuffer())).toEqual([RECEIPT]);
@@ -95,8 +101,13 @@ describe('an image that cannot be read', () => {
     expect(await codeFor(jpeg.subarray(0, 3000))).toBe('image_broken');
   });
 
-  test('one past 50 megapixels is refused', async () => {
-    expect(await codeFor(blank(8000, 6300).png({ compressionLevel: 1 }).toBuffer())).toBe(
+  test('a HEIC photo is refused by name', async () => {
+    const header = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
+    expect(await codeFor(header)).toBe('image_heic');
+  });
+
+  test('one past 64 megapixels is refused', async () => {
+    expect(await codeFor(blank(8000, 8100).png({ compressionLevel: 1 }).toBuffer())).toBe(
       'image_too_large',
     );
   });

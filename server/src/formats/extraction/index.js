@@ -1,60 +1,100 @@
+import { subtle } from 'node:crypto';
 import { Refusal } from '#core';
 import { kindOfFile } from './fileKind.js';
+import { gatherDocuments } from './gatherDocuments.js';
+import { createLane } from './lane.js';
+import { isUnread } from './looking.js';
 
-/** A worker with a large picture holds about 130 MB; a second would take the server past 400 MB. */
-const WORKERS = 1;
-const IDLE_MS = 20_000;
+/** One turn is a few pages at most, so only a page that never ends takes this long. */
+const TURN_MS = 30_000;
 
-/** Both count from the call, so that an answer comes before the app gives up at 15 s. */
-const WAIT_MS = 6000;
-const TOTAL_MS = 13_000;
-
-async function startPool() {
-  // sharp's native library must be held by the main thread, or the last worker to end unloads it.
-  const [{ Piscina }] = await Promise.all([import('piscina'), import('sharp')]);
-  return new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: WORKERS,
-    idleTimeout: IDLE_MS,
-    resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 8 },
-    // A worker blocked between tasks could not collect the pictures that it has finished with.
-    atomics: 'disabled',
-  });
+function shared(bytes) {
+  const copy = new Uint8Array(new SharedArrayBuffer(bytes.length));
+  copy.set(bytes);
+  return copy;
 }
 
-/** Reads PDFs and images in a worker thread, which starts with the first file and ends when idle. */
-export function createReader({ waitMs = WAIT_MS, totalMs = TOTAL_MS } = {}) {
-  let pool;
+/**
+ * Reads PDFs and images a few pages at a time, in turns between their owners. Printed digits are
+ * slow, so they have a thread and a queue of their own, and no barcode waits behind them.
+ */
+export function createReader({ turnMs = TURN_MS } = {}) {
+  const codes = createLane(new URL('./readPages.js', import.meta.url), turnMs);
+  const digits = createLane(new URL('./readDigits.js', import.meta.url), turnMs);
+  const readings = new Map();
 
-  /**
-   * The file's own keys in page order, as `{ accessKey, pages, ownForm, issueDate, totalCents }`,
-   * or a Refusal. `pages` count from zero; `ownForm` says that they are the document's printed form.
-   */
-  async function extractKeys(bytes) {
-    const kind = kindOfFile(bytes);
-    if (!kind) throw new Refusal('unsupported_file');
-    const workers = await (pool ??= startPool());
-
-    const begun = new Int32Array(new SharedArrayBuffer(4));
-    const stop = new AbortController();
-    const timers = [
-      setTimeout(() => Atomics.load(begun, 0) || stop.abort('reader_busy'), waitMs),
-      setTimeout(() => stop.abort('reading_timeout'), totalMs),
-    ];
-    // Second looks at a page are given up in good time, so that they never cost the whole answer.
-    const task = { kind, bytes, begun, hurryAt: Date.now() + totalMs / 2 };
-    const answer = await workers
-      .run(task, { signal: stop.signal })
-      .catch(error => {
-        if (stop.signal.aborted) return { code: stop.signal.reason };
-        if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') return { code: 'reading_too_heavy' };
-        throw error;
-      })
-      .finally(() => timers.forEach(clearTimeout));
-    if (answer.code) throw new Refusal(answer.code, answer.details);
-    return answer.documents;
+  /** Looks harder for the codes of a page, and reads its digits meanwhile in case that fails. */
+  async function readAgain(file, owner, index, { image, ...first }) {
+    const wanted = new AbortController();
+    const suggesting = image && digits.run(owner, image, wanted.signal).catch(error => ({ error }));
+    const page = await codes.run(owner, { ...file, again: { index, page: first } });
+    if (!suggesting || !isUnread(page)) {
+      wanted.abort();
+      return page;
+    }
+    const { suggestions, error } = await suggesting;
+    // The page is refused anyway, so digits that take too long or too much refuse nothing more.
+    if (error && !(error instanceof Refusal)) throw error;
+    return { ...page, suggestions };
   }
 
-  return { extractKeys, close: async () => (await pool)?.destroy() };
+  async function readPages(file, owner, progress) {
+    const pages = [];
+    do {
+      const turn = await codes.run(owner, { ...file, from: pages.length });
+      progress.pageCount = turn.pageCount;
+      for (const page of turn.pages) {
+        pages.push(page.isDoubtful ? await readAgain(file, owner, pages.length, page) : page);
+        progress.pagesRead = pages.length;
+      }
+    } while (pages.length < progress.pageCount);
+    return gatherDocuments(pages);
+  }
+
+  /**
+   * Accounts for every page of a file, as gatherDocuments does. It throws a Refusal only for a file
+   * that cannot be opened. A file that is sent again while it is being read is not read twice.
+   */
+  async function read(bytes, { owner, name } = {}) {
+    const kind = kindOfFile(bytes);
+    if (!kind) throw new Refusal('unsupported_file');
+    const id = `${owner} ${Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex')}`;
+    if (!readings.has(id)) {
+      const progress = { file: name, pagesRead: 0, pageCount: null };
+      const done = readPages({ kind, bytes: shared(bytes) }, owner, progress).finally(() =>
+        readings.delete(id),
+      );
+      readings.set(id, { owner, progress, done });
+    }
+    return readings.get(id).done;
+  }
+
+  return {
+    read,
+
+    /** The documents of a file; or, if it has none, the Refusal that says most. */
+    async extractKeys(bytes, options) {
+      const { documents, unread } = await read(bytes, options);
+      if (!documents.length) throw refusalOf(unread);
+      return documents;
+    },
+
+    /** `{ file, pagesRead, pageCount }` for each file of an owner that this server is reading. */
+    progressOf: owner =>
+      [...readings.values()].filter(each => each.owner === owner).map(each => each.progress),
+
+    close: () => Promise.all([codes.close(), digits.close()]),
+  };
+}
+
+function refusalOf(unread) {
+  const named = code => unread.find(page => page.code === code && !page.details.lookalike);
+  const { code, details } = named('unsupported_model') ??
+    named('invalid_check_digit') ?? { code: 'no_key' };
+  const suggested = unread.flatMap(page => page.suggestions ?? []).filter(each => each.confirmable);
+  const suggestedKeys = [...new Set(suggested.map(each => each.characters))];
+  return new Refusal(code, {
+    ...(details?.name && { name: details.name }),
+    ...(suggestedKeys.length && { suggestedKeys }),
+  });
 }

@@ -1,16 +1,32 @@
 import { pickKeys } from '#core';
-import { gatherDocuments } from './gatherDocuments.js';
+import { isUnread, loadPictureTools } from './looking.js';
 
-export async function readImage(bytes, hasTime) {
-  // Loaded on demand, so that a worker that meets only text PDFs stays small.
-  const { countImagePages, decodeImage } = await import('./pictures.js');
-  const { scanHarder, scanPicture } = await import('./scanPicture.js');
-  const pages = [];
-  for (let page = 0, count = await countImagePages(bytes); page < count; page++) {
-    const picture = await decodeImage(bytes, page);
+/** Lends `use` an image's `pageCount`, and the functions that `read` a page and `readAgain`. */
+export async function withImage(bytes, use) {
+  const { countImagePages, decodeImage, isBlank, scanHarder, scanPicture } =
+    await loadPictureTools();
+
+  async function read(index) {
+    const picture = await decodeImage(bytes, index);
     const texts = await scanPicture(picture);
-    if (!pickKeys(texts).ok) texts.push(...(await scanHarder(picture, hasTime)));
-    pages.push({ verdict: pickKeys(texts), role: 'picture' });
+    const page = { role: 'picture', texts, verdict: pickKeys(texts) };
+    if (page.verdict.ok) return [page];
+    // A dim QR code has no sharper edges than a blank sheet, so it gets its second look.
+    const isEmpty = isUnread(page) && isBlank(picture);
+    return [
+      {
+        ...page,
+        role: isEmpty ? 'blank' : 'picture',
+        isDoubtful: true,
+        image: !isEmpty && { bytes, index },
+      },
+    ];
   }
-  return gatherDocuments(pages);
+
+  async function readAgain(index, page) {
+    const texts = [...page.texts, ...(await scanHarder(await decodeImage(bytes, index)))];
+    return { ...page, texts, verdict: pickKeys(texts) };
+  }
+
+  return use({ pageCount: await countImagePages(bytes), read, readAgain });
 }

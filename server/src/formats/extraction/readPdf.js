@@ -1,36 +1,18 @@
-import { pickKeys } from '#core';
-import { gatherDocuments } from './gatherDocuments.js';
-import { readPageText } from './pageText.js';
+import { pickKeys, printedFacts, readPageText } from '#core';
+import { isUnread, loadPictureTools } from './looking.js';
 import { withPdf } from './pdfium.js';
-import { skimPdf } from './skim/index.js';
 
 /** The narrowest bar that the manuals allow, 0.2 mm, is 1.6 pixels at the first; dense QRs need the second. */
 const FIRST_DPI = 200;
 const SECOND_DPI = 600;
 
-const MOST_MISSES = 2;
-
-/** Loaded on demand, so that a worker that meets only text PDFs stays small. */
-const loadPictureTools = async () => ({
-  ...(await import('./pictures.js')),
-  ...(await import('./scanPicture.js')),
-});
-
-/** Whether there is more on the page than a barcode, which has one band of ink where a form has many. */
-function looksLikeForm({ data, width, height }) {
-  let changes = 0;
-  let previous = 0;
-  for (let y = 0; y < height; y += 2) {
-    let sum = 0;
-    for (let x = 0; x < width; x++) sum += data[y * width + x];
-    if (Math.abs(sum - previous) > 2 * width) changes++;
-    previous = sum;
-  }
-  return changes >= 30;
-}
-
 /** Digits printed as a key are a key, even if they happen to pass for a bank slip's. */
-const printedVerdict = page => ({ ...pickKeys(page.keys), lookalike: undefined });
+const printedVerdict = ({ keys }) => ({
+  ...pickKeys(keys),
+  lookalike: undefined,
+  refusals: [],
+  characters: keys[0],
+});
 
 /** The barcodes have the last word. Where none gives a key, the printed digits stand. */
 function settle(page, texts) {
@@ -40,75 +22,67 @@ function settle(page, texts) {
 }
 
 async function lookAtPage(pdf, index, page) {
-  const { decodeImage, MOST_PIXELS, scanPicture } = await loadPictureTools();
+  const { decodeImage, isBlank, looksLikeForm, MOST_PIXELS, scanPicture, toPng } =
+    await loadPictureTools();
   // sharp decodes a scan several times faster than PDFium, and at the scan's own resolution.
-  const jpeg = page.role === 'picture' && pdf.jpegOf(index);
-  const scan = jpeg && (await decodeImage(jpeg).catch(() => null));
+  const jpeg = pdf.jpegOf(index);
+  const scan = jpeg && page.role === 'picture' && (await decodeImage(jpeg).catch(() => null));
   const picture = scan || pdf.render(index, FIRST_DPI, MOST_PIXELS);
   settle(page, await scanPicture(picture));
   if (page.role === 'picture' && looksLikeForm(picture)) page.role = 'scan';
+  if (!isUnread(page)) return;
+  if (page.role === 'picture' && isBlank(picture)) page.role = 'blank';
+  page.isDoubtful = page.role !== 'blank' && (page.role !== 'unknown' || Boolean(jpeg));
+  // The text that a scanner recognized under its picture may have missed the key.
+  const hasDigitsInInk = jpeg || page.role === 'scan' || page.role === 'picture';
+  if (page.isDoubtful && hasDigitsInInk) page.image = { bytes: scan ? jpeg : await toPng(picture) };
 }
 
-async function lookAgain(pdf, index, page, hasTime) {
+async function lookAgain(pdf, index, page) {
   const { MOST_PIXELS, scanHarder, scanPicture } = await loadPictureTools();
   const picture = pdf.render(index, SECOND_DPI, MOST_PIXELS);
   settle(page, await scanPicture(picture));
-  if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(picture, hasTime));
+  if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(picture));
+  return page;
 }
 
-/** A skim stands only where it leaves no doubt. After a few misses in a row it is given up. */
-function pageReader(bytes, pdf) {
-  const skim = skimPdf(bytes, pdf.pageCount);
-  const skimmed = [];
-  let misses = 0;
-  function skimmedAt(index) {
-    if (skimmed[index] === undefined && misses < MOST_MISSES) {
-      const page = readPageText(skim(index) ?? '');
-      skimmed[index] = page.evident && page;
-      misses = page.evident ? 0 : misses + 1;
-    }
-    return skimmed[index];
-  }
-  // Whether a sheet with no key belongs to the one before hangs on small print, so PDFium reads both.
-  return index =>
-    (skimmedAt(index) && (index === pdf.pageCount - 1 || skimmedAt(index + 1)) && skimmed[index]) ||
-    readPageText(pdf.textOf(index));
+function readText(pdf, index) {
+  const text = pdf.textOf(index);
+  const page = readPageText(text);
+  const verdict = printedVerdict(page);
+  // A scanner's own recognition misreads figures, so only a printer's text is believed.
+  const isPrinted =
+    page.sure && verdict.ok && page.role === 'form' && !page.continues && !pdf.jpegOf(index);
+  return {
+    ...page,
+    verdict,
+    texts: [],
+    facts: isPrinted ? printedFacts(text, verdict.scans[0]) : {},
+  };
 }
 
 /** Where the first and last sheets of a long form bear one key, those between them need no reading. */
-function readTexts(bytes, pdf) {
-  const readPage = pageReader(bytes, pdf);
-  const pages = [];
-  const pageAt = index => (pages[index] ??= readPage(index));
-  for (let index = 0; index < pdf.pageCount; index++) {
-    const first = pageAt(index);
-    const end = index + first.sheetsLeft;
-    if (!first.sure || end <= index + 1 || end >= pdf.pageCount) continue;
-    const last = pageAt(end);
-    if (!last.sure || last.keys[0] !== first.keys[0] || last.sheetsLeft !== 0) continue;
-    pages.fill(last, index + 1, end);
-  }
-  return pages;
+function laterSheets(pdf, index, first) {
+  const end = index + first.sheetsLeft;
+  if (end <= index + 1 || end >= pdf.pageCount) return [];
+  const last = readText(pdf, end);
+  const isSameForm = last.sure && last.keys[0] === first.keys[0] && last.sheetsLeft === 0;
+  return isSameForm ? Array(first.sheetsLeft).fill(last) : [];
 }
 
-/** Reads the text, and then draws only the pages whose text left a doubt. */
-export const readPdf = (bytes, hasTime) =>
-  withPdf(bytes, async pdf => {
-    const pages = readTexts(bytes, pdf).map(page => ({
-      ...page,
-      texts: [],
-      verdict: printedVerdict(page),
-    }));
-    const doubtful = [...pages.entries()].filter(
-      ([, page]) => !page.sure && page.role !== 'foreign',
-    );
-    const isProse = ([, page]) => page.role === 'unknown' && !page.keys.length;
+async function readFrom(pdf, index) {
+  const page = readText(pdf, index);
+  if (page.sure) return [page, ...laterSheets(pdf, index, page)];
+  if (page.role !== 'foreign') await lookAtPage(pdf, index, page);
+  return [page];
+}
 
-    for (const entry of doubtful) if (!isProse(entry)) await lookAtPage(pdf, ...entry);
-    for (const entry of doubtful) if (isProse(entry) && hasTime()) await lookAtPage(pdf, ...entry);
-    for (const entry of doubtful) {
-      const unread = entry[1].verdict.code === 'no_key' || entry[1].verdict.code === 'partial_key';
-      if (unread && !isProse(entry) && hasTime()) await lookAgain(pdf, ...entry, hasTime);
-    }
-    return gatherDocuments(pages);
-  });
+/** As withImage. Only a page whose text leaves a doubt is drawn, and `read` may give a whole form. */
+export const withPdfPages = (bytes, use) =>
+  withPdf(bytes, pdf =>
+    use({
+      pageCount: pdf.pageCount,
+      read: index => readFrom(pdf, index),
+      readAgain: (index, page) => lookAgain(pdf, index, page),
+    }),
+  );

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { prepareZXingModule, readBarcodes as readWithZxing } from 'zxing-wasm/reader';
 import { pickKeys, readBarcodes } from '#core';
+import { invert, isLightOnDark, shrink, toPgm } from '#core/digits/index.js';
 import { MOST_PIXELS, retouch } from './pictures.js';
 import { CURLS, uncurl } from './uncurl.js';
 
@@ -20,10 +21,12 @@ const SECOND_LOOKS = [
 const MOST_ENLARGED = MOST_PIXELS / 1.5;
 const MOST_UNCURLED = 2;
 
-function zxing({ data, width, height }, options) {
+/** Other companies' files wait meanwhile. */
+const SECOND_LOOKS_MS = 4000;
+
+function zxing(picture, options) {
   // As a PGM file the pixels go in as they are; the other way in takes four bytes for each.
-  const file = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), data]);
-  return readWithZxing(file, {
+  return readWithZxing(toPgm(picture), {
     formats: ['QRCode'],
     textMode: 'Plain',
     tryInvert: false,
@@ -42,6 +45,7 @@ export async function scanPicture(picture) {
 }
 
 async function* secondLooks(picture) {
+  if (isLightOnDark(shrink(picture, 3))) yield invert(picture);
   for (const { scale, change } of SECOND_LOOKS) {
     if (scale > 1 && picture.data.length * scale * scale > MOST_ENLARGED) continue;
     yield await retouch(picture, image => change(image.resize({ width: picture.width * scale })));
@@ -53,12 +57,12 @@ async function* secondLooks(picture) {
 }
 
 /** Looks again for a QR code, in altered copies, until one holds a key or time runs short. */
-export async function scanHarder(picture, hasTime) {
+export async function scanHarder(picture) {
   const texts = [];
-  if (!hasTime()) return texts;
+  const end = Date.now() + SECOND_LOOKS_MS;
   for await (const copy of secondLooks(picture)) {
     texts.push(...textsOf(await zxing(copy)));
-    if (pickKeys(texts).ok || !hasTime()) break;
+    if (pickKeys(texts).ok || Date.now() > end) break;
   }
   return texts;
 }

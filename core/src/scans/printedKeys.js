@@ -1,5 +1,5 @@
 // Finds the keys in a page's text, and how each one is set among the words round it.
-import { checkKey, KEY_LENGTH } from '#core';
+import { checkKey, KEY_LENGTH } from '../keys/accessKey.js';
 
 const RUN = /\d(?:[ .\-/\r\n\t\u00a0]{0,3}[\dA-Z]){43,}/g;
 const LABEL = /chave\s*(de\s*)?(acesso|consulta)[^\d]{0,120}$/i;
@@ -7,6 +7,15 @@ const CITING =
   /\bref\b|refer[eê]n|\borigem\b|origin[aá]|vinculad|relacionad|anterior|substitu|complementad|devolu|devolvid|retorno|remessa/i;
 const CITING_SECTION =
   /(informa..es complementares|dados adicionais|documentos origin.rios|observa..es)(?![^]*(DANFE|DACTE|consulte))[^]*$/i;
+
+/** The headings over a DACTE's list of the notes that it carries. */
+const CARGO_HEADING = /\bt(ipo|p)\.?\s*doc|cnpj\s*\/\s*chave|chave do df/i;
+
+/** What the words just before a key make of it: 'cited', 'own', or null where they do not say. */
+export function roleBy(words) {
+  if ([CITING, CITING_SECTION, CARGO_HEADING].some(pattern => pattern.test(words))) return 'cited';
+  return LABEL.test(words) ? 'own' : null;
+}
 
 /** The words of a run of digits and capitals, without the prefix that a key has in an XML's Id. */
 const wordsOf = run =>

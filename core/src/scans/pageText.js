@@ -31,9 +31,19 @@ const OTHER_PAPERS = [
     role: 'letter',
     title: words('carta de corre..o|DACCE|n.o . (um )?DANFE|auxiliar d[eo] evento'),
   },
-  { role: 'foreign', title: words('ficha de compensa..o|recibo do (pagador|sacado)|nosso n.mero') },
-  { role: 'foreign', title: words('DANFSe|nota fiscal (eletr.nica )?de servi.os?\\b|\\bGNRE\\b') },
+  {
+    role: 'foreign',
+    name: 'NFS-e',
+    title: words('DANFSe|nota fiscal (eletr.nica )?de servi.os?\\b'),
+  },
+  { role: 'foreign', title: words('\\bGNRE\\b') },
 ];
+
+/** A slip is often printed under a form, so it names the page only where no form does. */
+const SLIP = {
+  role: 'foreign',
+  title: words('ficha de compensa..o|recibo do (pagador|sacado)|nosso n.mero'),
+};
 
 function firstToAppear(text, pattern) {
   const found = FORMS.map(paper => ({ paper, at: text.search(paper[pattern]) }));
@@ -42,11 +52,12 @@ function firstToAppear(text, pattern) {
 
 function paperOf(text) {
   if (text.trim().length < SCANT_TEXT) return { role: 'picture' };
-  return (
-    firstToAppear(text, 'title') ??
-    OTHER_PAPERS.find(({ title }) => title.test(text)) ??
-    firstToAppear(text, 'acronym') ?? { role: 'unknown' }
-  );
+  const titled = firstToAppear(text, 'title') ?? OTHER_PAPERS.find(({ title }) => title.test(text));
+  if (titled) return titled;
+  const initialled = firstToAppear(text, 'acronym');
+  if (!SLIP.title.test(text)) return initialled ?? { role: 'unknown' };
+  // "DANFE 1234" on a slip only says what it pays for. A form has a key under its label as well.
+  return initialled && findPrintedKeys(text).some(found => found.labelled) ? initialled : SLIP;
 }
 
 /** A form prints its own number apart from the key, with or without zeros and dots. */
@@ -74,8 +85,7 @@ function ownKeys(printed, { role, models }) {
 
 /**
  * The page's `role`, the `keys` that seem to be its own, and whether that is `sure` enough to spare
- * drawing the page. It is `evident` on a form whose key is in its box, or in fours with no rival.
- * The rest helps to place pages that bear no key.
+ * drawing the page. The rest helps to place pages that bear no key.
  */
 export function readPageText(text) {
   const paper = paperOf(text);
@@ -88,18 +98,14 @@ export function readPageText(text) {
       : found.scan.code === 'unsupported_model';
   const [, sheet, sheets] =
     text.match(/\b(?:folha|fl|p.gina)[.:\s]*(\d+)\s*(?:\/|de)\s*(\d+)/i) ?? [];
-  const sure = keys.length === 1 && isProven(own[0]);
   return {
     role: paper.role,
+    name: paper.name,
+    isSlip: paper === SLIP,
     isReceipt: ['65', '59'].includes(paper.models?.[0]),
     continues: Number(sheet) > 1 || /continua..o/i.test(text),
     sheetsLeft: Number(sheets) - Number(sheet) || 0,
     keys,
-    sure,
-    evident:
-      sure &&
-      paper.role === 'form' &&
-      own[0].scan.ok &&
-      (isInKeyBox(text, own[0]) || (own[0].inFours && printed.every(({ key }) => key === keys[0]))),
+    sure: keys.length === 1 && isProven(own[0]),
   };
 }
