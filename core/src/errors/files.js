@@ -47,11 +47,6 @@ export const fileErrors = {
     'This file takes too much memory to read. Scan it at a lower resolution',
     'Este arquivo exige memória demais para ser lido. Digitalize-o em resolução menor',
   ],
-  reader_busy: [
-    503,
-    'The server is busy reading other files. Try again in a moment',
-    'O servidor está ocupado lendo outros arquivos. Tente de novo em instantes',
-  ],
   xml_broken: [
     422,
     'This XML is damaged or incomplete, near "{{reason}}"',

@@ -1,5 +1,6 @@
 import { Refusal } from '#core';
 import { filesIn } from '../../formats/archives/unpack.js';
+import { readFoundItems } from '../../formats/extraction/items.js';
 import { readXmls } from './readXmls.js';
 
 // The slow half of an import, done outside any transaction and off the event loop.
@@ -9,13 +10,14 @@ const MAIL_TASK = new URL('../../formats/archives/mail.js', import.meta.url);
 /** About 50 ms of a worker's time. */
 const BATCH = { files: 100, bytes: 512 * 1024 };
 
-/** One item for each document in a PDF or picture. */
-async function readPrinted({ reader, body }, { kind, bytes }) {
+/** One item for each document in a PDF or picture, and for each run of pages that was not read. */
+async function readPrinted({ reader, body, company }, { kind, bytes, name }) {
   const wanted = body.accessKeys?.split(',');
-  const documents = await reader.extractKeys(bytes);
-  return documents
-    .filter(found => !wanted || wanted.includes(found.accessKey))
-    .map(found => ({ bytes, found, source: kind }));
+  const items = await readFoundItems(reader, bytes, { owner: company.id, name });
+  const hasChoice = wanted && items.some(item => item.found);
+  return items
+    .filter(({ found }) => !hasChoice || wanted.includes(found?.accessKey))
+    .map(item => ({ ...item, bytes, source: kind }));
 }
 
 async function readOther(call, file) {
