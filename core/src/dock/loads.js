@@ -1,4 +1,4 @@
-import { isVoid, leftOutOfSums, standingOf } from '../documents/standing.js';
+import { isRed, isVoid, leftOutOfSums } from '../documents/standing.js';
 import { keyFields } from '../keys/accessKey.js';
 import { deliveriesOf } from './arrivals.js';
 import { moveOf, rightfulBranch } from './moves.js';
@@ -15,7 +15,7 @@ export function objectionTo(document, branches = []) {
   );
   if (voided) return { code: voided.verdict, since: voided.cancelledAt };
   const code =
-    standingOf(document).find(({ weight }) => weight === 'red')?.code ??
+    (isRed(document) ? leftOutOfSums(document) : undefined) ??
     (branch && 'other_recipient') ??
     (document.verdict === 'not_found' ? 'not_found' : undefined) ??
     ['unknown', 'not_performed'].find(refusal => refusal === document.manifestation);
