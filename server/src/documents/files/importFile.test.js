@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { composeKey } from '#core';
 import { signUpWithCompany, succeeded } from '../../../../testing/apiClient.js';
@@ -11,7 +12,13 @@ import { readPdf } from '../../../../testing/readPdf.js';
 import { pdfOf } from '../../../../testing/samplePdfs.js';
 import { sampleXml, sampleXmlBytes } from '../../../../testing/sampleXml.js';
 import { startTestServer } from '../../../../testing/server.js';
-import { eventXml, withoutDeclaration } from '../../../../testing/untidyXml.js';
+import {
+  distributionOf,
+  eventXml,
+  lotOf,
+  mailOf,
+  withoutDeclaration,
+} from '../../../../testing/untidyXml.js';
 import { receiveItem } from '../../authority/consultation/verdicts.js';
 import { changeDocument, findDocument } from '../records/records.js';
 import { printXml } from '../../formats/printing/index.js';
@@ -159,6 +166,76 @@ test('a ZIP past a limit, or cut short, is refused whole', async () => {
   expect((await upload(zipSync(entries(5001), { level: 0 }))).body.code).toBe('zip_too_many');
   expect((await upload(swollen)).body.code).toBe('zip_too_large');
   expect((await upload(zipSync(entries(3)).subarray(0, 100))).body.code).toBe('zip_broken');
+});
+
+test('the archives of one upload share its limits', async () => {
+  const folders = count =>
+    zipSync(
+      Object.fromEntries(Array.from({ length: count }, (_, n) => [`${n}/`, Buffer.alloc(0)])),
+    );
+  const inner = zipSync({ 'a.xml': sampleXmlBytes(KEY) });
+  const files = { 'a.zip': inner, 'b.zip': folders(4995), 'c.zip': folders(2) };
+  expect(await importAll(zipSync(files))).toMatchObject([
+    { ok: true, file: 'a.zip/a.xml' },
+    { file: 'b.zip', code: 'no_key' },
+    { file: 'c.zip', code: 'zip_too_many' },
+  ]);
+});
+
+test('an email with nothing attached says so', async () => {
+  expect(await importAll(mailOf({}), { name: 'a.eml' })).toMatchObject([
+    { ok: false, code: 'mail_empty', file: 'a.eml' },
+  ]);
+});
+
+test('the files put in are those saved, already held and refused by name', async () => {
+  const numbers = fc.integer({ min: 1, max: 6 });
+  const several = fc.array(numbers, { minLength: 2, maxLength: 3 });
+  const leaf = fc.oneof(
+    numbers.map(number => ({ numbers: [number], pack: ([xml]) => xml })),
+    several.map(each => ({ numbers: each, pack: lotOf })),
+    several.map(each => ({ numbers: each, pack: distributionOf })),
+    fc
+      .constantFrom('', 'texto', '<a/>', sampleXml(KEY).slice(0, 900), 'PK\x03\x04')
+      .map(junk => ({ junk })),
+  );
+  const holder = content =>
+    fc.record({
+      wrap: fc.constantFrom(zipSync, mailOf),
+      files: fc.array(content, { minLength: 1, maxLength: 3 }),
+    });
+  let series = 0;
+
+  /** The bytes of a file, after noting in `expected` what each document or file in it must give. */
+  function build({ junk, numbers: own, pack, wrap, files }, path, expected) {
+    if (wrap) {
+      const inside = (file, n) => [`f${n}`, build(file, [...path, `f${n}`], expected)];
+      return wrap(Object.fromEntries(files.map(inside)));
+    }
+    const file = path.join('/');
+    const keys = (own ?? []).map(number => composeKey({ series, number }));
+    if (!own) expected.push({ file, ok: false, message: expect.any(String) });
+    for (const accessKey of keys) {
+      const created = !expected.some(each => each.accessKey === accessKey);
+      expected.push({ file, ok: true, accessKey, created });
+    }
+    return Buffer.from(junk ?? pack(keys.map(key => sampleXml(key))));
+  }
+
+  await fc.assert(
+    fc.asyncProperty(holder(fc.oneof(leaf, holder(leaf))), async tree => {
+      series++;
+      const expected = [];
+      expect(await importAll(build(tree, [], expected))).toMatchObject(expected);
+      const saved = await server.services.db
+        .selectFrom('documents')
+        .select('accessKey')
+        .where(eb => eb.and({ companyId: account.company.id, series }))
+        .execute();
+      expect(saved).toHaveLength(expected.filter(each => each.created).length);
+    }),
+    { seed: 20270110, numRuns: 25 },
+  );
 });
 
 describe("against the authority's digest", () => {
