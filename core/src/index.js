@@ -1,3 +1,4 @@
+export * from './accounts/demo.js';
 export * from './accounts/forms.js';
 export { readBarcodes } from './barcode/readBarcodes.js';
 export * from './bundles/index.js';

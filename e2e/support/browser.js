@@ -29,12 +29,13 @@ function standInForShareSheet() {
 
 /**
  * A fresh device on the panel, signed in when `account` is given. `faults` collects uncaught errors,
- * policy violations and requests to anywhere but loopback. Other options go to Playwright's context.
+ * policy violations and requests to anywhere but loopback. `textScale` sets the browser's font size,
+ * 2 for 200%. Other options go to Playwright's context.
  */
 export async function openDevice(
   browser,
   url,
-  { account, path = '/', shareSheet = true, ...options } = {},
+  { account, path = '/', shareSheet = true, textScale, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE,
@@ -57,6 +58,10 @@ export async function openDevice(
   if (shareSheet) await context.addInitScript(standInForShareSheet);
 
   const page = await context.newPage();
+  if (textScale) {
+    const settings = await context.newCDPSession(page);
+    await settings.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  }
   if (account) await signIn(page, account);
   if (!account || path !== '/') await page.goto(path);
   return { page, context, faults };

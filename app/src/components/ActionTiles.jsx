@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useLayout, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +7,8 @@ import { Touchable } from './Touchable';
 /** A grid of small actions, each `{ icon, label, onPress, disabled, busy, tone }`. */
 export function ActionTiles({ actions, basis = 64 }) {
   const colors = useTheme();
-  const look = { flexBasis: basis, backgroundColor: colors.page, borderColor: colors.hairline };
+  const flexBasis = basis * useLayout().textScale;
+  const look = { flexBasis, backgroundColor: colors.page, borderColor: colors.hairline };
   return (
     <View style={styles.tiles}>
       {actions.map(({ icon, label, onPress, disabled, busy, tone = 'accent' }) => (

@@ -41,6 +41,7 @@ export function Button({ label, icon, kind = 'main', busy = false, disabled, sty
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     paddingVertical: 48,
     paddingHorizontal: sizes.gutter,
   },
-  text: { textAlign: 'center', maxWidth: 380 },
+  text: { textAlign: 'center', width: '100%', maxWidth: 380 },
 });

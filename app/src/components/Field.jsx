@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { atTextSize, sizes, useTheme } from '../theme';
+import { atTextSize, sizes, useLayout, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,6 +18,7 @@ export function Field({
   ...props
 }) {
   const colors = useTheme();
+  const { largeText } = useLayout();
   const [focused, setFocused] = useState(false);
   const edge = (error && colors.bad) || (focused && colors.accent);
   return (
@@ -31,7 +32,7 @@ export function Field({
           edge && { borderColor: edge },
         ]}
       >
-        {icon ? <Icon name={icon} tone="muted" size={15} /> : null}
+        {icon && !largeText ? <Icon name={icon} tone="muted" size={15} /> : null}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}

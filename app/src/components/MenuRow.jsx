@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../theme';
+import { sizes, useLayout } from '../theme';
 import { useCardStyle } from './Card';
 import { Disc } from './Disc';
 import { Icon } from './Icon';
@@ -8,9 +8,10 @@ import { Touchable } from './Touchable';
 
 /** A card that leads somewhere. `trailing` takes the place of its chevron. */
 export function MenuRow({ icon, title, hint, tone, hintTone, trailing, style, ...props }) {
+  const { largeText } = useLayout();
   return (
     <Touchable style={[useCardStyle(), styles.row, style]} {...props}>
-      {icon ? <Disc icon={icon} tone={tone} /> : null}
+      {icon && !largeText ? <Disc icon={icon} tone={tone} /> : null}
       <View style={styles.copy}>
         <Text variant="strong" tone={tone}>
           {title}

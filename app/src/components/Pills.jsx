@@ -4,11 +4,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One choice among short `options` of `{ value, label }`. */
-export function Pills({ label, options, value, onChange, pillStyle }) {
+export function Pills({ label, hideLabel, options, value, onChange, pillStyle }) {
   const colors = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <Text variant="section">{label}</Text>
+      {!hideLabel && <Text variant="section">{label}</Text>}
       <View style={styles.pills}>
         {options.map(option => {
           const checked = option.value === value;
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     borderRadius: 22,
     borderWidth: 1,

@@ -22,7 +22,7 @@ export function SheetPanel({ title, leading, onClose, footer, floating, style, c
       {!floating && <View style={[styles.handle, { backgroundColor: colors.discEdge }]} />}
       <View style={styles.head}>
         {leading}
-        <Text variant="heading" role="heading" style={styles.title}>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
         {onClose ? (

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, Text, Touchable } from '../components';
 import { sizes, useLayout, useTheme } from '../theme';
 import { tabScreens } from './screens';
 
 function Tab({ screen, selected, rail, onPress }) {
+  // The four Portuguese labels just fit in 320 points, and grow only into what is left.
+  const barScale = Math.max(1, useWindowDimensions().width / 320);
   const colors = useTheme();
   const { t } = useTranslation();
   const count = useSelector(state => screen.selectCount?.(state) ?? 0);
@@ -16,6 +18,8 @@ function Tab({ screen, selected, rail, onPress }) {
       role="tab"
       aria-selected={selected}
       aria-label={count ? `${label}, ${count}` : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={
         rail ? [styles.railTab, selected && { backgroundColor: colors.accentFill }] : styles.barTab
@@ -26,8 +30,8 @@ function Tab({ screen, selected, rail, onPress }) {
         variant={rail ? 'body' : 'caption'}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={selected && styles.selected}
+        maxFontSizeMultiplier={rail ? 1.5 : barScale}
+        style={[styles.label, selected && styles.selected]}
       >
         {label}
       </Text>
@@ -86,13 +90,16 @@ const styles = StyleSheet.create({
     borderTopRightRadius: sizes.sheetRadius,
   },
   barTab: {
-    flex: 1,
+    // From the label's own width, so that a long one borrows room from its neighbours.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touch,
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
   },
-  rail: { width: 200, paddingHorizontal: 16, gap: 2, borderRightWidth: 1 },
+  rail: { minWidth: 200, paddingHorizontal: 16, gap: 2, borderRightWidth: 1 },
   railTab: {
     minHeight: sizes.touch,
     flexDirection: 'row',
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   icon: { minWidth: 22, textAlign: 'center' },
+  label: { flexShrink: 1 },
   selected: { fontWeight: '700' },
   count: {
     minWidth: 20,
