@@ -95,6 +95,20 @@ describe('a batch', () => {
         code,
       ]),
     );
+    expect(body.results[0]).toMatchObject({
+      status: 'authorized',
+      flags: ['not_arrived', 'no_xml'],
+    });
+    expect(body.alerts).toEqual([
+      expect.objectContaining({ id: documents[2].id, ok: true, verdict: 'cancelled' }),
+    ]);
+  });
+
+  test('restores what was deleted', async () => {
+    const documents = await captureAll({ number: 31 }, { number: 32 });
+    await batch('delete', documents);
+    expect((await batch('restore', documents)).body).toMatchObject({ succeeded: 2, failed: 0 });
+    expect(await listed()).toHaveLength(2);
   });
 
   test('registers an event once on each document that can take it', async () => {

@@ -25,7 +25,7 @@ export async function saveLines(db, document, lines) {
 /** A row with its instalments as core takes them. */
 export const withInstalments = row => ({
   ...row,
-  instalments: JSON.parse(row.instalments ?? null),
+  instalments: JSON.parse(row.details ?? null)?.instalments,
 });
 
 const companiesBehind = db =>
@@ -33,6 +33,7 @@ const companiesBehind = db =>
     .selectFrom('companies')
     .leftJoin('searchCursors', 'searchCursors.companyId', 'companies.id')
     .select('companies.id')
+    .where('erasedAt', 'is', null)
     .where(eb => eb('changeSeq', '>', eb.fn.coalesce('searchCursors.seq', eb.lit(0))));
 
 /** Locks the cursor, and the company before it as an erasure does: `{ seq, changeSeq }` or null. */
@@ -77,7 +78,7 @@ export async function indexSome(db, companyId, limit = BATCH) {
     .leftJoin('documentLines', 'documentLines.documentId', 'documents.id')
     .leftJoin('searchEntries', 'searchEntries.documentId', 'documents.id')
     .select(['id', 'seq', 'accessKey', 'number', 'issuerName', 'totalCents', 'createdAt'])
-    .select(['lines', 'words', 'capturedAt', 'tag'])
+    .select(['details', 'lines', 'words', 'capturedAt', 'tag'])
     .where('companyId', '=', companyId)
     .where('seq', '>', cursor.seq)
     .orderBy('seq')

@@ -142,7 +142,12 @@ export async function findInside(call, companyId, query) {
   const ids = await findIds(call, companyId, query, MOST_MATCHES + 1);
   const heads = db
     .selectFrom('documents')
-    .select(['id', 'accessKey', 'number', 'issuerName', 'totalCents']);
+    .select(['id', 'accessKey', 'number', 'issuerName', 'totalCents'])
+    // The instalments matter only to a term that may be an amount.
+    .$if(
+      terms.some(term => term.exact),
+      some => some.select('details'),
+    );
   const rows = (await rowsInOrder(heads, ids)).filter(needsItsLines(terms));
   const lines = await matchingLines(db, rows.slice(0, MOST_LINES), terms);
   return {

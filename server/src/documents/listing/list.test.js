@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  brasiliaDay,
   composeKey,
   filterDocuments,
   FLAGS,
@@ -16,8 +17,11 @@ import {
 import { signUpWithCompany, succeeded } from '../../../../testing/apiClient.js';
 import { seedDocuments } from '../../../../testing/seedDocuments.js';
 import { startTestServer } from '../../../../testing/server.js';
+import { findTraces } from '../../../../testing/traces.js';
 import { changeDocument } from '../records/records.js';
 import { saveLines } from './indexing.js';
+
+const DAY_MS = 86_400_000;
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -188,9 +192,50 @@ test('a search follows a change of name, and deleted documents are listed only w
   expect(await numbers({ q: 'definitiva', deleted: true, from: '2020-01-01' })).toEqual([1]);
 });
 
+test('an instalment is found by its amount, and is due only on a document that a sum counts', async () => {
+  const { add, numbers, get } = await openCompany();
+  const owing = (days, fields) => ({
+    totalCents: 100_000,
+    details: JSON.stringify({
+      instalments: [{ dueDate: brasiliaDay(Date.now() + days * DAY_MS), cents: 33_334 }],
+    }),
+    ...fields,
+  });
+  for (const days of [-1, 0, 7, 8]) await add({ number: 100 + days }, owing(days));
+  await add({ number: 200 }, owing(1, { verdict: 'cancelled' }));
+  await add({ number: 300 }, { totalCents: 5 });
+  expect(await numbers({ due: 7 })).toEqual([100, 107]);
+  expect(await get('totals', { due: 7 })).toMatchObject({ count: 2, totalCents: 200_000 });
+  expect(await numbers({ q: '333,34' })).toEqual([99, 100, 107, 108, 200]);
+  expect((await get('item-matches', { q: '333,34' })).items).toEqual([]);
+});
+
+test("an erased company's words leave the index, and a lost index fills again", async () => {
+  const [erased, kept] = [await openCompany(), await openCompany()];
+  await kept.add({ number: 1 }, {}, [{ description: 'Zarabatana' }]);
+  const document = await erased.add({ number: 1 }, { issuerName: 'Xilofones' }, [
+    { description: 'Quiabo', gtin: '7899876543210' },
+  ]);
+  expect(await erased.numbers({ q: 'quiabo' })).toEqual([1]);
+  const { db } = server.services;
+  await db
+    .transaction()
+    .execute(inside => changeDocument(inside, document, { issuerName: 'Wolframio' }));
+  expect(await erased.numbers({ q: 'wolframio' })).toEqual([1]);
+
+  // The index stores each word without the start that it shares with the one before.
+  const words = ['ilofones', 'olframio', 'uiabo', '99876543210'];
+  expect(await findTraces(server, words)).not.toEqual([]);
+  await succeeded(erased.api.delete('/account'));
+  expect(await findTraces(server, words)).toEqual([]);
+
+  for (const table of ['searchEntries', 'searchCursors']) await db.deleteFrom(table).execute();
+  expect(await kept.numbers({ q: 'zarab' })).toEqual([1]);
+});
+
 const one = values => fc.constantFrom(...values);
 const rarely = value => one([0, 0, 0, 0, value]);
-const daysAgo = days => new Date(Date.now() - days * 86_400_000).toISOString();
+const daysAgo = days => new Date(Date.now() - days * DAY_MS).toISOString();
 
 const facts = fc.record({
   verdict: one([
