@@ -12,7 +12,7 @@ export function Tabs() {
   return (
     <FileDropZone>
       <Tab.Navigator
-        backBehavior="history"
+        backBehavior="fullHistory"
         tabBar={props => <TabBar {...props} />}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}

@@ -1,3 +1,4 @@
 import './strings';
 
+export { useMembersQuery } from './api/members';
 export { screens } from './routes';

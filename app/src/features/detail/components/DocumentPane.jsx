@@ -8,8 +8,8 @@ import { BookmarkStar } from './BookmarkStar';
 import { DeletedDocument } from './DeletedDocument';
 import { DocumentDetail } from './DocumentDetail';
 
-/** One document under its header, as a screen (`back`) or beside the list. */
-export function DocumentPane({ accessKey, back, onDeleted }) {
+/** One document under its header, as a screen (`back`) or beside the list, with `onClose`. */
+export function DocumentPane({ accessKey, back, onClose, onDeleted }) {
   const { t } = useTranslation();
   const { leaving, remove } = useDeleteAndLeave(accessKey, onDeleted);
   const loaded = useSelector(selectDocumentsLoaded);
@@ -25,7 +25,20 @@ export function DocumentPane({ accessKey, back, onDeleted }) {
     </>
   );
   return (
-    <Screen title={t('detail.title')} back={back} actions={actions} scroll={false}>
+    <Screen
+      title={t('detail.title')}
+      back={back}
+      onBack={onClose}
+      scroll={false}
+      actions={
+        <>
+          {actions}
+          {onClose && !back && (
+            <IconButton icon="close" label={t('documents.closePane')} onPress={onClose} />
+          )}
+        </>
+      }
+    >
       {document ? (
         <Detail key={accessKey} document={document} onDelete={remove}>
           {back && <ConnectionBanner />}
