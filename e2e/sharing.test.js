@@ -50,6 +50,12 @@ const drawnPage = page =>
       .data.some((value, at) => at % 4 === 0 && value < 60);
   });
 
+async function declareAware(page) {
+  const sheet = page.getByRole('dialog').last();
+  await sheet.getByRole('radio', { name: /Aware of operation/ }).click();
+  await button(sheet, /^(Register|Submit|Send)/).click();
+}
+
 async function select(page, [first, ...others]) {
   await longPress(card(page, first));
   for (const number of others) await card(page, number).click();
@@ -154,7 +160,7 @@ test('the cached copy is replaced when the document is cancelled, and erased at 
   await card(page, 4).click();
   await button(page, 'Share PDF').click();
   const { name, bytes } = await sharedFile(page);
-  expect(name).toContain('cancelado');
+  expect(name).toContain('cancelada');
   expect((await readPdf(bytes)).text).toMatch(/CANCELAD/);
 
   await context.setOffline(false);
@@ -171,29 +177,64 @@ test('offline, several documents go as one PDF, in the order of the list', async
   await context.setOffline(true);
   await select(page, [11, 13, 12]);
   await button(page, /One PDF/).click();
-  await shown(page, '3 of 3 included');
+  await shown(page, '3 full forms');
   await button(page.getByRole('dialog'), 'Share').click();
   const { pages } = await readPdf((await sharedFile(page)).bytes);
   expect(pages.map(({ text }) => Number(/000\.000\.0(\d\d)/.exec(text)[1]))).toEqual([13, 12, 11]);
 });
 
-test('the ZIP has PDFs, XMLs and an index, and says which document was left out and why', async () => {
-  const { page, account, documents } = await openWith([21, 22]);
-  await account.capture(composeKey({ number: 23 }));
+test('a mixed selection says what it lacks, mends it, and is never shared stale', async () => {
+  const { page, account, documents } = await openWith([21]);
+  for (const number of [22, 23]) await account.capture(composeKey({ number, code: ++lastCode }));
   await select(page, [23, 22, 21]);
-  await button(page, /ZIP for accounting/).click();
-  for (const text of ['2 of 3 included', 'NF-e Nº 23 · PDF', 'Available after authorization'])
-    await shown(page, text);
+  const sheet = page.getByRole('dialog').first();
+  for (const text of ['1 full form', '2 without PDF', '2 without XML', 'No PDF: not consulted yet'])
+    await shown(sheet, text);
+
+  await button(sheet, 'Consult 2 at the authority').click();
+  await shown(sheet, '2 summaries, not the full form');
+  await button(sheet, /ZIP for accounting/).click();
+  await button(sheet, 'Save to files').waitFor();
   expect(await page.evaluate(() => window.sharedFiles.length)).toBe(0);
 
+  panel.server.services.sandbox.cancel(documents[0].accessKey);
+  await succeeded(account.api.post(`/documents/${documents[0].id}/consult`));
+  // The device may hear of it before the tap, or because of it.
+  await button(sheet, 'Share').evaluateAll(([share]) => share?.click());
+  await shown(sheet, /changed after the file was put together/);
+  expect(await page.evaluate(() => window.sharedFiles.length)).toBe(0);
+
+  await button(sheet, 'Get the XML of 2 with “Aware of operation”').click();
+  await declareAware(page);
+  await shown(sheet, '3 full forms');
+  await button(sheet, /ZIP for accounting/).click();
   const zip = readZip((await downloaded(page, () => button(page, 'Save to files').click())).bytes);
   const index = readIndex(zip);
-  expect(index.map(row => [row.Número, row.PDF])).toEqual([
-    ['23', 'FALTA'],
-    ['22', 'Completo'],
-    ['21', 'Completo'],
+  expect(index.map(row => [row.Número, row.PDF, row.Situação])).toEqual([
+    ['23', 'Completo', 'Autorizado'],
+    ['22', 'Completo', 'Autorizado'],
+    ['21', 'Completo', 'CANCELADO'],
   ]);
   expect(Buffer.from(zip[index[2]['Arquivo XML']])).toEqual(documents[0].xml);
+});
+
+test('the viewer says that a summary is one, and turns into the full form when the XML comes', async () => {
+  const { page, account } = await openWith([], { viewport: DESKTOP });
+  const { id, accessKey } = await account.capture(composeKey({ number: 25, code: ++lastCode }));
+  await succeeded(account.api.post(`/documents/${id}/consult`));
+  await page.goto(`/panel/document/${accessKey}/pdf`);
+  await drawnPage(page);
+  const notice = await shown(page, /only a summary, not the DANFE/);
+  await page.keyboard.press('PageDown');
+  await page.waitForFunction(() => document.querySelector('[role=document]').scrollTop > 0);
+
+  await button(page, 'Get the XML with “Aware of operation”').click();
+  await declareAware(page);
+  await notice.waitFor({ state: 'hidden' });
+  await button(page, 'Share').click();
+  const { name, bytes } = await sharedFile(page);
+  expect(name).not.toContain('resumo');
+  expect((await readPdf(bytes)).text).toContain('DADOS DOS PRODUTOS');
 });
 
 test('putting a file together can be cancelled', async () => {
@@ -219,8 +260,18 @@ test('a month goes to the accountant from Settings', async () => {
   await shown(page, '3 documents');
   await tab(page, 'Settings').click();
   await button(page, /Export for accounting/).click();
-  await shown(page, '1 document · 1 without XML');
-  const { name, bytes } = await downloaded(page, () => button(page, /01\/2027/).click());
+  await shown(page, '1 document · 1 without PDF · 1 without XML');
+  await button(page, /^\W*01\/2027/).click();
+  await shown(page, '2 full forms');
+  const { name, bytes } = await downloaded(page, () => button(page, 'Export').click());
   expect(name).toBe('Documentos Comercio Demo 2027-01 (sandbox).zip');
   expect(readIndex(readZip(bytes)).map(row => row.Número)).toEqual(['41', '42']);
+  await shown(page, /Sent to your browser’s downloads/);
+  await button(page, 'Close').click();
+
+  await button(page, /New or changed.*01\/2027 · PDFs and XML · 2 documents/).click();
+  await button(page, 'Consult 1 at the authority').click();
+  await shown(page, '1 summary, not the full form');
+  const rest = await downloaded(page, () => button(page, 'Export as it is').click());
+  expect(readIndex(readZip(rest.bytes)).map(row => row.Número)).toEqual(['43']);
 });

@@ -1,9 +1,13 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { onDisk } from './handOver';
 
 /** Phones have their viewer built in. */
 export const prepareViewer = async () => {};
+
+/** On Android any new prop reloads the file (PdfManager.java), so a pinch or a double tap zooms there. */
+export const hasZoomButtons = Platform.OS !== 'android';
 
 const FIT_WIDTH = 0;
 
@@ -18,6 +22,12 @@ function sourceOf(file) {
 
 export function PdfPages({ file, zoom, label, background, onPage, onError }) {
   const { source, failure } = useMemo(() => sourceOf(file), [file]);
+  // Android loads the file again after a turn of the screen, and goes back to the page it was on.
+  const last = useRef({});
+  function show(page, pages) {
+    last.current = { source, page };
+    onPage({ page, pages });
+  }
   useEffect(() => {
     if (failure) onError(failure);
   }, [failure, onError]);
@@ -30,8 +40,8 @@ export function PdfPages({ file, zoom, label, background, onPage, onError }) {
       fitPolicy={FIT_WIDTH}
       scale={zoom}
       maxScale={5}
-      onLoadComplete={pages => onPage({ page: 1, pages })}
-      onPageChanged={(page, pages) => onPage({ page, pages })}
+      onLoadComplete={pages => show(last.current.source === source ? last.current.page : 1, pages)}
+      onPageChanged={show}
       onError={() => onError({ code: 'pdf_damaged' })}
       style={{ flex: 1, backgroundColor: background }}
     />

@@ -8,6 +8,8 @@ const LARGEST_SCALE = 2;
 /** Safari draws nothing on a larger canvas. */
 const MOST_PIXELS = 16_000_000;
 
+export const hasZoomButtons = true;
+
 let loading = null;
 let attempts = 0;
 
@@ -85,6 +87,8 @@ export function PdfPages({ file, zoom, label, background, onPage, onError }) {
       setRoom(last => contentRect.width || last),
     );
     observer.observe(scroller.current);
+    // Page Down and the arrows scroll only what has the focus.
+    scroller.current.focus({ preventScroll: true });
     return () => observer.disconnect();
   }, []);
 
@@ -147,7 +151,13 @@ export function PdfPages({ file, zoom, label, background, onPage, onError }) {
       aria-label={label}
       tabIndex={0}
       onScroll={scrolled}
-      style={{ flex: '1 1 0', overflow: 'auto', scrollbarGutter: 'stable', background }}
+      style={{
+        flex: '1 1 0',
+        overflow: 'auto',
+        scrollbarGutter: 'stable',
+        outlineOffset: -2,
+        background,
+      }}
     >
       {room > 0 &&
         pages.map(page => (

@@ -2,6 +2,8 @@ import { Refusal } from '@taxdocs/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 /*
  * A file is `{ name, type }` with its `bytes`, or its `uri` if it is on disk. Each action resolves
@@ -15,6 +17,8 @@ const UTIS = {
   'application/zip': 'public.zip-archive',
 };
 const DISMISSED = ['ERR_PRINT_INCOMPLETE', 'ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+/** Android 10. Before it, writing to Downloads needs a permission that the app does not ask for. */
+const MEDIA_STORE_SINCE = 29;
 const KEPT_MS = 24 * 3_600_000;
 
 const folder = () => new Directory(Paths.cache, 'outgoing');
@@ -58,12 +62,30 @@ export async function shareFile(file) {
   });
 }
 
+export async function shareText({ title, text }) {
+  await Share.share({ title, message: text }, { subject: title });
+}
+
 export async function printFile(file) {
   await printAsync({ uri: onDisk(file).uri }).catch(unlessDismissed);
 }
 
-/** Copies the file into a folder of the user's choice, beside any of the same name. */
-export async function saveFile(file) {
+/** The system keeps a name whose extension fits its type, and numbers one that is taken. */
+async function saveToDownloads(file) {
+  // The library opens a path, and would take an address's "%20" for part of the name.
+  const path = decodeURIComponent(onDisk(file).uri.replace('file://', ''));
+  const entry = { name: file.name, parentFolder: '', mimeType: file.type };
+  await BlobUtil.MediaCollection.copyToMediaStore(entry, 'Download', path).catch(() => {
+    throw new Refusal('storage_failed');
+  });
+  return 'savedToDownloads';
+}
+
+/**
+ * Copies the file into a folder of the user's choice, beside any of the same name. Android's
+ * `createFile` would number a taken name after its extension, as "a.pdf (1)", so ours comes first.
+ */
+async function saveToFolder(file) {
   const chosen = await Directory.pickDirectoryAsync().catch(unlessDismissed);
   if (!chosen) return undefined;
   // On Android an entry's name is only known from the end of its address.
@@ -81,14 +103,18 @@ export async function saveFile(file) {
   return 'saved';
 }
 
+export const saveFile = file =>
+  Platform.OS === 'android' && Platform.Version >= MEDIA_STORE_SINCE
+    ? saveToDownloads(file)
+    : saveToFolder(file);
+
+export const downloadsByItself = false;
+
 /** Streams a large file to disk, and gives it ready to share or save. */
-export async function downloadLarge({ url, name, type }, { signal, onBytes }) {
+export async function downloadLarge({ url, name, type }, { signal }) {
   const file = outgoing(name);
   try {
-    await File.downloadFileAsync(url, file, {
-      signal,
-      onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
-    });
+    await File.downloadFileAsync(url, file, { signal });
     return { name, type, uri: file.uri };
   } catch {
     // Android leaves behind the part that it had written.

@@ -30,6 +30,17 @@ export async function shareFile(file) {
   return 'downloaded';
 }
 
+/** Through the share sheet, or in a new email where the browser has none. */
+export async function shareText({ title, text }) {
+  if (navigator.share) {
+    return navigator.share({ title, text }).catch(error => {
+      if (error.name !== 'AbortError') throw error;
+    });
+  }
+  const [subject, body] = [title, text.replaceAll('\n', '\r\n')].map(encodeURIComponent);
+  return void window.open(`mailto:?subject=${subject}&body=${body}`, '_self');
+}
+
 let printFrame = null;
 
 export function eraseOutgoing() {
@@ -54,6 +65,8 @@ export function printFile(file) {
     document.body.append(frame);
   }).then(() => frame.contentWindow.print());
 }
+
+export const downloadsByItself = true;
 
 /** The browser streams it to disk by itself, so there is no file to give back. */
 export async function downloadLarge({ url, name }) {

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { strToU8, unzipSync } from 'fflate';
 import { readPdf } from '../../../testing/readPdf.js';
 import { readIndex } from '../../../testing/readZip.js';
-import { capturedDocument, composeKey, groupKey } from '../index.js';
+import { capturedDocument, composeKey, groupKey, planEntry } from '../index.js';
 import { createArchive } from './archive.js';
 import { createMerger } from './merge.js';
 import { bundleFileName, documentFileName } from './names.js';
-import { createZipWriter, joinBytes } from './zipWriter.js';
+import { createZipWriter, joinBytes, packFile } from './zipWriter.js';
 
 const date = new Date(2027, 0, 6, 9, 30);
 const seeded = { seed: 4, numRuns: 200 };
@@ -22,10 +22,16 @@ const documentOf = ({ number = 48213, series, model, ...fields } = {}) => ({
   ...fields,
 });
 
-function zipOf(entries, options) {
+const company = { name: 'Padaria', cnpj: '11444777000161' };
+const [PDF, XML] = ['%PDF', '<a/>'].map(text => strToU8(text));
+const files = { pdf: packFile(PDF, false), xml: packFile(XML, true) };
+
+async function zipOf(documents, { failures, events, ...options } = {}) {
   const archive = createArchive({ authority: 'production', date, ...options });
-  const chunks = entries.flatMap(([document, files]) => archive.add(document, files));
-  return unzipSync(joinBytes([...chunks, ...archive.end()]));
+  const chunks = documents.flatMap(document =>
+    archive.add(planEntry(document, { now: +date, failures }), company, { ...files, events }),
+  );
+  return unzipSync(joinBytes([...chunks, ...(await archive.end())]));
 }
 
 describe('file names', () => {
@@ -45,7 +51,7 @@ describe('file names', () => {
     [
       { verdict: 'cancelled' },
       'homologation',
-      'NF-e 48213 Metalurgica Exemplo (cancelado, homologacao).pdf',
+      'NF-e 48213 Metalurgica Exemplo (cancelada, homologacao).pdf',
     ],
   ])('a document with %j in %s is named %s', (fields, authority, name) => {
     expect(documentFileName(documentOf(fields), 'pdf', authority)).toBe(name);
@@ -71,15 +77,15 @@ describe('file names', () => {
 });
 
 describe('the ZIP for accounting', () => {
-  const files = { pdf: strToU8('%PDF'), xml: strToU8('<a/>') };
-
-  test('its index opens in Brazilian Excel, with keys and protocols kept as text', () => {
+  test('its index opens in Brazilian Excel, with keys and protocols kept as text', async () => {
     const document = documentOf({
       totalCents: 1248090,
       issueDate: '2027-01-05',
       protocol: '135270000012345',
+      arrivedAt: '2027-01-06T01:30:00.000Z',
+      arrivedBy: 'ana@example.com',
     });
-    const zip = zipOf([[document, files]]);
+    const zip = await zipOf([document]);
     expect([...zip['Indice.csv'].slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
     expect(Buffer.from(zip['Indice.csv']).toString()).toMatch(
       /^\ufeffTipo;Número;.*\r\nNF-e;48213;/,
@@ -91,32 +97,40 @@ describe('the ZIP for accounting', () => {
       Protocolo: '1352 7000 0012 345',
       'Chave de acesso': groupKey(document.accessKey),
       Ambiente: 'Produção',
+      Chegada: '05/01/2027 22:30',
+      'Recebido por': 'ana@example.com',
     });
-    expect(zip[row['Arquivo PDF']]).toEqual(files.pdf);
-    expect(zip[row['Arquivo XML']]).toEqual(files.xml);
+    expect(zip[row['Arquivo PDF']]).toEqual(PDF);
+    expect(zip[row['Arquivo XML']]).toEqual(XML);
   });
 
-  test('its index marks cancellations, missing XML, and files that were left out', () => {
+  test('its index tells a file that is missing from one that was left out, and why', async () => {
     const rows = readIndex(
-      zipOf([
-        [documentOf({ number: 1, verdict: 'cancelled' }), files],
-        [documentOf({ number: 2, hasXml: false, pdfKind: 'summary' }), { pdf: files.pdf }],
-        [documentOf({ number: 3, verdict: null, pdfKind: null }), {}],
-      ]),
+      await zipOf(
+        [
+          documentOf({ number: 1, hasXml: false, pdfKind: 'summary' }),
+          documentOf({ number: 2, verdict: null, pdfKind: null }),
+          documentOf({ number: 3, verdict: null, status: 'error', pdfKind: null }),
+          documentOf({ number: 4, status: 'error' }),
+        ],
+        { failures: { xml: new Error('offline') } },
+      ),
     );
-    expect(rows.map(row => [row.Situação, row.XML])).toEqual([
-      ['CANCELADO', 'Conferido com a Sefaz'],
-      ['Autorizado', 'FALTA'],
-      ['Não consultado', 'NÃO INCLUÍDO'],
+    expect(rows.map(row => [row.Situação, row.PDF.split(',')[0], row.XML])).toEqual([
+      ['Autorizado', 'Resumo', 'FALTA'],
+      ['Não consultado', 'FALTA', 'NÃO INCLUÍDO'],
+      ['Falha na consulta', 'FALTA', 'NÃO INCLUÍDO'],
+      ['Autorizado', 'Completo', 'NÃO INCLUÍDO'],
     ]);
+    expect(rows[3].Observação).toContain('Falha na última consulta');
   });
 
-  test("an issuer's name stays one cell of text, and is never a formula", () => {
-    fc.assert(
-      fc.property(
+  test("an issuer's name stays one cell of text, and is never a formula", async () => {
+    await fc.assert(
+      fc.asyncProperty(
         fc.string({ unit: fc.constantFrom(...'=+-@;"\r\n\tãa '), minLength: 1 }),
-        issuerName => {
-          const [row, ...more] = readIndex(zipOf([[documentOf({ issuerName }), {}]]));
+        async issuerName => {
+          const [row, ...more] = readIndex(await zipOf([documentOf({ issuerName })]));
           expect(more).toEqual([]);
           expect(row.Emitente).toBe(
             /^[=+\-@\t\r]/.test(issuerName) ? `'${issuerName}` : issuerName,
@@ -127,10 +141,10 @@ describe('the ZIP for accounting', () => {
     );
   });
 
-  test('two documents that would share a name both get in', () => {
-    const zip = zipOf([
-      [documentOf({ series: 1 }), files],
-      [documentOf({ series: 2, issuerName: 'METALURGICA EXEMPLO' }), files],
+  test('two documents that would share a name both get in', async () => {
+    const zip = await zipOf([
+      documentOf({ series: 1 }),
+      documentOf({ series: 2, issuerName: 'METALURGICA EXEMPLO' }),
     ]);
     expect(Object.keys(zip).filter(path => path.endsWith('.pdf'))).toEqual([
       'PDF/NF-e 48213 Metalurgica Exemplo.pdf',
@@ -138,10 +152,8 @@ describe('the ZIP for accounting', () => {
     ]);
   });
 
-  test('outside production every file and row says so', () => {
-    const zip = zipOf([[documentOf(), { ...files, events: [files.xml] }]], {
-      authority: 'sandbox',
-    });
+  test('outside production every file and row says so', async () => {
+    const zip = await zipOf([documentOf()], { events: [files.xml], authority: 'sandbox' });
     expect(Object.keys(zip).map(path => path.includes('(sandbox)'))).toEqual([
       true,
       true,
@@ -159,7 +171,7 @@ describe('the ZIP writer', () => {
       fc.property(fc.array(entry, { maxLength: 4 }), entries => {
         const zip = createZipWriter(date);
         const chunks = entries.flatMap(([bytes, compress], i) =>
-          zip.add(`ç${i}`, bytes, { compress }),
+          zip.add(`ç${i}`, packFile(bytes, compress)),
         );
         const read = unzipSync(joinBytes([...chunks, ...zip.end()]));
         expect(entries.map((_, i) => String(read[`ç${i}`]))).toEqual(
@@ -174,7 +186,7 @@ describe('the ZIP writer', () => {
     const zip = createZipWriter(date);
     const chunks = [];
     for (let i = 0; i < 65_540; i++)
-      chunks.push(...zip.add(`f${i}`, Uint8Array.of(i), { compress: false }));
+      chunks.push(...zip.add(`f${i}`, packFile(Uint8Array.of(i), false)));
     const read = unzipSync(joinBytes([...chunks, ...zip.end()]));
     expect(Object.keys(read)).toHaveLength(65_540);
     expect([...read.f65539]).toEqual([3]);

@@ -1,4 +1,5 @@
 import { MODEL_NAMES } from '../keys/models.js';
+import { marksOf } from './marks.js';
 
 export const FILE_TYPES = {
   pdf: 'application/pdf',
@@ -10,14 +11,16 @@ const TRIAL_MARKS = { sandbox: 'sandbox', homologation: 'homologacao' };
 const LEGAL_FORMS = /( (ltda|limitada|s ?a|me|epp|eireli))+$/i;
 const LONGEST_PARTY = 40;
 
-/** A party's name in the characters that every file system, mail program and unzipper keeps. */
-function plainParty(name) {
-  const words = name
+/** Text in the characters that every file system, mail program and unzipper keeps. */
+const plain = text =>
+  text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/[^A-Za-z0-9]+/g, ' ')
-    .trim()
-    .replace(LEGAL_FORMS, '');
+    .trim();
+
+export function plainParty(name) {
+  const words = plain(name).replace(LEGAL_FORMS, '');
   if (words.length <= LONGEST_PARTY) return words;
   return words
     .slice(0, LONGEST_PARTY + 1)
@@ -35,11 +38,19 @@ export function markedName(stem, extension, authority, marks = []) {
 export const documentTitle = ({ model, number, issuerName, issuerCnpj }) =>
   `${MODEL_NAMES[model]} ${number} ${plainParty(issuerName ?? '') || issuerCnpj}`;
 
-export const documentFileName = (document, extension, authority) =>
-  markedName(documentTitle(document), extension, authority, [
-    document.verdict === 'cancelled' && 'cancelado',
-    extension === 'pdf' && document.pdfKind === 'summary' && 'resumo',
-  ]);
+/** The words in a name's brackets: the marks, worst first, then that a PDF is only a summary. */
+export const nameWords = (marks, pdfKind) => [
+  ...marks.map(({ label }) => plain(label).replace(/^./, letter => letter.toLowerCase())),
+  pdfKind === 'summary' && 'resumo',
+];
+
+export const documentFileName = (document, extension, authority, now = Date.now()) =>
+  markedName(
+    documentTitle(document),
+    extension,
+    authority,
+    nameWords(marksOf(document, now), extension === 'pdf' && document.pdfKind),
+  );
 
 /** "Documentos Comercio Demo 2027-01.zip", where `period` is a day, a month or a word. */
 export const bundleFileName = (company, period, extension, authority) =>

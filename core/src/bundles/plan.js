@@ -38,7 +38,7 @@ function planXml({ hasXml }, failure) {
  * otherwise `{ kind, why }`: a PDF is full, imported, summary or null, and `why` says what keeps
  * either from being whole. `failures` has the error of a `pdf` or `xml` that could not be had.
  */
-export function planEntry(document, { contents = 'all', now, failures = {} }) {
+export function planEntry(document, { contents = 'all', now = Date.now(), failures = {} } = {}) {
   const takes = part => CONTENTS[contents].includes(part);
   return {
     document,
@@ -61,9 +61,10 @@ export const emptyTally = () => ({
   noXml: 0,
   incomplete: 0,
   totalCents: 0,
-  /** How many carry each mark, and how many the total leaves out. */
+  /** How many carry each mark, how many the total leaves out, and how many have no value yet. */
   marks: {},
   leftOut: 0,
+  unpriced: 0,
 });
 
 /** Counts an entry, so that a bundle of any size can be summed up as it goes by. */
@@ -75,14 +76,15 @@ export function addToTally(tally, entry) {
   if (!isWhole(entry)) tally.incomplete++;
   for (const { code } of marks) tally.marks[code] = (tally.marks[code] ?? 0) + 1;
   if (leftOut) tally.leftOut++;
-  else tally.totalCents += document.totalCents ?? 0;
+  else if (document.totalCents == null) tally.unpriced++;
+  else tally.totalCents += document.totalCents;
   return tally;
 }
 
-/** `{ entries, tally }`. `failures` maps an access key to that document's. */
-export function planBundle(documents, { contents, now, failures }) {
+/** `{ entries, tally }`. `failures` maps a document to its own. */
+export function planBundle(documents, { contents, now = Date.now(), failures } = {}) {
   const entries = documents.map(document =>
-    planEntry(document, { contents, now, failures: failures?.get(document.accessKey) }),
+    planEntry(document, { contents, now, failures: failures?.get(document) }),
   );
   return { entries, tally: entries.reduce(addToTally, emptyTally()) };
 }

@@ -13,8 +13,8 @@ const UTF8_NAMES = 0x800;
 function record(widths, numbers, ...tails) {
   const bytes = [];
   numbers.forEach((number, field) => {
-    for (let byte = 0; byte < widths[field]; byte++) {
-      bytes.push(Math.floor(number / 256 ** byte) % 256);
+    for (let byte = 0; byte < widths[field]; byte++, number = Math.floor(number / 256)) {
+      bytes.push(number % 256);
     }
   });
   return joinBytes([bytes, ...tails]);
@@ -57,19 +57,25 @@ function endRecords(count, size, start) {
   );
 }
 
+const [STORED, DEFLATED] = [0, 8];
+
+/** A file as the ZIP holds it. `data` is `size` bytes deflated, or as they are if not `compressed`. */
+export function packFile(content, compressed) {
+  const packer = compressed ? new ZipDeflate('', { level: 1 }) : new ZipPassThrough('');
+  const chunks = [];
+  packer.ondata = (error, chunk) => chunks.push(chunk);
+  packer.push(content, true);
+  const data = chunks.length === 1 ? chunks[0] : joinBytes(chunks);
+  return { data, size: content.length, crc: packer.crc >>> 0, compressed };
+}
+
 /** Writes a ZIP piece by piece, keeping only its directory. Each call gives the next chunks. */
 export function createZipWriter(date) {
   const time = dosTime(date);
   const directory = [];
   let offset = 0;
 
-  function add(path, content, { compress }) {
-    const packer = compress ? new ZipDeflate(path, { level: 1 }) : new ZipPassThrough(path);
-    const packed = [];
-    packer.ondata = (error, chunk) => packed.push(chunk);
-    packer.push(content, true);
-    const size = packed.reduce((sum, chunk) => sum + chunk.length, 0);
-
+  function add(path, { data, size, crc, compressed }) {
     const name = strToU8(path);
     const isFar = offset >= MAX_32;
     const version = isFar ? VERSION_ZIP64 : VERSION;
@@ -79,19 +85,19 @@ export function createZipWriter(date) {
       [
         version,
         UTF8_NAMES,
-        packer.compression,
+        compressed ? DEFLATED : STORED,
         time,
-        packer.crc >>> 0,
+        crc,
+        data.length,
         size,
-        content.length,
         name.length,
       ],
     );
     const header = joinBytes([record([4], [0x04034b50]), common, [0, 0], name]);
     const place = record([2, 10, 4], [extra.length, 0, Math.min(offset, MAX_32)]);
     directory.push(record([4, 2], [0x02014b50, version], common, place, name, extra));
-    offset += header.length + size;
-    return [header, ...packed];
+    offset += header.length + data.length;
+    return [header, data];
   }
 
   function end() {

@@ -15,7 +15,7 @@ import { downloadLarge, eraseOutgoing } from '../../platform/handOver';
 import { PdfPages } from '../../platform/PdfPages';
 import { CACHE_BYTES, copiesOf, eraseCopies, saveCopy } from '../../sync/cache/copies';
 import './strings';
-import { usePdfActions } from './usePdfActions';
+import { usePdfActions } from './hooks/usePdfActions';
 
 // Expo's own JavaScript runs, over its in-memory file system and stand-ins for the system's sheets.
 jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn() }));

@@ -1,16 +1,23 @@
-import { documentFileName, FILE_TYPES, Refusal } from '@taxdocs/core';
-import { selectScope, syncNow } from '../../store/slices/documents';
+import { documentFileName, FILE_TYPES, pdfVersionAt, Refusal, whyNoPdf } from '@taxdocs/core';
+import { receiveDocuments, selectAnyDocument, selectScope } from '../../store/slices/documents';
+import { api } from '../../api/client';
 import { selectOnline } from '../../store/slices/outbox';
 import { downloadFile } from './download';
 import { hasAnyCopy, readCopy, removeCopies, saveCopy } from './copies';
 
 export const versionOf = (document, extension) =>
-  extension === 'pdf' ? document.pdfVersion : document.xmlVersion;
+  extension === 'pdf'
+    ? pdfVersionAt(document, document.pdfVersion, Date.now())
+    : document.xmlVersion;
 
-/** Where the current company's copies are kept. */
-export const selectShelf = state => ({
+/** The document as the device knows it now, which may be later than the record at hand. */
+export const selectLatest = (state, document) =>
+  selectAnyDocument(state, document.accessKey, document.companyId) ?? document;
+
+/** Where a company's copies are kept. */
+export const selectShelf = (state, companyId = state.session.companyId) => ({
   scope: selectScope(state),
-  companyId: state.session.companyId,
+  companyId,
 });
 
 const isOnShelf = (state, { scope, companyId }) =>
@@ -21,7 +28,9 @@ const downloads = new Map();
 async function downloadAndKeep(document, place, dispatch, getState) {
   const { bytes, version } = await downloadFile(document, place.extension);
   // The server's copy is newer than our record, and the file's name and marks must agree with it.
-  if (version !== versionOf(document, place.extension)) dispatch(syncNow());
+  if (version !== versionOf(document, place.extension)) {
+    await dispatch(receiveDocuments([(await api.get(`/documents/${document.id}`)).data]));
+  }
   // A full disk must not stop the file from being shared.
   await saveCopy(place, version, bytes).catch(() => {});
   // The user may have signed out, and the cache been erased, while this was on its way.
@@ -32,12 +41,9 @@ async function downloadAndKeep(document, place, dispatch, getState) {
 /** The bytes of a document's "pdf" or "xml": the device's copy if it is current, else the server's. */
 export const loadBytes = (document, extension) => async (dispatch, getState) => {
   const version = versionOf(document, extension);
-  if (!version) {
-    // A CF-e needs no authorization, but the server draws its PDF.
-    const unsent = document.model === '59' && 'not_on_device';
-    throw new Refusal(extension === 'xml' ? 'xml_unavailable' : unsent || 'pdf_unavailable');
-  }
-  const place = { ...selectShelf(getState()), accessKey: document.accessKey, extension };
+  if (!version) throw new Refusal(extension === 'xml' ? 'xml_unavailable' : whyNoPdf(document));
+  const { companyId, accessKey } = document;
+  const place = { ...selectShelf(getState(), companyId), accessKey, extension };
   const held = await readCopy(place, version).catch(() => null);
   if (held) return held;
 
@@ -54,13 +60,17 @@ export const loadBytes = (document, extension) => async (dispatch, getState) => 
     return await downloads.get(id);
   } catch (error) {
     if (error.code !== 'unreachable') throw error;
+    // A deadline that has drawn near since the copy was saved is no reason to withhold it.
+    const earlier = extension === 'pdf' && (await readCopy(place, document.pdfVersion));
+    if (earlier) return earlier;
     throw new Refusal((await hasAnyCopy(place)) ? 'copy_outdated' : 'not_on_device');
   }
 };
 
 /** The file as the share sheet, the printer and the viewer take it. */
-export const loadFile = (document, extension) => async (dispatch, getState) => ({
-  name: documentFileName(document, extension, getState().session.server.authority),
-  type: FILE_TYPES[extension],
-  bytes: await dispatch(loadBytes(document, extension)),
-});
+export const loadFile = (document, extension) => async (dispatch, getState) => {
+  const bytes = await dispatch(loadBytes(document, extension));
+  const { authority } = getState().session.server;
+  const name = documentFileName(selectLatest(getState(), document), extension, authority);
+  return { name, type: FILE_TYPES[extension], bytes };
+};

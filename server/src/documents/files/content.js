@@ -1,5 +1,6 @@
 import { linesOf } from '#core';
 import { readXml } from '../../formats/model/readXml.js';
+import { fitsItsForm } from '../../formats/printing/index.js';
 import { saveLines } from '../listing/indexing.js';
 import { blanksFilled, changeDocument } from '../records/records.js';
 import { chooseXml, filesOf, formsAmong, wasImported } from './choose.js';
@@ -46,6 +47,10 @@ const fieldsFrom = ({ fields }, document, check) =>
       ([name, value]) => value !== null && (check !== 'mismatch' || document[name] === null),
     ),
   );
+
+/** Only a suspect file is laid out here, and only a short one. Any other is found out when drawn. */
+const isUndrawable = ({ hasLongField, bytes }) =>
+  hasLongField && bytes.length < 100_000 && !fitsItsForm(bytes);
 
 const instalmentsOf = ({ content: { instalments } }) =>
   instalments.length ? JSON.stringify(instalments) : null;
@@ -96,6 +101,7 @@ export async function refreshContent(db, document, { read, cnpj, fields } = {}) 
   const changed = await changeDocument(db, document, {
     ...choice,
     ...(part && { ...fieldsFrom(part, document, check), instalments: instalmentsOf(part) }),
+    ...(part && isUndrawable(part) && { undrawableXmlId: copy.fileId }),
     addressedElsewhere: Boolean(details) && isAddressedElsewhere(document.model, details, owner),
     details: details && JSON.stringify({ ...details, ...doubts }),
   });

@@ -9,6 +9,8 @@ export const setBookmarked = ({ db }, document, bookmarked) =>
 /** Only hides the document: its XML may be the company's one legal copy. */
 export async function deleteDocument({ db, clock }, document) {
   const current = await lockDocument(db, document);
+  // Its links end with it, and restoring it does not hand the PDF out again.
+  await db.deleteFrom('documentLinks').where('documentId', '=', document.id).execute();
   return current.deletedAt ? current : changeDocument(db, current, { deletedAt: isoTime(clock) });
 }
 

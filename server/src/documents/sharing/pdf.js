@@ -1,37 +1,77 @@
-import { Refusal } from '#core';
-import { pdfKindOf } from '../records/printed.js';
+import { EVENT_CODES, eventDeadline, latestCorrection, marksOf, Refusal, whyNoPdf } from '#core';
 import { readFile } from '../files/store.js';
-import { printImported, printSummary, printXml } from '../../formats/printing/index.js';
+import { pdfKindOf } from '../records/printed.js';
+import { changeDocument } from '../records/records.js';
+import print from './printJob.js';
 
-const PRINTERS = {
-  full: async (db, row, marks) =>
-    printXml(await readFile(db, row.xmlFileId), { ...marks, check: row.xmlCheck }),
-  // The authority's digest covers an XML, so nothing can vouch for a PDF.
-  imported: async (db, row, marks) =>
-    printImported(await readFile(db, row.pdfFileId), JSON.parse(row.pdfPages), {
-      ...marks,
-      check: 'unverified',
-    }),
-  summary: (db, row, marks) => printSummary(row, marks),
-};
+const PRINT_JOB = new URL('./printJob.js', import.meta.url);
+/** An XML this short is drawn in a few milliseconds, far sooner than an idle pool starts a worker. */
+const DRAWN_AT_ONCE_BYTES = 64_000;
 
-/**
- * The document's PDF, drawn now, as `{ bytes, pdfKind }`: from its XML, else its imported pages,
- * else a summary. A stored file that cannot be printed gives way to the next of these.
- */
-export async function drawPdf(services, row) {
-  const pdfKind = pdfKindOf(row);
-  if (!pdfKind) throw new Refusal('pdf_unavailable');
+/** The stored file that a kind of PDF is made from. A summary has none. */
+export const sourceOf = (row, kind) => ({ full: row.xmlFileId, imported: row.pdfFileId })[kind];
+
+/** The latest correction letter of each of the rows that has one, by the document's id. */
+export async function correctionsOf(db, rows) {
+  const ids = rows.filter(row => row.correctedAt).map(row => row.id);
+  if (!ids.length) return new Map();
+  const events = await db.selectFrom('events').selectAll().where('documentId', 'in', ids).execute();
+  return new Map(
+    ids.map(id => [id, latestCorrection(events.filter(each => each.documentId === id))]),
+  );
+}
+
+/** All that a PDF is drawn from: the row, the bytes of its `sourceOf`, and its latest letter. */
+export function printJobOf({ installation }, { row, bytes, letter, now }) {
+  const kind = pdfKindOf(row);
   const marks = {
-    authority: services.installation.authority,
-    cancelled: row.verdict === 'cancelled',
+    authority: installation.authority,
+    standing: marksOf(row, now),
+    // The authority's digest covers an XML, so nothing can vouch for a PDF.
+    check: { full: row.xmlCheck, imported: 'unverified' }[kind],
     protocol: row.protocol,
     authorizedAt: row.authorizedAt,
+    cancelledAt: row.cancelledAt,
+    deadline: row.model === '55' && eventDeadline(row, EVENT_CODES.confirmed),
+    correction: letter && {
+      accessKey: row.accessKey,
+      text: letter.justification,
+      sequence: letter.sequence,
+      protocol: letter.protocol,
+      at: letter.createdAt,
+      isImported: letter.origin === 'imported',
+    },
   };
+  if (kind === 'summary') return { kind, marks, document: row };
+  return { kind, marks, bytes, pages: kind === 'imported' && JSON.parse(row.pdfPages) };
+}
+
+/** Records that the chosen file does not print, so that nothing calls the next best a full form. */
+async function giveUpOn({ db }, row, kind) {
+  const fields = { [kind === 'full' ? 'undrawableXmlId' : 'undrawablePdfId']: sourceOf(row, kind) };
+  await db.transaction().execute(db => changeDocument(db, row, fields));
+  return { ...row, ...fields };
+}
+
+/**
+ * The document's PDF, drawn now, as `{ bytes, row }`: from its XML, else its imported pages, else
+ * a summary. A stored file that cannot be printed gives way to the next, and `row` then says so.
+ */
+export async function drawPdf(services, row, now = services.clock.now()) {
+  const { db, workers } = services;
+  const kind = pdfKindOf(row);
+  if (!kind) throw new Refusal(whyNoPdf(row));
+  const bytes = kind !== 'summary' && (await readFile(db, sourceOf(row, kind)));
+  const letter = (await correctionsOf(db, [row])).get(row.id);
+  const job = printJobOf(services, { row, bytes, letter, now });
+  const isQuick = kind === 'summary' || (kind === 'full' && bytes.length < DRAWN_AT_ONCE_BYTES);
   try {
-    return { bytes: await PRINTERS[pdfKind](services.db, row, marks), pdfKind };
+    return {
+      bytes: await (isQuick ? print(job) : workers.run(row.companyId, PRINT_JOB, job)),
+      row,
+    };
   } catch (error) {
-    if (pdfKind === 'summary' || !(error instanceof Refusal)) throw error;
-    return drawPdf(services, { ...row, [pdfKind === 'full' ? 'xmlFileId' : 'pdfFileId']: null });
+    if (kind === 'summary' || !(error instanceof Refusal)) throw error;
+    return drawPdf(services, await giveUpOn(services, row, kind), now);
   }
 }

@@ -49,9 +49,17 @@ function unitOf({ parent: signed }) {
 const eventsAbout = (told, accessKey) =>
   told.filter(({ key }) => keyIn(key) === accessKey).map(({ event }) => event);
 
+const FREE_TEXT = /^(infCpl|infAdFisco|infAdProd|xObs|X509Certificate)$/;
+
+/** Longer than the layouts allow, apart from free text, which flows over pages. */
+const isLong = node =>
+  (node.text.length > 1000 && !FREE_TEXT.test(node.name)) || node.children.some(isLong);
+
+const hasLongField = content => isLong(content.parent ?? content);
+
 const documentPart = (content, scope, told, bytes) => {
   const accessKey = validKey(content.attributes.Id);
-  const facts = factsOf(modelOf(content, scope));
+  const facts = { ...factsOf(modelOf(content, scope)), hasLongField: hasLongField(content) };
   return { kind: 'document', accessKey, bytes, events: eventsAbout(told, accessKey), ...facts };
 };
 

@@ -5,6 +5,7 @@ import {
   readOutside,
 } from '../../../../testing/outsideFiles.js';
 import { readPdf, scanPdf } from '../../../../testing/readPdf.js';
+import { CANCELLED } from '../../../../testing/marks.js';
 import { decodeXml } from '../xml/tree.js';
 import { printImported, printXml } from './index.js';
 
@@ -70,13 +71,13 @@ describeWithOutsideFiles('the public fixtures', () => {
     '%s keeps its text under the marks',
     async file => {
       const bytes = readOutside('corpus', file);
-      const marks = { authority: 'sandbox', cancelled: true, check: 'unverified' };
+      const marks = { authority: 'sandbox', standing: CANCELLED, check: 'unverified' };
       const [before] = (await readPdf(bytes)).pages;
       const { pages, text } = await readPdf(await printImported(bytes, [0], marks));
       expect(pages).toHaveLength(1);
       expect(pages[0].width).toBeCloseTo(before.width, 1);
       for (const word of before.text.split(' ')) expect(squeezed(text)).toContain(word);
-      expect(text).toContain('DOCUMENTO CANCELADO');
+      expect(text).toContain('CANCELADA –');
     },
   );
 });

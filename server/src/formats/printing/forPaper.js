@@ -16,7 +16,10 @@ const QR_CAPACITY = 2331;
 
 /** The protocol that a consultation gave, else the XML's own. */
 function authorizationOf({ authorization: own }, marks) {
-  if (marks.check === 'mismatch') return { isMismatch: true };
+  if (marks.check === 'mismatch') {
+    const known = marks.protocol && `(Sefaz: ${marks.protocol})`;
+    return { disowned: joined(' ', 'SEM AUTORIZAÇÃO PARA ESTE CONTEÚDO', known) };
+  }
   if (marks.protocol) {
     // For the same protocol the file's time is kept, since it has the issuer's offset.
     const isSame =

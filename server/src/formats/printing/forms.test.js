@@ -2,10 +2,11 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { composeKey, formatCents, groupKey, readScan } from '#core';
 import { readPdf, scanPdf } from '../../../../testing/readPdf.js';
 import { sampleXml } from '../../../../testing/sampleXml.js';
+import { CANCELLED, standingWith } from '../../../../testing/marks.js';
 import { code128Symbols } from './drawing/codes.js';
 import { printSampleCodes, printSummary, printXml } from './index.js';
 
-const VERIFIED = { authority: 'production', cancelled: false, check: 'verified' };
+const VERIFIED = { authority: 'production', check: 'verified' };
 const MODELS = ['55', '65', '57', '67', '59'];
 
 const keyOf = (model, fields) => composeKey({ model, number: 48213, ...fields });
@@ -249,8 +250,8 @@ describe('the DACTE', () => {
       ...['DECLARO QUE RECEBI', 'DACTE', '6353', 'Campinas - SP', 'Curitiba - PR'],
       ...['REMETENTE Fábrica Remetente', 'DESTINATÁRIO Comércio Modelo', 'EXPEDIDOR', 'RECEBEDOR'],
       ...['TOMADOR DO SERVIÇO Comércio Modelo', '25.000,00', '1.250,500 KG', 'Parcela 1'],
-      ...['VALOR ICMS 14,81', 'VALOR CBS 1,11', 'DOCUMENTOS ORIGINÁRIOS (CONTINUAÇÃO)', 'Frágil'],
-      ...['RNTRC', 'USO EXCLUSIVO DO EMISSOR', 'RESERVADO AO FISCO'],
+      ...['VALOR ICMS 14,81', 'VALOR CBS 1,11', 'DOCUMENTOS ORIGINÁRIOS', 'Frágil'],
+      ...['RNTRC', 'USO EXCLUSIVO DO EMISSOR', 'RESERVADO AO FISCO', 'ORIGINÁRIOS (CONTINUAÇÃO)'],
     ]);
   });
 
@@ -288,16 +289,14 @@ describe('the DACTE', () => {
 
 describe('the marks', () => {
   test.each(MODELS)('are on every page of model %s, and leave its codes readable', async model => {
-    const marks = { authority: 'sandbox', cancelled: true, check: 'unverified' };
+    const marks = { authority: 'sandbox', standing: CANCELLED, check: 'unverified' };
     const key = keyOf(model, { emissionType: '7' });
     const { pages, barcodes, qrCodes } = await scanPdf(
       await print(key, { items: 130, environment: '2' }, marks),
     );
     expect(pages.length).toBeGreaterThan(1);
     for (const { text } of pages) {
-      expect(text).toMatch(
-        /DOCUMENTO CANCELADO SANDBOX.*EM AMBIENTE DE HOMOLOGAÇÃO – SEM VALOR FISCAL/,
-      );
+      expect(text).toMatch(/CANCELADA – .* SANDBOX.*EM AMBIENTE DE HOMOLOGAÇÃO – SEM VALOR FISCAL/);
       expect(text).toContain('Conteúdo não verificado');
       expect(text.includes('EM CONTINGÊNCIA – SVC-RS')).toBe(model !== '59');
     }
@@ -318,10 +317,15 @@ describe('the marks', () => {
       const text = await textOf(
         keyOf(model),
         {},
-        { check: 'mismatch', protocol: '999270000000001' },
+        {
+          standing: standingWith({ xmlCheck: 'mismatch' }),
+          check: 'mismatch',
+          protocol: '999270000000001',
+        },
       );
-      expect(text).toContain('DIFERE DO QUE A SEFAZ REGISTROU');
-      expect(text).not.toMatch(/135270000012345|999270000000001/);
+      expect(text).toContain('CONTEÚDO DIVERGENTE');
+      expect(text).toContain('SEM AUTORIZAÇÃO PARA ESTE CONTEÚDO (Sefaz: 999270000000001)');
+      expect(text).not.toContain('135270000012345');
     },
   );
 
@@ -388,10 +392,10 @@ describe('the summary sheet', () => {
       verdictAt: null,
     };
     const { text } = await readPdf(
-      await printSummary(document, { authority: 'sandbox', cancelled: true }),
+      await printSummary(document, { authority: 'sandbox', standing: CANCELLED }),
     );
     expectInOrder(text, [
-      'DOCUMENTO CANCELADO',
+      'CANCELADA –',
       'SANDBOX',
       'não é um DANFE',
       '01/2027',

@@ -7,13 +7,18 @@ import { Failure, useAction } from '../../../forms';
 import { printFile, saveFile, shareFile } from '../../../platform/handOver';
 import { sizes } from '../../../theme';
 
-/** A file that was put together, with what can be done with it. With `shareAtOnce` the sheet opens unasked. */
-export function ReadyFile({ file, hint, shareAtOnce }) {
+/**
+ * A file that was put together, with what can be done with it. With `shareAtOnce` the sheet opens
+ * unasked. A later tap hands it over only if `isCurrent()` resolves to true.
+ */
+export function ReadyFile({ file, hint, shareAtOnce, isCurrent }) {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState(null);
-  const { run, failure } = useAction(async handOver => setOutcome(await handOver(file)));
+  const { run, failure } = useAction(async (handOver, isNew) => {
+    if (isNew || !isCurrent || (await isCurrent())) setOutcome(await handOver(file));
+  });
   const isPdf = file.type === FILE_TYPES.pdf;
-  const arrived = useEffectEvent(() => shareAtOnce && run(shareFile));
+  const arrived = useEffectEvent(() => shareAtOnce && run(shareFile, true));
   useEffect(() => {
     arrived();
   }, [file]);

@@ -1,65 +1,76 @@
+import { planBundle } from '@taxdocs/core';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { Button, Card, MenuRow, Notice, ProgressBar, Sheet, Text } from '../../../components';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { Button, MenuRow, Notice, ProgressBar, Sheet, Text } from '../../../components';
 import { Failure } from '../../../forms';
-import { describeError } from '../../../i18n/describeError';
-import { nameOfKey } from '../../standing';
-import { buildBundle } from '../bundle';
-import { useLongTask } from '../useLongTask';
+import { selectOnline, syncNow } from '../../../store/slices/documents';
+import { selectLatest } from '../../../sync/cache/files';
+import { buildBundle, signatureOf } from '../bundle';
+import { useLongTask } from '../hooks/useLongTask';
+import { NextSteps } from './NextSteps';
 import { ReadyFile } from './ReadyFile';
+import { Shortfalls } from './Shortfalls';
+import { Tally } from './Tally';
 
 const KINDS = { pdf: 'file-pdf-o', zip: 'file-archive-o' };
 
 /** Browsers open the share sheet only this soon after a tap. */
 const TAP_LASTS_MS = 3000;
+/** The part of that which a last look at the server may take. */
+const LAST_LOOK_MS = 1500;
 
-function Bundle({ file, included, leftOut, quick, count }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      {file ? (
-        // When something is missing, the user sees that before anything goes out.
-        <ReadyFile
-          file={file}
-          hint={t('sharing.several.included', { included, count })}
-          shareAtOnce={quick && !leftOut.length}
-        />
-      ) : (
-        <Notice tone="waiting">{t('sharing.several.nothing')}</Notice>
-      )}
-      {leftOut.length > 0 && (
-        <Card title={t('sharing.several.leftOut')}>
-          {leftOut.map(({ document, part, error }) => (
-            <View key={document.accessKey + part}>
-              <Text variant="strong">{`${nameOfKey(document.accessKey)} · ${part.toUpperCase()}`}</Text>
-              {document.issuerName ? <Text>{document.issuerName}</Text> : null}
-              <Text tone="muted">{describeError(error)}</Text>
-            </View>
-          ))}
-        </Card>
-      )}
-    </>
-  );
-}
-
-export function ShareSeveralSheet({ documents, visible, onClose }) {
+export function ShareSeveralSheet({ documents: chosen, visible, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const store = useStore();
+  const latest = state => chosen.map(document => selectLatest(state, document));
+  const documents = useSelector(latest, shallowEqual);
+  const planned = useMemo(() => planBundle(documents), [documents]);
+  const signature = useMemo(() => signatureOf(documents), [documents]);
   const { running, progress, result, failure, start, cancel } = useLongTask();
-  const count = documents.length;
+  const isStale = Boolean(result) && result.signature !== signature;
+  const ready = isStale ? null : result;
+  const { entries, tally } = ready?.plan ?? planned;
+
+  useEffect(() => {
+    if (visible) dispatch(syncNow());
+  }, [dispatch, visible]);
 
   const build = extension =>
     start(async control => {
       const tappedAt = Date.now();
       const bundle = await dispatch(buildBundle(documents, extension, control));
-      return { ...bundle, quick: Date.now() - tappedAt < TAP_LASTS_MS };
+      return { ...bundle, signature, quick: Date.now() - tappedAt < TAP_LASTS_MS };
     });
 
+  // The file may have waited on the screen while one of its documents was cancelled elsewhere.
+  async function isCurrent() {
+    if (selectOnline(store.getState())) {
+      const timeUp = new Promise(resolve => setTimeout(resolve, LAST_LOOK_MS));
+      await Promise.race([dispatch(syncNow()), timeUp]);
+    }
+    return signatureOf(latest(store.getState())) === ready.signature;
+  }
+
   return (
-    <Sheet visible={visible} title={t('sharing.several.title', { count })} onClose={onClose}>
+    <Sheet
+      visible={visible}
+      title={t('sharing.several.title', { count: documents.length })}
+      onClose={onClose}
+    >
       <Failure error={failure} />
-      {result && <Bundle {...result} count={count} />}
+      {isStale && <Notice tone="bad">{t('sharing.several.stale')}</Notice>}
+      <Tally tally={tally} />
+      {ready?.file && (
+        <ReadyFile
+          file={ready.file}
+          isCurrent={isCurrent}
+          // When anything is short or marked, the user sees the file's own account before it goes.
+          shareAtOnce={ready.quick && !tally.incomplete && !tally.leftOut}
+        />
+      )}
+      {ready && !ready.file && <Notice tone="waiting">{t('sharing.several.nothing')}</Notice>}
       {running && (
         <>
           <Text>{t('sharing.several.working')}</Text>
@@ -67,8 +78,9 @@ export function ShareSeveralSheet({ documents, visible, onClose }) {
           <Button kind="second" label={t('common.cancel')} onPress={cancel} />
         </>
       )}
+      {!running && <NextSteps documents={documents} onLeave={onClose} />}
       {!running &&
-        !result &&
+        !ready?.file &&
         Object.entries(KINDS).map(([extension, icon]) => (
           <MenuRow
             key={extension}
@@ -78,6 +90,7 @@ export function ShareSeveralSheet({ documents, visible, onClose }) {
             onPress={() => build(extension)}
           />
         ))}
+      <Shortfalls entries={entries} />
     </Sheet>
   );
 }

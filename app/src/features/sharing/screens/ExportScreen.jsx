@@ -1,29 +1,85 @@
-import { formatDay } from '@taxdocs/core';
-import { useMemo } from 'react';
+import { addToTally, emptyTally, formatDay, planEntry } from '@taxdocs/core';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Icon, MenuRow, Notice, Screen, Sheet, Text } from '../../../components';
+import { MenuRow, Screen, Text } from '../../../components';
 import { Failure } from '../../../forms';
-import { downloadLarge } from '../../../platform/handOver';
-import { selectCollection, selectPendingCount } from '../../../store/slices/documents';
-import { requestExport } from '../api/files';
-import { ReadyFile } from '../components/ReadyFile';
-import { useLongTask } from '../useLongTask';
+import { formatMoment } from '../../../i18n/formatTime';
+import { selectCollection } from '../../../store/slices/documents';
+import { useLastExportQuery } from '../api/exports';
+import { ExportSheet } from '../components/ExportSheet';
+import { tallyLines } from '../components/Tally';
 
-const DOWNLOAD = <Icon name="download" size={18} />;
-
-/** Each month of issue with its counts, newest first. */
+/** Each month of issue with core's tally of it, newest first. */
 function monthsOf(documents) {
+  const now = Date.now();
   const months = new Map();
-  for (const { issueMonth: month, hasXml } of documents) {
-    if (!months.has(month)) months.set(month, { month, count: 0, withoutXml: 0 });
-    months.get(month).count++;
-    if (!hasXml) months.get(month).withoutXml++;
+  for (const document of documents) {
+    const tally = months.get(document.issueMonth) ?? emptyTally();
+    months.set(document.issueMonth, addToTally(tally, planEntry(document, { now })));
   }
   // A key can name a month that does not exist. Such a document is in the whole export only.
-  return [...months.values()]
-    .filter(({ month }) => /-(0[1-9]|1[0-2])$/.test(month))
-    .sort((a, b) => (a.month < b.month ? 1 : -1));
+  return [...months]
+    .filter(([month]) => /-(0[1-9]|1[0-2])$/.test(month))
+    .sort(([a], [b]) => (a < b ? 1 : -1));
+}
+
+function describeMonth(t, tally) {
+  const lacks = tallyLines(t, tally).filter(({ tone }) => tone !== 'good');
+  return [t('sharing.tally.count', { count: tally.count }), ...lacks.map(({ text }) => text)].join(
+    ' · ',
+  );
+}
+
+function describeLast(t, { finishedAt, month, changed, contents, done, createdByEmail }) {
+  const what = month ? formatDay(month) : t(`sharing.export.${changed ? 'changes' : 'everything'}`);
+  const parts = [
+    formatMoment(finishedAt),
+    what,
+    t(`sharing.contents.${contents}`),
+    t('sharing.tally.count', { count: done }),
+    createdByEmail,
+  ];
+  return t('sharing.export.last', { last: parts.filter(Boolean).join(' · ') });
+}
+
+function Exports({ company, onlyEverything }) {
+  const { t } = useTranslation();
+  const { list } = useSelector(state => selectCollection(state, company.id));
+  const months = useMemo(() => (onlyEverything ? [] : monthsOf(list)), [list, onlyEverything]);
+  const history = useLastExportQuery(company.id);
+  const last = history.data?.export;
+  const [open, setOpen] = useState(null);
+
+  const row = (icon, title, hint, choice) => (
+    <MenuRow key={title} {...{ icon, title, hint }} onPress={() => setOpen({ title, choice })} />
+  );
+  function close() {
+    setOpen(null);
+    history.refetch();
+  }
+
+  return (
+    <>
+      <Text tone="muted">{t('sharing.export.intro', { company: company.name })}</Text>
+      {last &&
+        !onlyEverything &&
+        row('history', t('sharing.export.changes'), describeLast(t, last), { changed: true })}
+      {months.map(([month, tally]) =>
+        row('calendar-o', formatDay(month), describeMonth(t, tally), { month }),
+      )}
+      {row('archive', t('sharing.export.everything'), t('sharing.export.everythingHint'), {})}
+      {open && (
+        <ExportSheet
+          title={open.title}
+          choice={{ ...open.choice, companyId: company.id }}
+          // The copy that is taken before a deletion must be whole, whatever went last.
+          usualContents={onlyEverything ? 'all' : last?.contents}
+          onClose={close}
+        />
+      )}
+    </>
+  );
 }
 
 export function ExportScreen({ route: { params = {} } }) {
@@ -31,77 +87,13 @@ export function ExportScreen({ route: { params = {} } }) {
   const company = useSelector(({ session }) =>
     session.companies.find(({ id }) => id === (params.companyId ?? session.companyId)),
   );
-  const { list } = useSelector(state => selectCollection(state, company?.id));
-  const unsent = useSelector(selectPendingCount);
-  const months = useMemo(
-    () => (params.everything ? [] : monthsOf(list)),
-    [list, params.everything],
-  );
-  const { running, progress, result, failure, start, cancel } = useLongTask();
-  const title = t('sharing.export.title');
-
-  const exportMonth = month =>
-    start(async ({ signal, onProgress }) => {
-      const link = await requestExport(company.id, month);
-      return (
-        !signal.aborted && {
-          name: link.name,
-          file: await downloadLarge(link, { signal, onBytes: onProgress }),
-        }
-      );
-    });
-
-  if (!company) {
-    return (
-      <Screen title={title}>
-        <Failure error={{ code: 'not_found' }} />
-      </Screen>
-    );
-  }
   return (
-    <Screen title={title}>
-      <Text tone="muted">{t('sharing.export.intro', { company: company.name })}</Text>
-      {unsent > 0 && <Notice tone="waiting">{t('sharing.export.unsent')}</Notice>}
-      {months.map(({ month, count, withoutXml }) => (
-        <MenuRow
-          key={month}
-          icon="calendar-o"
-          title={formatDay(month)}
-          hint={[
-            t('documents.count', { count }),
-            withoutXml && t('sharing.export.withoutXml', { count: withoutXml }),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          trailing={DOWNLOAD}
-          onPress={() => exportMonth(month)}
-        />
-      ))}
-      <MenuRow
-        icon="archive"
-        title={t('sharing.export.everything')}
-        hint={t('sharing.export.everythingHint')}
-        trailing={DOWNLOAD}
-        onPress={() => exportMonth(undefined)}
-      />
-
-      <Sheet visible={Boolean(running || result || failure)} title={title} onClose={cancel}>
-        <Failure error={failure} />
-        {running && (
-          <>
-            <Text role="status">
-              {t('sharing.export.working', { megabytes: Math.round(progress / 2 ** 20) })}
-            </Text>
-            <Button kind="second" label={t('common.cancel')} onPress={cancel} />
-          </>
-        )}
-        {result &&
-          (result.file ? (
-            <ReadyFile file={result.file} />
-          ) : (
-            <Notice tone="good">{t('sharing.export.started', result)}</Notice>
-          ))}
-      </Sheet>
+    <Screen title={t('sharing.export.title')}>
+      {company ? (
+        <Exports company={company} onlyEverything={Boolean(params.everything)} />
+      ) : (
+        <Failure error={{ code: 'not_found' }} />
+      )}
     </Screen>
   );
 }

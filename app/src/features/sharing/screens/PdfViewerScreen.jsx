@@ -5,13 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, IconButton, Screen, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
-import { PdfPages } from '../../../platform/PdfPages';
+import { hasZoomButtons, PdfPages } from '../../../platform/PdfPages';
 import { selectDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
 import { selectOnline } from '../../../store/slices/outbox';
 import { sizes, useTheme } from '../../../theme';
 import { nameOfKey } from '../../standing';
-import { loadFile } from '../../../sync/cache/files';
-import { usePdfActions } from '../usePdfActions';
+import { loadFile, versionOf } from '../../../sync/cache/files';
+import { LinkSheet } from '../components/LinkSheet';
+import { PdfNotice } from '../components/PdfNotice';
+import { usePdfActions } from '../hooks/usePdfActions';
 
 const ZOOMS = [1, 1.5, 2, 3, 4];
 
@@ -23,7 +25,7 @@ function usePdfFile(document) {
   const [attempt, setAttempt] = useState(0);
   const retry = () => setAttempt(attempt + 1);
 
-  const { pdfVersion } = document;
+  const pdfVersion = versionOf(document, 'pdf');
   const load = useEffectEvent(() => dispatch(loadFile(document, 'pdf')));
   useEffect(() => {
     let current = true;
@@ -62,16 +64,20 @@ function Viewer({ document }) {
   const { file, failure, retry, fail } = usePdfFile(document);
   const [place, setPlace] = useState(null);
   const [step, setStep] = useState(0);
+  const [linking, setLinking] = useState(false);
   const name = nameOfKey(document.accessKey);
 
   const buttons = file && (
     <>
+      <IconButton icon="link" label={t('sharing.links.create')} onPress={() => setLinking(true)} />
       <IconButton icon="print" label={t('sharing.print')} onPress={actions.print} />
       <IconButton icon="download" label={t('sharing.save')} onPress={actions.download} />
     </>
   );
   return (
     <Screen title={name} actions={buttons} scroll={false}>
+      <PdfNotice document={document} style={styles.notice} />
+      {linking && <LinkSheet document={document} onClose={() => setLinking(false)} />}
       {!file && !failure && <Waiting />}
       {failure && (
         <EmptyState icon="file-pdf-o" title={describeError(failure)}>
@@ -94,23 +100,27 @@ function Viewer({ document }) {
               {
                 backgroundColor: colors.surface,
                 paddingBottom: bottom + 8,
-                paddingLeft: left + 8,
+                paddingLeft: left + (hasZoomButtons ? 8 : sizes.gutter),
                 paddingRight: right + sizes.gutter,
               },
             ]}
           >
-            <IconButton
-              icon="search-minus"
-              label={t('sharing.viewer.zoomOut')}
-              disabled={step === 0}
-              onPress={() => setStep(step - 1)}
-            />
-            <IconButton
-              icon="search-plus"
-              label={t('sharing.viewer.zoomIn')}
-              disabled={step === ZOOMS.length - 1}
-              onPress={() => setStep(step + 1)}
-            />
+            {hasZoomButtons && (
+              <>
+                <IconButton
+                  icon="search-minus"
+                  label={t('sharing.viewer.zoomOut')}
+                  disabled={step === 0}
+                  onPress={() => setStep(step - 1)}
+                />
+                <IconButton
+                  icon="search-plus"
+                  label={t('sharing.viewer.zoomIn')}
+                  disabled={step === ZOOMS.length - 1}
+                  onPress={() => setStep(step + 1)}
+                />
+              </>
+            )}
             <Text variant="caption" role="status" style={styles.fill}>
               {place && t('sharing.viewer.page', place)}
             </Text>
@@ -136,5 +146,6 @@ export function PdfViewerScreen({ route }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  notice: { borderRadius: 0, paddingHorizontal: sizes.gutter },
   bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 8 },
 });

@@ -38,10 +38,8 @@ async function withPictures(pdf, Font, pictures) {
   return pdf.context.obj({ Font, XObject });
 }
 
-export async function writePdf(title, canvases) {
-  const pdf = await newPdf(title);
+export async function addPages(pdf, Font, canvases) {
   const { context } = pdf;
-  const Font = embedFonts(pdf);
   const resources = context.register(context.obj({ Font }));
   for (const canvas of canvases) {
     const { node } = pdf.addPage([canvas.width, canvas.height]);
@@ -49,5 +47,10 @@ export async function writePdf(title, canvases) {
     node.set(context.obj('Resources'), own || resources);
     node.set(context.obj('Contents'), addStream(pdf, canvas.toBytes()));
   }
+}
+
+export async function writePdf(title, canvases) {
+  const pdf = await newPdf(title);
+  await addPages(pdf, embedFonts(pdf), canvases);
   return savePdf(pdf);
 }

@@ -43,6 +43,7 @@ const MEASURES = {
 };
 
 const MEASURES_ACROSS = 6;
+const FOOT_HEIGHT = 260;
 
 const start = ({ xMunIni, UFIni }) => joined(' - ', xMunIni, UFIni);
 const end = ({ xMunFim, UFFim }) => joined(' - ', xMunFim, UFFim);
@@ -97,13 +98,23 @@ const newVehiclesSection = ({ newVehicles }) =>
     ['FRETE UNITÁRIO', each => decimal(each.vFrete), 'right'],
   );
 
-function pagesOf(transport, marks, blocks) {
+/**
+ * When `lists` run past the first sheet, the boxes of `tail` stay at its foot, as far as they leave
+ * room. They are often blank, and would otherwise make a last sheet with nothing on it.
+ */
+function pagesOf(transport, marks, lists, tail) {
+  const flowing = [...tail, closingBoxes(transport)].filter(Boolean);
+  const foot = [];
+  while (flowing.length > 0 && stack([flowing.at(-1), ...foot]).height <= FOOT_HEIGHT) {
+    foot.unshift(flowing.pop());
+  }
   const { banners, footer, watermarks } = pageMarks(marks, transport, WIDTH);
   return paginate({
     paper: A4,
     stub: deliveryStub(transport),
     header: stack([banners, dacteHeader(transport)]),
-    body: stack([...blocks, closingBoxes(transport)]),
+    body: stack([...lists, ...flowing]),
+    firstFoot: stack(foot),
     footer,
     watermarks,
   });
@@ -111,49 +122,58 @@ function pagesOf(transport, marks, blocks) {
 
 export function dacte(transport, marks) {
   const { ide, legs } = transport;
-  return pagesOf(transport, marks, [
-    row(['INÍCIO DA PRESTAÇÃO', start(ide)], ['TÉRMINO DA PRESTAÇÃO', end(ide)]),
-    // A simplified CT-e has legs, and names no party but the tomador.
-    ...(legs.length > 0 ? [] : partyBoxes(transport)),
-    payerBox(transport),
-    cargoRows(transport),
-    insuranceSection('SEGURO DA CARGA', transport.insurance),
-    legsSection(transport),
-    chargesSection(transport),
-    taxSection(transport),
-    sourcesSection('DOCUMENTOS ORIGINÁRIOS', transport, { grows: true }),
-    earlierSection(transport),
-    relatedSection(transport),
-    newVehiclesSection(transport),
-    billingSection(transport),
-    remarksSection(transport),
-    modeSection(transport),
-  ]);
+  return pagesOf(
+    transport,
+    marks,
+    [
+      row(['INÍCIO DA PRESTAÇÃO', start(ide)], ['TÉRMINO DA PRESTAÇÃO', end(ide)]),
+      // A simplified CT-e has legs, and names no party but the tomador.
+      ...(legs.length > 0 ? [] : partyBoxes(transport)),
+      payerBox(transport),
+      cargoRows(transport),
+      insuranceSection('SEGURO DA CARGA', transport.insurance),
+      legsSection(transport),
+      chargesSection(transport),
+      taxSection(transport),
+      sourcesSection('DOCUMENTOS ORIGINÁRIOS', transport, { grows: true }),
+      earlierSection(transport),
+      relatedSection(transport),
+      newVehiclesSection(transport),
+      billingSection(transport),
+    ],
+    [remarksSection(transport), modeSection(transport)],
+  );
 }
 
 export function dacteOs(transport, marks) {
   const { ide, service, sources, insurance } = transport;
-  return pagesOf(transport, marks, [
-    row(
-      ['INÍCIO DA PRESTAÇÃO', start(ide)],
-      ['PERCURSO DO VEÍCULO', transport.route.join(' - ')],
-      ['TÉRMINO DA PRESTAÇÃO', end(ide)],
-    ),
-    payerBox(transport),
-    whole(
-      'INFORMAÇÕES DA PRESTAÇÃO DO SERVIÇO',
+  return pagesOf(
+    transport,
+    marks,
+    [
       row(
-        ['QUANTIDADE', decimal(service.qCarga, 0), 1, RIGHT],
-        ['DESCRIÇÃO DO SERVIÇO PRESTADO', service.xDescServ, 5],
+        ['INÍCIO DA PRESTAÇÃO', start(ide)],
+        ['PERCURSO DO VEÍCULO', transport.route.join(' - ')],
+        ['TÉRMINO DA PRESTAÇÃO', end(ide)],
       ),
-    ),
-    chargesSection(transport),
-    taxSection(transport),
-    sources.length > 0 && sourcesSection('DOCUMENTOS REFERENCIADOS', transport),
-    relatedSection(transport),
-    billingSection(transport),
-    remarksSection(transport, { grows: true }),
-    insuranceSection('SEGURO DA VIAGEM', insurance.length > 0 ? insurance : [{}]),
-    charterSection(transport),
-  ]);
+      payerBox(transport),
+      whole(
+        'INFORMAÇÕES DA PRESTAÇÃO DO SERVIÇO',
+        row(
+          ['QUANTIDADE', decimal(service.qCarga, 0), 1, RIGHT],
+          ['DESCRIÇÃO DO SERVIÇO PRESTADO', service.xDescServ, 5],
+        ),
+      ),
+      chargesSection(transport),
+      taxSection(transport),
+      sources.length > 0 && sourcesSection('DOCUMENTOS REFERENCIADOS', transport),
+      relatedSection(transport),
+      billingSection(transport),
+    ],
+    [
+      remarksSection(transport, { grows: true }),
+      insuranceSection('SEGURO DA VIAGEM', insurance.length > 0 ? insurance : [{}]),
+      charterSection(transport),
+    ],
+  );
 }

@@ -54,9 +54,12 @@ function description({ name, note, particulars, product, icms, reform, selective
   const substitution = Object.keys(SUBSTITUTION)
     .filter(field => isNonZero(icms[field]))
     .map(field => pair(SUBSTITUTION[field], decimal(icms[field])));
-  // The manual wants both units printed where the taxed one differs from the one sold.
+  // The manual wants both printed where the taxed unit or its price differs from the one sold.
+  const differs = (taxed, sold) =>
+    product[taxed] && Number(product[taxed]) !== Number(product[sold]);
   const otherUnit =
-    product.uTrib && product.uTrib !== product.uCom && product.qTrib !== product.qCom;
+    product.uTrib &&
+    (differs('vUnTrib', 'vUnCom') || (product.uTrib !== product.uCom && differs('qTrib', 'qCom')));
   return joined(
     '\n',
     name,

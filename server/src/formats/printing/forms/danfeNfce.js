@@ -74,8 +74,8 @@ function buyerBlock({ recipient, delivery }) {
   ]);
 }
 
-function authorizationText({ protocol, authorizedAt, isMismatch }) {
-  if (isMismatch) return 'SEM AUTORIZAÇÃO PARA ESTE CONTEÚDO';
+function authorizationText({ protocol, authorizedAt, disowned }) {
+  if (disowned) return disowned;
   return joined(
     '\n',
     named('Protocolo de autorização', protocol),

@@ -35,9 +35,9 @@ export function issuerLines(issuer, width, size) {
 }
 
 /** The label and the text of the protocol box. */
-export function protocolCell({ protocol, authorizedAt, isEpecProtocol, isMismatch, isDenied }) {
+export function protocolCell({ protocol, authorizedAt, isEpecProtocol, disowned, isDenied }) {
   const title = `PROTOCOLO DE AUTORIZAÇÃO ${isEpecProtocol ? 'DO EPEC' : 'DE USO'}`;
-  if (isMismatch) return [title, 'SEM AUTORIZAÇÃO PARA ESTE CONTEÚDO'];
+  if (disowned) return [title, disowned];
   if (isDenied) return [title, 'USO DENEGADO'];
   return [title, protocol ? joined(' - ', protocol, authorizedAt) : 'Não consta no arquivo'];
 }

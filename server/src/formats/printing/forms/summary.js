@@ -1,7 +1,6 @@
-import { formatDay, formatMoney, groupKey, keyFields, MODEL_NAMES } from '#core';
-import { barPattern } from '../drawing/codes.js';
-import { centred, code, framed, gap, prose, stack } from '../layout/blocks.js';
-import { fieldRow, sectionsWith } from '../layout/fields.js';
+import { formatDay, formatMoney, keyFields, MODEL_NAMES } from '#core';
+import { gap, prose, stack } from '../layout/blocks.js';
+import { fieldRow } from '../layout/fields.js';
 import { A4, paginate } from '../layout/pages.js';
 import { pageMarks } from '../marks.js';
 import {
@@ -12,8 +11,8 @@ import {
   seriesNumber,
   taxId,
 } from '../values.js';
+import { section, sheetHeading, WIDTH } from './plainSheet.js';
 
-const WIDTH = A4.inner;
 const UNKNOWN = 'Não disponível';
 
 const FORM_NAMES = {
@@ -39,10 +38,6 @@ const MANIFESTATIONS = {
   not_performed: 'Operação não Realizada',
 };
 
-const section = sectionsWith(title =>
-  stack([gap(14), prose(title, WIDTH, { size: 9, bold: true }), gap(2)]),
-);
-
 // Names come from outside, and the sheet must stay one page.
 const shortened = text => (text.length > 300 ? `${text.slice(0, 300)}…` : text);
 
@@ -53,15 +48,13 @@ const row = (...cells) =>
     { size: 12 },
   );
 
-function standing(document, marks, model) {
+function standing(document, model) {
   if (model === '59') {
     return [row(['SITUAÇÃO', 'Não verificado: a Sefaz não oferece consulta de CF-e ao comprador'])];
   }
-  const verdict = marks.cancelled ? 'cancelled' : (document.verdict ?? document.status);
-  const shown = marks.check !== 'mismatch';
-  const protocol = shown && (document.protocol ?? marks.protocol);
-  const authorizedAt = shown && (document.authorizedAt ?? marks.authorizedAt);
-  const { verdictAt, manifestation } = document;
+  const verdict = document.verdict ?? document.status;
+  const shown = document.xmlCheck !== 'mismatch';
+  const { protocol, authorizedAt, verdictAt, manifestation } = document;
   return [
     row(
       [
@@ -85,25 +78,14 @@ function standing(document, marks, model) {
 export function summarySheet(document, marks) {
   const { accessKey, issueDate, totalCents, recipientCnpj } = document;
   const { model, number, series, issueMonth, issuerCnpj, uf } = keyFields(accessKey);
+  const hasXml = Boolean(document.xmlFileId);
   const { banners, footer, watermarks } = pageMarks(marks, { model }, WIDTH);
-  const box = (...blocks) => framed(stack(blocks), { padding: 10 });
   const ownForm = model === '55' ? '' : ` nem um ${FORM_NAMES[model]}`;
   const body = stack([
-    box(
-      centred(`RESUMO DE ${MODEL_NAMES[model]}`, WIDTH, 20, true),
-      gap(4),
-      centred(
-        `Este resumo não é um DANFE${ownForm} e não substitui o documento fiscal.`,
-        WIDTH,
-        12,
-        true,
-      ),
-    ),
-    box(
-      code(barPattern(accessKey), WIDTH, 420, 52),
-      gap(6),
-      centred('CHAVE DE ACESSO', WIDTH, 7),
-      centred(groupKey(accessKey), WIDTH, 14, true),
+    sheetHeading(
+      `RESUMO DE ${MODEL_NAMES[model]}`,
+      `Este resumo não é um DANFE${ownForm} e não substitui o documento fiscal.`,
+      accessKey,
     ),
     section(
       'DOCUMENTO',
@@ -131,10 +113,12 @@ export function summarySheet(document, marks) {
           ['CNPJ / CPF', recipientCnpj && taxId(recipientCnpj)],
         ),
       ),
-    section('SITUAÇÃO NA SEFAZ', ...standing(document, marks, model)),
+    section('SITUAÇÃO NA SEFAZ', ...standing(document, model)),
     gap(14),
     prose(
-      `Esta folha reúne o que se sabe do documento sem o seu XML. Itens, impostos e demais dados constam apenas do XML, que pode ser pedido ao emitente. Com ele importado, o ${FORM_NAMES[model]} completo passa a ser gerado no lugar deste resumo.`,
+      hasXml
+        ? `O XML deste documento está guardado, mas um de seus campos é longo demais para o ${FORM_NAMES[model]}. Itens, impostos e demais dados constam apenas do XML.`
+        : `Esta folha reúne o que se sabe do documento sem o seu XML. Itens, impostos e demais dados constam apenas do XML, que pode ser pedido ao emitente. Com ele importado, o ${FORM_NAMES[model]} completo passa a ser gerado no lugar deste resumo.`,
       WIDTH,
       { size: 10 },
     ),

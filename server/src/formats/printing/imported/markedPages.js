@@ -1,7 +1,7 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { Refusal } from '#core';
 import { Canvas } from '../drawing/Canvas.js';
-import { addStream, embedFonts, newPdf, savePdf } from '../drawing/file.js';
+import { addPages, addStream, embedFonts, newPdf, savePdf } from '../drawing/file.js';
 import { A4 } from '../layout/pages.js';
 import { pageMarks } from '../marks.js';
 import { addOperators, reduceToContent } from './content.js';
@@ -45,7 +45,8 @@ function stamp(pdf, page, marks, fonts) {
   page.node.set(PDFName.of('Rotate'), context.obj(0));
 }
 
-export async function markedPages(bytes, indexes, marks) {
+/** The pages at `indexes`, stamped, and then the `following` ones, which are drawn. */
+export async function markedPages(bytes, indexes, marks, following) {
   try {
     // The empty password opens a file that has only an owner's password.
     const source = await PDFDocument.load(bytes, { password: '', updateMetadata: false });
@@ -56,6 +57,7 @@ export async function markedPages(bytes, indexes, marks) {
     const fonts = embedFonts(pdf);
     for (const page of await pdf.copyPages(source, wanted))
       stamp(pdf, pdf.addPage(page), marks, fonts);
+    await addPages(pdf, fonts, following);
     return await savePdf(pdf);
   } catch (error) {
     throw new Refusal(/password/i.test(error.message) ? 'pdf_locked' : 'pdf_broken');

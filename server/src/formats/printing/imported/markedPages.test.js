@@ -3,9 +3,10 @@ import sharp from 'sharp';
 import { composeKey, groupKey } from '#core';
 import { readPdf, scanPdf } from '../../../../../testing/readPdf.js';
 import { sampleXmlBytes } from '../../../../../testing/sampleXml.js';
+import { CANCELLED } from '../../../../../testing/marks.js';
 import { printImported, printXml } from '../index.js';
 
-const MARKS = { authority: 'sandbox', cancelled: true, check: 'unverified' };
+const MARKS = { authority: 'sandbox', standing: CANCELLED, check: 'unverified' };
 const KEYS = [1, 2, 3].map(number => composeKey({ number }));
 
 /** Three DANFEs in one file, changed by `edit` before it is saved. */
@@ -26,7 +27,7 @@ test('only the wanted pages are kept, each with the marks and a readable barcode
   expect(barcodes).toEqual([KEYS[0], KEYS[2]]);
   expect(text).not.toContain(groupKey(KEYS[1]));
   for (const page of pages) {
-    expect(page.text).toMatch(/DOCUMENTO CANCELADO.*SANDBOX.*Conteúdo não verificado/);
+    expect(page.text).toMatch(/CANCELADA –.*SANDBOX.*Conteúdo não verificado/);
   }
   expect(pdf.equals(await printImported(file, [0, 2], MARKS))).toBe(true);
 });
@@ -52,7 +53,7 @@ test.each([0, 90, 180, 270, -90])(
       height: before.height,
       barcodes: [KEYS[0]],
     });
-    expect(after.text).toContain('DOCUMENTO CANCELADO');
+    expect(after.text).toContain('CANCELADA –');
   },
 );
 

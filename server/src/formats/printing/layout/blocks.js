@@ -95,7 +95,12 @@ export function headed(heading, block, laterHeading = () => heading) {
   };
 }
 
-export const atLeast = (height, block) => ({ ...block, height: Math.max(height, block.height) });
+/** A block of some least height, which each of its parts keeps. */
+export const atLeast = (height, block) => ({
+  ...block,
+  height: Math.max(height, block.height),
+  split: room => (room < height ? null : block.split?.(room)?.map(part => atLeast(height, part))),
+});
 
 export const INSET = 2;
 
@@ -113,7 +118,7 @@ function linesBlock(lines, width, style) {
       lines.forEach((line, i) => page.text(line, at, y + i * step + style.size * 0.9, style));
     },
     split(room) {
-      const count = Math.floor(room / step);
+      const count = Math.min(Math.floor(room / step), lines.length - 1);
       if (count < 1) return null;
       return [lines.slice(0, count), lines.slice(count)].map(part =>
         linesBlock(part, width, style),
@@ -122,7 +127,7 @@ function linesBlock(lines, width, style) {
   };
 }
 
-/** Wrapped text. The style is `{ size, bold, align }`, and with `smallest` it first shrinks. */
+/** Wrapped text. The style is `{ size, bold, align, color }`, and with `smallest` it first shrinks. */
 export function prose(text, width, style) {
   const room = width - 2 * INSET;
   if (!style.smallest) return linesBlock(wrap(text, room, style.size, style.bold), width, style);

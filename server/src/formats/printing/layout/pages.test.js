@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { composeKey } from '#core';
 import { sampleXmlBytes } from '../../../../../testing/sampleXml.js';
+import { CANCELLED, standingWith } from '../../../../../testing/marks.js';
 import { Canvas } from '../drawing/Canvas.js';
 import { printable, widthOf, wrap } from '../drawing/text.js';
 import { printXml } from '../index.js';
@@ -9,7 +10,7 @@ const SEED = { seed: 2027 };
 
 /** Prints, and gives the box of every line of text and every code, page by page. */
 async function boxesOf(model, options, marks = {}) {
-  const { text: drawText, pattern: drawPattern } = Canvas.prototype;
+  const { text: drawText, pattern: drawPattern, frame: drawFrame } = Canvas.prototype;
   const pages = new Map();
   const note = (page, box) => pages.get(page)?.push(box) ?? pages.set(page, [box]);
   Canvas.prototype.text = function (text, x, y, style) {
@@ -23,13 +24,17 @@ async function boxesOf(model, options, marks = {}) {
     note(this, { text: '', left, right: left + width, top, bottom: top + height });
     drawPattern.call(this, pattern, left, top, width, height);
   };
+  Canvas.prototype.frame = function (left, top, width, height) {
+    (this.frames ??= []).push({ left, top, right: left + width, bottom: top + height });
+    drawFrame.call(this, left, top, width, height);
+  };
   try {
     await printXml(
       sampleXmlBytes(composeKey({ model, number: 1, ...options.keyFields }), options),
       marks,
     );
   } finally {
-    Object.assign(Canvas.prototype, { text: drawText, pattern: drawPattern });
+    Object.assign(Canvas.prototype, { text: drawText, pattern: drawPattern, frame: drawFrame });
   }
   return pages;
 }
@@ -53,17 +58,60 @@ function faultsOf(pages) {
 
 const wordsOf = pages => [...pages.values()].flatMap(boxes => boxes.map(box => box.text)).join(' ');
 
-test('from 1 to 200 items, each appears once, inside the page, and no sheet is empty', async () => {
-  for (let items = 1; items <= 200; items++) {
-    const pages = await boxesOf('55', { items });
-    const codes = wordsOf(pages).match(/P\d{5}/g);
-    expect(codes.map(code => Number(code.slice(1)))).toEqual(
-      Array.from({ length: items }, (_, i) => i + 1),
-    );
-    expect(faultsOf(pages)).toEqual([]);
-    expect([...pages.values()].at(-1).some(box => box.text === codes.at(-1))).toBe(true);
-  }
-});
+/** Boxes for free text or a stamp keep their height when they are empty. */
+const ROOMY = /^(USO EXCLUSIVO DO EMISSOR|RESERVADO AO FISCO|INFORMAÇÕES COMPLEMENTARES)/;
+
+function squeezedBoxes(pages) {
+  const holds = (frame, box) =>
+    frame.left <= box.left &&
+    frame.right >= box.right &&
+    frame.top <= box.top + 1 &&
+    frame.bottom >= box.bottom;
+  return [...pages].flatMap(([page, boxes]) =>
+    boxes
+      .filter(box => ROOMY.test(box.text))
+      .filter(box => page.frames.some(frame => holds(frame, box) && frame.bottom - frame.top < 35))
+      .map(box => box.text),
+  );
+}
+
+const ITEMS = { options: items => ({ items }), row: /P(\d{5})/g };
+const CHARGES = { options: items => ({ items }), row: /Parcela (\d+)/g };
+const CITED = {
+  options: count => ({
+    citedKeys: Array.from({ length: count }, (_, i) => composeKey({ series: 7, number: i + 1 })),
+  }),
+  row: /\b7 \/ (\d+)/g,
+};
+
+test.each([
+  ['DANFE', 'items', '55', ITEMS],
+  ['DANFE NFC-e', 'items', '65', ITEMS],
+  ['CF-e extract', 'items', '59', ITEMS],
+  ['DACTE', 'cited notes', '57', CITED],
+  ['DACTE OS', 'charges', '67', CHARGES],
+])(
+  'a %s of 1 to 200 %s has each once, no empty page and no squeezed box',
+  async (_, __, model, { options, row }) => {
+    const isRoll = model === '65' || model === '59';
+    // A roll's last sheet may rightly hold only the totals and the QR, and the OS's only its taxes.
+    const content = { 55: row, 57: row, 67: /Parcela|SITUAÇÃO TRIBUTÁRIA/ }[model] ?? /\d/;
+    for (let count = 1; count <= 200; count++) {
+      const marks = count % 2 ? {} : { authority: 'sandbox', check: 'unverified' };
+      const pages = await boxesOf(model, options(count), marks);
+      const numbers = [...wordsOf(pages).matchAll(row)].map(([, number]) => Number(number));
+      expect(numbers).toEqual(Array.from({ length: count }, (_, i) => i + 1));
+      expect([...faultsOf(pages), ...squeezedBoxes(pages)]).toEqual([]);
+      const [first, ...later] = pages.values();
+      const heading = new Set(first.map(box => box.text));
+      for (const boxes of later) {
+        const own = boxes.filter(({ text }) => !heading.has(text) && !/FOLHA|Folha/.test(text));
+        expect(own.map(box => box.text).join(' ')).toMatch(new RegExp(content.source));
+        if (isRoll) expect(own.length).toBeGreaterThan(1);
+      }
+    }
+  },
+);
 
 test('whatever a document holds, nothing is dropped, overprinted or off the page', async () => {
   const name = fc.string({ unit: fc.constantFrom(...'WMãi .@'), maxLength: 60, size: 'max' });
@@ -88,7 +136,11 @@ test('whatever a document holds, nothing is dropped, overprinted or off the page
     separator: fc.constantFrom(' ', '\n', ';'),
     marks: fc.record({
       authority: fc.constantFrom('production', 'sandbox', 'homologation'),
-      cancelled: fc.boolean(),
+      standing: fc.constantFrom(
+        [],
+        CANCELLED,
+        standingWith({ verdict: 'cancelled', notAParty: true, purpose: 'return' }),
+      ),
       check: fc.constantFrom('verified', 'unverified', 'mismatch'),
     }),
   });

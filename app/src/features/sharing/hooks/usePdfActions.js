@@ -3,10 +3,10 @@ import { isPrintable } from '@taxdocs/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { notify } from '../../components';
-import { useAction } from '../../forms';
-import { printFile, saveFile, shareFile } from '../../platform/handOver';
-import { loadBytes, loadFile } from '../../sync/cache/files';
+import { notify } from '../../../components';
+import { useAction } from '../../../forms';
+import { printFile, saveFile, shareFile } from '../../../platform/handOver';
+import { loadBytes, loadFile } from '../../../sync/cache/files';
 
 /** What can be done with a document's files. `busy` names the action whose file is being fetched. */
 export function usePdfActions(document) {
