@@ -14,6 +14,10 @@ const VENDORED = {
   'pdfjs/pdf.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs/fonts': 'pdfjs-dist/standard_fonts',
+  'digits/tesseract.js': 'tesseract.js/dist/tesseract.esm.min.js',
+  'digits/worker.js': 'tesseract.js/dist/worker.min.js',
+  'digits/engine.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  'digits/eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
 };
 
 function sourcesIn(folder) {
@@ -36,7 +40,9 @@ function listFilesForOffline(version) {
   const files = readdirSync('app/dist', { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile())
     .map(entry => path.relative('app/dist', path.join(entry.parentPath, entry.name)))
-    .map(file => `/${file.replaceAll(path.sep, '/')}`);
+    .map(file => `/${file.replaceAll(path.sep, '/')}`)
+    // The reader of printed digits is 7 MB, and is kept when it is first used.
+    .filter(file => !file.startsWith('/vendor/digits/'));
   writeFileSync(
     'app/dist/panel-files.js',
     `const PANEL_VERSION = '${version}';\nconst PANEL_FILES = ${JSON.stringify(files)};\n`,
@@ -51,6 +57,7 @@ export function ensurePanel() {
   for (const [name, source] of Object.entries(VENDORED)) {
     cpSync(`node_modules/${source}`, `app/public/vendor/${name}`, { recursive: true });
   }
+  cpSync('core/src/digits', 'app/public/vendor/digits/core', { recursive: true });
   expo(['export', '--platform', 'web']);
   listFilesForOffline(digest);
   writeFileSync(STAMP, digest);

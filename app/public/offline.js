@@ -22,10 +22,22 @@ async function fromServerOrCopy(request, path) {
   return reached ? response : ((await caches.match(path)) ?? response);
 }
 
+/** For what is too large to fetch ahead. A new release starts a new copy, so this is never stale. */
+async function fromCopyOrServer(request, path) {
+  const cache = await caches.open(PANEL_VERSION);
+  const kept = await cache.match(path);
+  if (kept) return kept;
+  const response = await fetch(request);
+  if (response.ok) await cache.put(path, response.clone()).catch(() => {});
+  return response;
+}
+
 self.addEventListener('fetch', event => {
   const { pathname } = new URL(event.request.url);
   const path = /^\/(panel(\/|$)|$)/.test(pathname) ? '/index.html' : decodeURI(pathname);
   if (event.request.method === 'GET' && PANEL_FILES.includes(path)) {
     event.respondWith(fromServerOrCopy(event.request, path));
+  } else if (path.startsWith('/vendor/digits/')) {
+    event.respondWith(fromCopyOrServer(event.request, path));
   }
 });

@@ -3,7 +3,7 @@ import { isNoise, readScan } from './readScan.js';
 const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
 
 /** A line with fewer digits in a row than this is a heading or a greeting, not a key gone wrong. */
-const MEANT_AS_KEY = /\d(?:[\s./-]?[\dA-Z]){19,}/i;
+const MEANT_AS_KEY = /\d(?:[\s./-]?\d){19,}/;
 
 function readLine(text) {
   const whole = readScan(text);

@@ -24,6 +24,10 @@ export const askAbout = scans => ({
   suggestions: scans.map(({ key }) => ({ characters: key, confirmable: true })),
 });
 
+/** Whether a picture's codes have left its key unknown, rather than given it or shown it to be wrong. */
+export const leavesKeyUnknown = ({ ok, code, lookalike, name }) =>
+  !ok && (lookalike ? !name : ['no_key', 'partial_key'].includes(code));
+
 const weightOf = refusal => {
   if (isNoise(refusal)) return 0;
   if (refusal.code === 'unsupported_model') return 3;

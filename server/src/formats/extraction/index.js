@@ -1,9 +1,8 @@
 import { subtle } from 'node:crypto';
-import { Refusal } from '#core';
+import { leavesKeyUnknown, Refusal } from '#core';
 import { kindOfFile } from './fileKind.js';
 import { gatherDocuments } from './gatherDocuments.js';
 import { createLane } from './lane.js';
-import { isUnread } from './looking.js';
 
 /** One turn is a few pages at most, so only a page that never ends takes this long. */
 const TURN_MS = 30_000;
@@ -28,7 +27,7 @@ export function createReader({ turnMs = TURN_MS } = {}) {
     const wanted = new AbortController();
     const suggesting = image && digits.run(owner, image, wanted.signal).catch(error => ({ error }));
     const page = await codes.run(owner, { ...file, again: { index, page: first } });
-    if (!suggesting || !isUnread(page)) {
+    if (!suggesting || !leavesKeyUnknown(page.verdict)) {
       wanted.abort();
       return page;
     }

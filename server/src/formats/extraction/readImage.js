@@ -1,5 +1,5 @@
-import { pickKeys } from '#core';
-import { isUnread, loadPictureTools } from './looking.js';
+import { leavesKeyUnknown, pickKeys } from '#core';
+import { loadPictureTools } from './pictureTools.js';
 
 /** Lends `use` an image's `pageCount`, and the functions that `read` a page and `readAgain`. */
 export async function withImage(bytes, use) {
@@ -12,7 +12,7 @@ export async function withImage(bytes, use) {
     const page = { role: 'picture', texts, verdict: pickKeys(texts) };
     if (page.verdict.ok) return [page];
     // A dim QR code has no sharper edges than a blank sheet, so it gets its second look.
-    const isEmpty = isUnread(page) && isBlank(picture);
+    const isEmpty = leavesKeyUnknown(page.verdict) && isBlank(picture);
     return [
       {
         ...page,

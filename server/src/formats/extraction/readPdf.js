@@ -1,5 +1,5 @@
-import { pickKeys, printedFacts, readPageText } from '#core';
-import { isUnread, loadPictureTools } from './looking.js';
+import { leavesKeyUnknown, pickKeys, printedFacts, readPageText } from '#core';
+import { loadPictureTools } from './pictureTools.js';
 import { withPdf } from './pdfium.js';
 
 /** The narrowest bar that the manuals allow, 0.2 mm, is 1.6 pixels at the first; dense QRs need the second. */
@@ -30,7 +30,7 @@ async function lookAtPage(pdf, index, page) {
   const picture = scan || pdf.render(index, FIRST_DPI, MOST_PIXELS);
   settle(page, await scanPicture(picture));
   if (page.role === 'picture' && looksLikeForm(picture)) page.role = 'scan';
-  if (!isUnread(page)) return;
+  if (!leavesKeyUnknown(page.verdict)) return;
   if (page.role === 'picture' && isBlank(picture)) page.role = 'blank';
   page.isDoubtful = page.role !== 'blank' && (page.role !== 'unknown' || Boolean(jpeg));
   // The text that a scanner recognized under its picture may have missed the key.
