@@ -38,6 +38,7 @@ const RULES = {
   ],
   member: [
     'GET /companies/:companyId/plan',
+    'GET /companies/:companyId/readings',
     'GET /companies/:companyId/documents',
     'GET /companies/:companyId/totals',
     'GET /companies/:companyId/item-matches',

@@ -12,4 +12,11 @@ export const extractionRoutes = [
       return { accessKey: accessKeys[0], accessKeys };
     },
   },
+  {
+    method: 'get',
+    path: '/companies/:companyId/readings',
+    access: 'member',
+    summary: 'How many pages have been read of each PDF or picture that is being imported',
+    handle: ({ reader, company }) => ({ items: reader.progressOf(company.id) }),
+  },
 ];
