@@ -35,6 +35,11 @@ export const dockErrors = {
     'This file is not a photo that can be read. Use a JPEG, PNG or WebP',
     'Este arquivo não é uma foto legível. Use JPEG, PNG ou WebP',
   ],
+  camera_denied: [
+    403,
+    'Camera access is off. Allow it in the device’s settings, or choose a photo',
+    'O acesso à câmera está desativado. Libere-o nas configurações do aparelho ou escolha uma foto',
+  ],
   photo_missing: [
     404,
     'This photo has not reached the server',

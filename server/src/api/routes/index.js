@@ -3,6 +3,7 @@ import { certificateRoutes } from './certificates.js';
 import { companyRoutes } from './companies.js';
 import { consultationRoutes } from './consultation.js';
 import { demoRoutes } from './demo.js';
+import { dockRoutes } from './dock.js';
 import { documentRoutes } from './documents.js';
 import { eventRoutes } from './events.js';
 import { feedRoutes } from './feed.js';
@@ -26,6 +27,7 @@ export const routes = [
   ...extractionRoutes,
   ...listingRoutes,
   ...documentRoutes,
+  ...dockRoutes,
   ...certificateRoutes,
   ...consultationRoutes,
   ...eventRoutes,

@@ -1,4 +1,4 @@
-import { checkOf, Refusal } from '#core';
+import { checkOf, marksOf, Refusal } from '#core';
 import { shrinkPhoto } from '../../formats/photos/shrink.js';
 import { readContent } from '../files/content.js';
 import { readFile } from '../files/store.js';
@@ -12,7 +12,7 @@ const sideFor = count => (count > 60 ? 450 : 900);
 
 /** The PDF of a note's check, for its supplier. */
 export async function goodsReportOf(services, company, row) {
-  const { db, workers, installation } = services;
+  const { db, workers, installation, clock } = services;
   const document = opened(row);
   if (!document.dock?.check) throw new Refusal('nothing_checked');
   const check = checkOf(document);
@@ -24,6 +24,10 @@ export async function goodsReportOf(services, company, row) {
   }
   const { items, orderNumbers } = await readContent(services, row);
   const report = { document, company, items, orderNumbers, check, photos };
-  const marks = { authority: installation.authority, cancelled: row.verdict === 'cancelled' };
+  const marks = {
+    authority: installation.authority,
+    standing: marksOf(row, clock.now()).filter(({ weight }) => weight === 'red'),
+    cancelledAt: row.cancelledAt,
+  };
   return Buffer.from(await workers.run(company.id, DRAW, { report, marks }));
 }
