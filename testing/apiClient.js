@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 /** Calls the API as a user's program would. Replies are `{ status, headers, body }`. */
-export function apiClient(url, token) {
+export function apiClient(url, token, signal) {
   async function send(method, path, body, headers = {}) {
     const json = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
+      signal,
       body: json ? JSON.stringify(body) : body,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),

@@ -3,7 +3,13 @@ import { ERRORS, Refusal } from '#core';
 
 const USUAL_CODES = { 401: 'unauthenticated', 422: 'invalid_request', 429: 'rate_limited' };
 
-function refuse(request, response, { status, code = USUAL_CODES[status] ?? 'internal' }) {
+function refuse(request, response, fault) {
+  const { status, code = USUAL_CODES[status] ?? 'internal' } = fault;
+  // Beyond 500, an error that names no cause is a gateway's own page.
+  if (status > 500 && !fault.code) {
+    request.resume();
+    return response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Error</h1>');
+  }
   const body = ERRORS[code] ? new Refusal(code, { reason: 'refused for a test' }) : { code };
   request.resume();
   response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
@@ -21,7 +27,7 @@ function loseReply(response) {
 /**
  * Makes the real server misbehave: pass `wrap` to startTestServer. `inject(fault)` gives the function
  * that lifts it. A fault has `method` and `path` (a RegExp) to choose requests, `times` (1 unless
- * given), and any of `delayMs`, `status` with an optional `code`, and `loseReply`.
+ * given), and any of `delayMs`, `until` (a promise), `status` with an optional `code`, and `loseReply`.
  */
 export function createFaults() {
   const active = new Set();
@@ -49,6 +55,7 @@ export function createFaults() {
       const { method, url, headers } = request;
       requests.push({ method, url, key: headers['idempotency-key'], fault });
       if (fault.delayMs) await sleep(fault.delayMs);
+      if (fault.until) await fault.until;
       if (fault.status) return refuse(request, response, fault);
       if (fault.loseReply) loseReply(response);
       app(request, response);

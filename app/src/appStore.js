@@ -2,9 +2,11 @@ import { configureStore } from '@reduxjs/toolkit';
 import { api } from './api/client';
 import { remote } from './api/remote';
 import { reducers } from './features';
+import { readCaptures } from './features/capture';
 import { createSync } from './sync/engine/createSync';
 import { reportCrash } from './platform/crashReports';
 import { newId } from './platform/ids';
+import { eraseKeptFile, eraseKeptFolder, keepFile, openKeptFile } from './platform/keptFiles';
 import * as storage from './platform/storage';
 import * as tabs from './platform/tabs';
 import { listeners } from './store/listeners';
@@ -17,7 +19,9 @@ import { refreshCompanies, refreshServer, sessionReducer } from './store/slices/
 export const sync = createSync({
   api,
   storage,
+  files: { keep: keepFile, open: openKeptFile, erase: eraseKeptFile, eraseFolder: eraseKeptFolder },
   tabs,
+  readPicture: readCaptures,
   now: () => Date.now(),
   newId,
   report: reportCrash,

@@ -7,6 +7,7 @@ import { consultIfDoubted } from './api/consultIfDoubted.js';
 import { listen } from './api/listen.js';
 import { startAuthority } from './authority/start.js';
 import { systemClock } from './base/clock.js';
+import { createNotices } from './base/db/notices.js';
 import { openDatabase } from './base/db/open.js';
 import { watchDatabase } from './base/db/outage.js';
 import { clearScratch, lockFolder } from './base/folderLock.js';
@@ -50,8 +51,14 @@ export async function startServer(settings, options = {}) {
 
   try {
     closers.push(takeDataFolder(settings));
-    const db = await openDatabase(settings, { log, inMemory: options.inMemory });
-    closers.push(() => db.destroy());
+    const notices = createNotices();
+    const db = await openDatabase(settings, {
+      log,
+      inMemory: options.inMemory,
+      onNotice: notices.hear,
+    });
+    closers.push(() => db.destroy(), notices.close);
+    await notices.start(db, settings);
     const installation = await readInstallation(db, settings);
     const vault = await openVault(db, settings);
     const reader = createReader();
@@ -60,6 +67,7 @@ export async function startServer(settings, options = {}) {
     const turns = createTurns(db);
     const services = { settings, clock, log, db, installation, vault, reader, workers, turns };
 
+    services.notices = notices;
     services.databaseWatch = watchDatabase(db);
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.settled);
@@ -69,7 +77,8 @@ export async function startServer(settings, options = {}) {
     closers.push(services.rereading.stop);
 
     const listener = await listen(wrap(createApp(services)), settings);
-    closers.push(listener.close);
+    // Held requests end first, or the listener would wait for them.
+    closers.push(listener.close, notices.close);
     return { url: listener.url, services, close };
   } catch (error) {
     await close();

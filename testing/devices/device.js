@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '#core';
+import { readScan, Refusal } from '#core';
 import { apiClient } from '../apiClient.js';
 import { app } from './engine.js';
 
@@ -7,14 +7,52 @@ export { app };
 
 const never = () => new Promise(() => {});
 
-const apiError = (status, { code, message = code, ...details }) =>
-  Object.assign(new Error(message), { status, code, details });
+/** The request as axios would send it, and its failure as the app's client would give it. */
+async function fetchAs({ server, token }, { method = 'get', url, params = {}, data, ...options }) {
+  const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
+  const { 'Content-Type': _, ...headers } = options.headers;
+  const reply = await apiClient(server.url, token, options.signal)
+    .send(method.toUpperCase(), `${url}?${query}`, data, headers)
+    .catch(error => {
+      throw options.signal?.aborted ? error : new app.ApiError(0);
+    });
+  if (reply.status < 400) return { data: reply.body };
+  throw new app.ApiError(reply.status, reply.body, reply.headers.get('retry-after'));
+}
 
-/** A disk of JSON texts. Set `full` to refuse writes; `writes` lists what each one held. */
+/** A file as a picker gives it. A picture's text is the keys that the stand-in reader finds in it. */
+export const pickedFile = (name, bytes, type = '') => {
+  const content = Buffer.from(bytes);
+  return { name, type, size: content.length, content };
+};
+
+async function readPicture(file) {
+  const keys = (await file.text()).split(' ').filter(Boolean);
+  if (!keys.length) throw new Refusal('no_key');
+  if (!keys.every(key => readScan(key).ok)) throw new Refusal('image_broken');
+  return { captures: keys.map(accessKey => ({ accessKey, source: 'image' })) };
+}
+
+/** A disk of JSON `texts` and `kept` files. Set `full` to refuse writes; `writes` lists what each one held. */
 export function createDisk() {
   const texts = new Map();
   const read = name => JSON.parse(texts.get(name) ?? null);
-  const disk = { texts, writes: [], full: false };
+  const kept = new Map();
+  const disk = { texts, kept, writes: [], full: false };
+  disk.files = {
+    async keep(path, { content }) {
+      if (disk.full) throw new Refusal('storage_failed');
+      kept.set(path, content);
+    },
+    async open(path, { name, type }) {
+      if (!kept.has(path)) throw new Refusal('file_unreadable');
+      return new File([kept.get(path)], name, { type });
+    },
+    erase: async path => kept.delete(path),
+    async eraseFolder(folder) {
+      for (const path of kept.keys()) if (path.startsWith(`${folder}/`)) kept.delete(path);
+    },
+  };
   disk.storage = {
     read: async name => read(name),
     readMany: async names => names.map(read),
@@ -41,15 +79,12 @@ export function createDevice(server, { disk = createDisk(), clock = server.servi
   let session = { phase: 'signedOut', user: null, companies: [], companyId: null };
   let life;
 
-  async function request({ method = 'get', url, params = {}, data, headers }) {
-    if (device.offline) throw apiError(0, { code: 'unreachable' });
-    const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
-    const { status, body } = await apiClient(device.server.url, device.token)
-      .send(method.toUpperCase(), `${url}?${query}`, data, headers)
-      .catch(() => ({ status: 0, body: { code: 'unreachable' } }));
-    if (status === 401) device.changeSession({ expired: true });
-    if (!status || status >= 400) throw apiError(status, body);
-    return { data: body };
+  async function request(options) {
+    if (device.offline) throw new app.ApiError(0);
+    return fetchAs(device, options).catch(error => {
+      if (error.status === 401) device.changeSession({ expired: true });
+      throw error;
+    });
   }
 
   /** Starts the app on what its disk holds. The one that was running never does anything again. */
@@ -71,11 +106,14 @@ export function createDevice(server, { disk = createDisk(), clock = server.servi
         return result.value;
       };
 
+    const allMortal = calls =>
+      Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, mortal(call)]));
+
     own.sync = app.createSync({
       api: { request: mortal(request) },
-      storage: Object.fromEntries(
-        Object.entries(disk.storage).map(([name, call]) => [name, mortal(call)]),
-      ),
+      storage: allMortal(disk.storage),
+      files: allMortal(disk.files),
+      readPicture: mortal(readPicture),
       tabs: { exclusively: (_, task) => task(), announce() {} },
       now: clock.now,
       newId: randomUUID,
@@ -131,6 +169,9 @@ export function createDevice(server, { disk = createDisk(), clock = server.servi
     documents: () => device.select(app.selectDocuments),
     operations: () => device.select(app.selectOperations),
     exchange: () => unlessKilled(life.sync.run()),
+    until: selector => life.sync.until(selector),
+    /** Holds a request for changes, as the app does while it is idle. */
+    listen: (signal = new AbortController().signal) => life.sync.listen(signal),
     /** What a tab does when another announces a change. */
     reload: () => life.sync.reload(),
     async sync() {

@@ -11,6 +11,8 @@ const { outputFiles } = buildSync({
     resolveDir: at('app/src'),
     contents: `
       export { configureStore } from '@reduxjs/toolkit';
+      export * from './api/errors';
+      export * from './store/operations';
       export * from './sync/actions';
       export * from './sync/engine/createSync';
       export * from './store/scope';

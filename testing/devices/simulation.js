@@ -83,14 +83,15 @@ async function settle({ server, faults, signIn, listed }, seats) {
       for (let round = 0; ; round++) {
         const failed = device
           .operations()
-          .filter(({ state, lastError }) => state !== 'rejected' && lastError);
+          .filter(({ state, lastError }) => !['rejected', 'refused'].includes(state) && lastError);
         await device.dispatch(app.retryOperations(failed.map(({ id }) => id)));
         await device.sync();
-        if (device.operations().every(({ state }) => state === 'rejected')) break;
+        if (device.operations().every(({ state }) => ['rejected', 'refused'].includes(state)))
+          break;
         assert.ok(round < 20, `The outbox does not empty: ${JSON.stringify(device.operations())}`);
         await passTime(server, round ? 5 * MINUTE : 0);
       }
-      seat.rejected.push(...device.operations());
+      seat.rejected.push(...device.operations().filter(({ state }) => state === 'rejected'));
       await checkAgreement(server, device, listed);
     }
   }

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 
 // Refusals that are right when two users act on one document unknown to each other.
-const FAIR_REFUSALS = ['not_found', 'event_on_its_way', 'event_already_registered'];
+const FAIR_REFUSALS = [
+  'not_found',
+  'event_on_its_way',
+  'event_already_registered',
+  'captured_elsewhere',
+];
 
 const byKey = documents =>
   JSON.stringify([...documents].sort((a, b) => a.accessKey.localeCompare(b.accessKey)));
@@ -27,7 +32,8 @@ function replay(operations) {
   for (const { kind, payload } of operations) {
     if (kind === 'create_doc' && (!state || state.deleted))
       state = { deleted: false, bookmarked: false };
-    if (kind === 'bookmark' || kind === 'delete') state = { ...state, ...payload };
+    if (kind === 'bookmark') state = { ...state, bookmarked: payload.bookmarked };
+    if (kind === 'delete') state = { ...state, deleted: payload.deleted };
   }
   return state;
 }
@@ -47,8 +53,7 @@ export async function checkOutcome({ db, company, seats, saved, ownKeys }) {
   for (const key of saved) assert.ok(documents.has(key), 'A saved capture is not on the server');
   for (const { id, kind, userId, accessKey } of operations) {
     if (rejected.has(id)) {
-      const isFair =
-        FAIR_REFUSALS.includes(rejected.get(id)) && (kind === 'event' || kind === 'consult');
+      const isFair = FAIR_REFUSALS.includes(rejected.get(id)) && kind !== 'create_doc';
       assert.ok(isFair && !served.has(id), `A ${kind} was rejected with ${rejected.get(id)}`);
     } else if (served.has(id))
       assert.equal(served.get(id), userId, `A ${kind} went in another's name`);

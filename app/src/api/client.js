@@ -1,14 +1,9 @@
 import { create, isAxiosError, isCancel } from 'axios';
 import { i18n } from '../i18n';
+import { ApiError } from './errors';
 import { readTokens, saveTokens } from './tokens';
 
-/** A failed request. `status` is 0, and `code` is "unreachable", when no reply came. */
-export class ApiError extends Error {
-  constructor(status, { code = status ? 'internal' : 'unreachable', message, ...details } = {}) {
-    super(message ?? code);
-    Object.assign(this, { status, code, details });
-  }
-}
+export { ApiError };
 
 /** Requests carry the session's token, and renew it when it is stale, unless they are `anonymous`. */
 export const api = create({ timeout: 15_000 });
@@ -74,5 +69,5 @@ api.interceptors.response.use(undefined, async failure => {
     await renewOnce(config.sentAs);
     return api.request({ ...config, renewed: true });
   }
-  throw new ApiError(response.status, await refusalIn(response));
+  throw new ApiError(response.status, await refusalIn(response), response.headers['retry-after']);
 });

@@ -1,3 +1,4 @@
+import { Refusal } from '@taxdocs/core';
 import { Directory, File, Paths } from 'expo-file-system';
 
 // Picked files wait here until they are imported: the system may empty the pickers' cache.
@@ -13,12 +14,14 @@ export async function keepFile(path, { uri }) {
 }
 
 /** The file in the form that FormData and the picture readers take. */
-export const openKeptFile = async (path, { name, type }) => ({
-  uri: fileAt(path).uri,
-  name,
+export async function openKeptFile(path, { name, type }) {
+  if (!fileAt(path).exists) throw new Refusal('file_unreadable');
   // Android refuses to upload a part that has no type.
-  type: type || 'application/octet-stream',
-});
+  return { uri: fileAt(path).uri, name, type: type || 'application/octet-stream' };
+}
+
+/** Its bytes, or null if it is not there. */
+export const readKeptFile = async path => (fileAt(path).exists ? fileAt(path).bytes() : null);
 
 const erase = entry => {
   if (entry.exists) entry.delete();

@@ -1,3 +1,4 @@
+import { Refusal } from '@taxdocs/core';
 import * as idb from 'idb-keyval';
 
 // The bytes are stored, since a stored File only points at the user's disk, where it may change.
@@ -7,8 +8,17 @@ const store = () => (files ??= idb.createStore('taxdocs-imports', 'files'));
 
 export const keepFile = async (path, file) => idb.set(path, await file.arrayBuffer(), store());
 
-export const openKeptFile = async (path, { name, type }) =>
-  new File([(await idb.get(path, store())) ?? ''], name, { type });
+/** Its bytes, or null if it is not there. */
+export async function readKeptFile(path) {
+  const buffer = await idb.get(path, store());
+  return buffer ? new Uint8Array(buffer) : null;
+}
+
+export async function openKeptFile(path, { name, type }) {
+  const bytes = await readKeptFile(path);
+  if (!bytes) throw new Refusal('file_unreadable');
+  return new File([bytes], name, { type });
+}
 
 export const eraseKeptFile = path => idb.del(path, store());
 

@@ -5,3 +5,5 @@ export const exclusively = (_name, task) => task();
 export function announce() {}
 
 export const onAnnouncement = () => () => {};
+
+export const withSpareConnection = task => task();

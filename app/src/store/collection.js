@@ -19,12 +19,17 @@ function interleave(held, added) {
   return list.concat(added.slice(next));
 }
 
+const supersedes = (document, held) =>
+  !held ||
+  document.seq > held.seq ||
+  (document.seq === held.seq && held.outdated && !document.outdated);
+
 /** Keeps each document's latest version, in whatever order they come: `{ collection, changed }`. */
 export function mergeDocuments(collection, documents) {
   const latest = new Map();
   for (const document of documents) {
     const held = latest.get(document.accessKey) ?? collection.byKey.get(document.accessKey);
-    if (!held || document.seq > held.seq) latest.set(document.accessKey, document);
+    if (supersedes(document, held)) latest.set(document.accessKey, document);
   }
   const changed = [...latest.values()];
   if (!changed.length) return { collection, changed };

@@ -1,47 +1,116 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import { onAnnouncement } from '../platform/tabs';
-import { selectOperations, selectPendingCount } from '../store/slices/outbox';
+import { onAnnouncement, withSpareConnection } from '../platform/tabs';
+import { isUnderWay } from '../store/operations';
+import { selectScope } from '../store/scope';
+import { selectFollowedCompanies } from '../store/slices/documents';
+import { selectOnline, selectOperations, selectServerFault } from '../store/slices/outbox';
+import { nextRestEnd } from './engine/order';
+import { otherTabWrote } from './keptList';
 
+/** Between pulls, when a request cannot be held: offline, or with no connection to spare. */
 const POLL_MS = 2000;
-const EAGER_POLL_MS = 250;
-/** The authority usually answers within this; after it, the usual pace will do. */
-const EAGER_FOR_MS = 5000;
+const FAILING_POLL_MS = [5000, 30_000];
+/** Between held requests, so that a colleague's large import comes in a few large pages. */
+const GATHER_MS = 100;
 
-/** How long until the next exchange, or null to sleep until something happens. */
-function pause(state) {
-  const justAsked = ({ handedOverAt }) => Date.now() - handedOverAt < EAGER_FOR_MS;
-  if (selectOperations(state).some(justAsked)) return EAGER_POLL_MS;
-  return AppState.currentState === 'background' && !selectPendingCount(state) ? null : POLL_MS;
+/** Resolves after `ms`, or never if that is Infinity, but in any case when the signal aborts. */
+const pause = (ms, signal) =>
+  new Promise(resolve => {
+    if (signal.aborted) return resolve();
+    const timer = Number.isFinite(ms) && setTimeout(end, ms);
+    function end() {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', end);
+      resolve();
+    }
+    signal.addEventListener('abort', end);
+  });
+
+function pollInterval(state) {
+  const fault = selectServerFault(state);
+  const [least, most] = FAILING_POLL_MS;
+  return fault ? Math.min(Math.max(fault.retryAfterMs ?? 0, least), most) : POLL_MS;
 }
 
-/** Drives the engine from timers, the network and other tabs. Gives the function that stops it. */
-export function keepSyncing(store, sync) {
-  let timer;
-  let stopped = false;
+const isAsleep = state =>
+  !selectFollowedCompanies(state).length ||
+  state.session.expired ||
+  (AppState.currentState === 'background' && !selectOperations(state).some(isUnderWay));
 
-  async function run() {
-    clearTimeout(timer);
-    const again = await sync.run();
-    const wait = again ? 0 : pause(store.getState());
-    clearTimeout(timer);
-    if (!stopped && wait !== null) timer = setTimeout(run, wait);
+/** Pulls, and then holds a request for changes for as long as that works, until the signal aborts. */
+async function keepPulling({ getState }, sync, signal) {
+  async function keepListening(mayGoOn = () => true) {
+    while (!signal.aborted && mayGoOn() && (await sync.listen(signal))) {
+      sync.send();
+      await pause(GATHER_MS, signal);
+    }
+  }
+  while (!signal.aborted) {
+    const upToDate = await sync.pull();
+    sync.send();
+    if (signal.aborted || isAsleep(getState())) return;
+    const since = Date.now();
+    if (upToDate) await withSpareConnection(keepListening);
+    await pause(pollInterval(getState()) - (Date.now() - since), signal);
+  }
+}
+
+/** The pulling starts again whenever this changes. */
+const situationOf = state =>
+  [
+    selectScope(state),
+    selectFollowedCompanies(state),
+    isAsleep(state),
+    selectOnline(state) && !selectServerFault(state),
+  ].join();
+
+/**
+ * Drives the engine from timers, the network and other tabs, with one loop that pulls and one that
+ * sends. Gives the function that stops it.
+ */
+export function keepSyncing(store, sync) {
+  let pulling;
+  let alarm;
+  let situation;
+  let operations;
+
+  function restartPulling() {
+    situation = situationOf(store.getState());
+    pulling?.abort();
+    pulling = new AbortController();
+    keepPulling(store, sync, pulling.signal);
+  }
+
+  function send() {
+    operations = selectOperations(store.getState());
+    clearTimeout(alarm);
+    const rest = nextRestEnd(operations, Date.now());
+    if (Number.isFinite(rest)) alarm = setTimeout(send, rest);
+    sync.send();
+  }
+
+  function follow() {
+    if (situationOf(store.getState()) !== situation) restartPulling();
+    if (selectOperations(store.getState()) !== operations) send();
   }
 
   // NetInfo only says when to look. Whether we are online is for our own API to answer.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const appState = AppState.addEventListener('change', run);
+  const appState = AppState.addEventListener('change', restartPulling);
   const subscriptions = [
     () => appState.remove(),
-    NetInfo.addEventListener(run),
-    sync.onWake(run),
+    NetInfo.addEventListener(restartPulling),
+    store.subscribe(follow),
+    sync.onWake(send),
     onAnnouncement(sync.reload),
+    onAnnouncement(() => store.dispatch(otherTabWrote())),
   ];
-  run();
+  follow();
 
   return () => {
-    stopped = true;
-    clearTimeout(timer);
+    pulling.abort();
+    clearTimeout(alarm);
     for (const unsubscribe of subscriptions) unsubscribe();
   };
 }

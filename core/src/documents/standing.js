@@ -81,7 +81,7 @@ const RULES = {
 
 export const FLAGS = Object.keys(RULES);
 
-const RED_FLAGS = FLAGS.filter(flag => RULES[flag].weight === 'red');
+export const RED_FLAGS = FLAGS.filter(flag => RULES[flag].weight === 'red');
 
 /** `document` is the API's or the server's row, and `now` is in milliseconds. */
 export const hasFlag = (document, flag, now) => Boolean(RULES[flag].holds(document, now));

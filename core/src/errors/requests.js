@@ -35,12 +35,42 @@ export const requestErrors = {
     'The server cannot be reached. Check your connection',
     'Sem acesso ao servidor. Verifique sua conexão',
   ],
+  server_failing: [
+    502,
+    'The server is failing (error {{httpStatus}})',
+    'O servidor está com falha (erro {{httpStatus}})',
+  ],
+  proxy_refused: [
+    400,
+    'Something between this device and the server refused the request (error {{httpStatus}})',
+    'Algo entre este aparelho e o servidor recusou a requisição (erro {{httpStatus}})',
+  ],
   scope_outdated: [
     409,
     'This work belongs to another user or database',
     'Este trabalho pertence a outro usuário ou banco de dados',
   ],
   operation_discarded: [409, 'Discarded before it was sent', 'Descartado antes do envio'],
+  operation_running: [
+    429,
+    'The server is still reading this file',
+    'O servidor ainda está lendo este arquivo',
+  ],
+  answer_lost: [
+    410,
+    'The server has no answer to this request. Look at the document before asking again',
+    'O servidor não tem resposta para este pedido. Confira o documento antes de pedir de novo',
+  ],
+  captured_elsewhere: [
+    409,
+    'This key was also imported on another device, so that document was not deleted',
+    'Esta chave também foi importada em outro aparelho, por isso aquele documento não foi excluído',
+  ],
+  company_left: [
+    404,
+    'You no longer belong to this company',
+    'Você não faz mais parte desta empresa',
+  ],
   storage_failed: [
     507,
     'Not saved: this device is out of space',

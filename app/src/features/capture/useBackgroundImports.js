@@ -1,23 +1,38 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { notify } from '../../components';
-import { discardImports, isFaultless, selectImports } from './imports';
+import { isFaultless } from '../../store/operations';
+import { dismissOperations } from '../../sync/actions';
+import { selectAllImports } from './imports';
+
+function onAppStateChange(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
 
 /** Tells of files that were imported after their screen was left, once a connection came back, say. */
 export function useBackgroundImports() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const jobs = useSelector(selectImports);
+  const imports = useSelector(selectAllImports);
+  const companyId = useSelector(state => state.session.companyId);
+  const isHidden = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState === 'background',
+  );
   const isWatched = useNavigationState(state =>
     state.routes.some(route => route.name === 'FileImport'),
   );
 
   useEffect(() => {
-    const done = jobs.filter(isFaultless);
-    if (isWatched || !done.length) return;
-    notify.success(t('capture.file.imported', { count: done.length, name: done[0].name }));
-    dispatch(discardImports(done));
-  }, [jobs, isWatched, dispatch, t]);
+    const done = imports.filter(
+      each => isFaultless(each) && !(isWatched && each.companyId === companyId),
+    );
+    if (isHidden || !done.length) return;
+    notify.success(t('capture.file.imported', { count: done.length, name: done[0].file.name }));
+    dispatch(dismissOperations(done.map(({ id }) => id))).catch(notify.error);
+  }, [imports, companyId, isHidden, isWatched, dispatch, t]);
 }

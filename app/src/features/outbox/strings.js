@@ -11,6 +11,20 @@ addStrings('outbox', {
     'You are offline. Your work is saved on this device.',
     'Você está sem conexão. Seu trabalho fica salvo neste aparelho.',
   ],
+  failing: [
+    'The server is failing (error {{status}}). Your work is saved on this device.',
+    'O servidor está com falha (erro {{status}}). Seu trabalho fica salvo neste aparelho.',
+  ],
+  failingBecause: [
+    'The server is failing, and your work is saved on this device. {{cause}}',
+    'O servidor está com falha, e seu trabalho fica salvo neste aparelho. {{cause}}',
+  ],
+  trying: ['Trying…', 'Tentando…'],
+  notLoaded: ['The documents have not loaded', 'Os documentos não foram carregados'],
+  notLoadedHint: [
+    'This device has not received this company’s documents yet. You can scan meanwhile.',
+    'Este aparelho ainda não recebeu os documentos desta empresa. Enquanto isso, você pode escanear.',
+  ],
   expired: [
     'Your session has expired. You can keep scanning: your work is sent once you sign in.',
     'Sua sessão expirou. Você pode continuar escaneando: tudo é enviado quando você entrar.',
@@ -22,6 +36,7 @@ addStrings('outbox', {
   ],
   kinds: {
     create_doc: ['Import', 'Importar'],
+    file: ['Import file', 'Importar arquivo'],
     consult: ['Consult at authority', 'Consultar na Sefaz'],
     bookmark: ['Bookmark', 'Favoritar'],
     unbookmark: ['Remove bookmark', 'Remover dos favoritos'],
@@ -40,36 +55,113 @@ addStrings('outbox', {
     waiting: ['Waiting for the authority', 'Aguardando a Sefaz'],
     failed: ['Failed', 'Falhou'],
     rejected: ['Rejected', 'Recusado'],
+    reading: ['Reading', 'Lendo'],
+    discarding: ['Cancelling', 'Cancelando'],
+    refused: ['Did not succeed', 'Sem sucesso'],
+    too_late: ['Already sent', 'Já enviado'],
+    done: ['Needs a look', 'Confira'],
   },
   document: ['{{model}} Nº {{number}}', '{{model}} Nº {{number}}'],
   formerCompany: ['A company that you have left', 'Uma empresa da qual você saiu'],
-  heldHint: [
-    'Goes after the earlier work on this document.',
-    'Segue depois do item anterior deste documento.',
-  ],
-  nextAttempt: [
-    'Attempt {{attempt}} of {{attempts}} at {{time}}.',
-    'Tentativa {{attempt}} de {{attempts}} às {{time}}.',
-  ],
-  gaveUp: ['Stopped after {{attempts}} attempts.', 'Parou após {{attempts}} tentativas.'],
+  documents_one: ['1 document', '1 documento'],
+  documents_other: ['{{count}} documents', '{{count}} documentos'],
+  more: ['and {{count}} more', 'e mais {{count}}'],
+  hints: {
+    held: [
+      'Goes after the earlier work on this document.',
+      'Segue depois do item anterior deste documento.',
+    ],
+    queued: [
+      'Attempt {{attempt}} of {{attempts}} at {{time}}.',
+      'Tentativa {{attempt}} de {{attempts}} às {{time}}.',
+    ],
+    failed: ['Stopped after {{attempts}} attempts.', 'Parou após {{attempts}} tentativas.'],
+    discarding: [
+      'It will not be sent again. An earlier attempt may have reached the server, which will be asked to cancel it.',
+      'Não será mais enviado. Uma tentativa anterior pode ter chegado ao servidor, e pediremos que ele a cancele.',
+    ],
+    too_late: [
+      'You discarded this, but the server had already received it, and it was not undone.',
+      'Você descartou este item, mas o servidor já o tinha recebido, e ele não foi desfeito.',
+    ],
+    done: [
+      'Imported: {{saved}}. Refused: {{failed}}.',
+      'Importados: {{saved}}. Recusados: {{failed}}.',
+    ],
+  },
+  problem: {
+    queued: [
+      '“{{name}}” has not gone through, and will be tried again. {{reason}}',
+      '“{{name}}” ainda não foi enviado, e haverá nova tentativa. {{reason}}',
+    ],
+    failed: [
+      '“{{name}}” failed after several attempts. {{reason}}',
+      '“{{name}}” falhou após várias tentativas. {{reason}}',
+    ],
+    rejected: ['“{{name}}” was refused. {{reason}}', '“{{name}}” foi recusado. {{reason}}'],
+    refused: ['“{{name}}” did not succeed. {{reason}}', '“{{name}}” não deu certo. {{reason}}'],
+    discarding: [
+      '“{{name}}” may have reached the server, and is not cancelled yet. {{reason}}',
+      '“{{name}}” pode ter chegado ao servidor, e ainda não foi cancelado. {{reason}}',
+    ],
+    too_late: [
+      '“{{name}}” was discarded too late: the server had already received it.',
+      '“{{name}}” foi descartado tarde demais: o servidor já o tinha recebido.',
+    ],
+  },
+  see: ['See in Pending', 'Ver na fila de envio'],
+  showFile: ['Details', 'Detalhes'],
   retryAll: ['Retry all', 'Repetir todos'],
+  dismiss: ['Dismiss', 'Dispensar'],
+  dismissAll: ['Dismiss all notices', 'Dispensar os avisos'],
   discard: ['Discard', 'Descartar'],
   discardTitle: ['Discard “{{name}}”?', 'Descartar “{{name}}”?'],
-  discardCapture: [
-    'The server does not have this document. It will leave this device, with any other work on it, and you would have to scan it again.',
-    'O servidor não tem este documento. Ele sai deste aparelho, com os outros itens dele, e será preciso escaneá-lo de novo.',
+  ifDiscarded: {
+    capture: [
+      'This key will not be imported, and your later work on it is discarded too. You would have to scan it again.',
+      'Esta chave não será importada, e o que você fez depois com ela também é descartado. Será preciso escaneá-la de novo.',
+    ],
+    file: [
+      'This file will not be imported, and its copy on this device is erased.',
+      'Este arquivo não será importado, e a cópia dele neste aparelho é apagada.',
+    ],
+    bookmark: ['The bookmark stays as it was.', 'O favorito fica como estava.'],
+    delete: ['The document will not be deleted.', 'O documento não será excluído.'],
+    restore: [
+      'The deletion will not be undone: the document stays deleted.',
+      'A exclusão não será desfeita: o documento continua excluído.',
+    ],
+    consult: ['The authority will not be asked.', 'A Sefaz não será consultada.'],
+    event: ['It will not be sent to the authority.', 'O evento não será enviado à Sefaz.'],
+  },
+  mayHaveArrived: [
+    'The server may have it already. It will be asked to cancel it, and you will be told if it is too late.',
+    'O servidor pode já ter recebido este item. Pediremos o cancelamento, e avisaremos se for tarde demais.',
   ],
-  discardOther: [
-    'It will not be sent. The document stays.',
-    'O item não será enviado. O documento permanece.',
-  ],
-  discardNeedsServer: [
-    'This may have reached the server already. Connect, so that it can be cancelled there.',
-    'Este item pode já ter chegado ao servidor. Conecte-se para cancelá-lo lá.',
-  ],
-  discarded: ['Discarded', 'Descartado'],
-  already_sent: [
-    'Too late to discard: it was already sent',
-    'Tarde para descartar: já foi enviado',
-  ],
+  told: {
+    discarded: ['Discarded', 'Descartado'],
+    discarding: [
+      'It will not be sent again. The server has yet to confirm that it is cancelled',
+      'Não será mais enviado. Falta o servidor confirmar o cancelamento',
+    ],
+    too_late: ['Too late to discard: it was already sent', 'Tarde para descartar: já foi enviado'],
+  },
+  stranded: {
+    title: ['Captures that were not sent', 'Capturas não enviadas'],
+    message_one: [
+      '1 capture is for a company that you no longer belong to. Save it, and hand it to someone who does.',
+      '1 captura é de uma empresa da qual você não faz mais parte. Salve-a e entregue a alguém da empresa.',
+    ],
+    message_other: [
+      '{{count}} captures are for a company that you no longer belong to. Save them, and hand them to someone who does.',
+      '{{count}} capturas são de uma empresa da qual você não faz mais parte. Salve-as e entregue a alguém da empresa.',
+    ],
+    save: ['Save keys and files', 'Salvar chaves e arquivos'],
+    fileName: ['unsent-captures', 'capturas-nao-enviadas'],
+    discardTitle: ['Discard these captures?', 'Descartar estas capturas?'],
+    discardHint: [
+      'They are erased from this device, with your other unsent work for that company.',
+      'Elas são apagadas deste aparelho, junto com seus outros itens não enviados dessa empresa.',
+    ],
+  },
 });

@@ -1,5 +1,6 @@
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import { EMPTY_COLLECTION } from '../collection';
+import { isUnderWay } from '../operations';
 import { scopeChanged } from '../scope';
 import { withUnsentWork } from '../unsentWork';
 import { selectOperations } from './outbox';
@@ -12,39 +13,78 @@ export { selectScope } from '../scope';
  */
 export const deviceDataErased = createAction('documents/deviceDataErased');
 
-/** The server's documents, as a collection for each company that has been opened. */
+/**
+ * The server's documents, as a collection for each company that has been opened. `loaded` says of
+ * each whether its copy is "whole", or "partial" because the server could not give the rest.
+ */
 const slice = createSlice({
   name: 'documents',
-  initialState: { collections: {}, loaded: {} },
+  initialState: { collections: {}, loaded: {}, followed: [] },
   reducers: {
     collectionChanged(state, { payload: { companyId, collection } }) {
       state.collections[companyId] = collection;
     },
-    companyLoaded(state, { payload: companyId }) {
-      state.loaded[companyId] = true;
+    companyLoaded(state, { payload: { companyId, whole } }) {
+      state.loaded[companyId] = whole ? 'whole' : 'partial';
     },
     companyClosed(state, { payload: companyId }) {
       delete state.collections[companyId];
       delete state.loaded[companyId];
+    },
+    companiesFollowed(state, { payload: ids }) {
+      state.followed.push(...ids);
+    },
+    companiesReleased(state, { payload: ids }) {
+      for (const id of ids.filter(each => state.followed.includes(each)))
+        state.followed.splice(state.followed.indexOf(id), 1);
     },
   },
   extraReducers: builder => builder.addCase(scopeChanged, () => slice.getInitialState()),
 });
 
 export const documentsReducer = slice.reducer;
-export const { collectionChanged, companyLoaded, companyClosed } = slice.actions;
+export const {
+  collectionChanged,
+  companyLoaded,
+  companyClosed,
+  companiesFollowed,
+  companiesReleased,
+} = slice.actions;
 
-const selectCompanyId = state => state.session.companyId;
+// Each selector is about the current company, unless it is given another.
+const companyOf = (state, companyId = state.session.companyId) => companyId;
 
-export const selectCollection = (state, companyId = selectCompanyId(state)) =>
-  state.documents.collections[companyId] ?? EMPTY_COLLECTION;
+export const selectCollection = (state, companyId) =>
+  state.documents.collections[companyOf(state, companyId)] ?? EMPTY_COLLECTION;
 
 /** False while the device's copy is being read, or fetched for the first time. */
-export const selectDocumentsLoaded = state =>
-  Boolean(state.documents.loaded[selectCompanyId(state)]);
+export const selectDocumentsLoaded = (state, companyId) =>
+  Boolean(state.documents.loaded[companyOf(state, companyId)]);
+
+/** True when the device has never had all the documents, so an empty list proves nothing. */
+export const selectDocumentsPartial = (state, companyId) =>
+  state.documents.loaded[companyOf(state, companyId)] === 'partial';
+
+/** The companies kept in step with the server: the current one, those asked for, those with work. */
+export const selectFollowedCompanies = createSelector(
+  [
+    state => state.session.companyId,
+    state => state.session.companies,
+    state => state.documents.followed,
+    selectOperations,
+  ],
+  (current, companies, followed, operations) =>
+    [
+      ...new Set([
+        current,
+        ...followed.filter(id => companies.some(company => company.id === id)),
+        ...operations.filter(isUnderWay).map(operation => operation.companyId),
+      ]),
+    ].filter(Boolean),
+);
 
 const selectTouched = createSelector(
-  [state => selectCollection(state), selectOperations, selectCompanyId],
+  [selectCollection, selectOperations, companyOf],
   (collection, operations, companyId) =>
     withUnsentWork(
       collection,
@@ -52,9 +92,9 @@ const selectTouched = createSelector(
     ),
 );
 
-/** The current company's documents as the user left them, newest capture first. */
+/** The documents as the user left them, newest capture first. */
 export const selectDocuments = createSelector(
-  [state => selectCollection(state), selectTouched],
+  [selectCollection, selectTouched],
   ({ list, byKey }, touched) => {
     if (!touched.size) return list;
     const unlisted = [...touched.values()].filter(
@@ -68,12 +108,22 @@ export const selectDocuments = createSelector(
   },
 );
 
-/** The document with its unsent work applied, deleted or not. */
-export const selectAnyDocument = (state, accessKey) =>
-  selectTouched(state).get(accessKey) ?? selectCollection(state).byKey.get(accessKey);
+/** The latest deletion first. */
+export const selectDeletedDocuments = createSelector(
+  [selectCollection, selectTouched],
+  ({ byKey }, touched) =>
+    [...new Map([...byKey, ...touched]).values()]
+      .filter(document => document.deletedAt)
+      .sort((a, b) => (a.deletedAt < b.deletedAt) - (a.deletedAt > b.deletedAt)),
+);
 
-export function selectDocument(state, accessKey) {
-  const document = selectAnyDocument(state, accessKey);
+/** The document with its unsent work applied, deleted or not. */
+export const selectAnyDocument = (state, accessKey, companyId) =>
+  selectTouched(state, companyId).get(accessKey) ??
+  selectCollection(state, companyId).byKey.get(accessKey);
+
+export function selectDocument(state, accessKey, companyId) {
+  const document = selectAnyDocument(state, accessKey, companyId);
   return document?.deletedAt ? undefined : document;
 }
 
@@ -81,7 +131,10 @@ export function selectDocument(state, accessKey) {
 export const receiveDocuments = documents => (_dispatch, _getState, sync) =>
   sync.workspace()?.receive(documents);
 
-/** Pulls changes and sends what is due. Resolves when that is over, and never rejects. */
-export const syncNow = () => (_dispatch, _getState, sync) => sync.run();
+/** Pulls changes, and starts sending what is due. Resolves after the pull, and never rejects. */
+export const syncNow = () => (_dispatch, _getState, sync) => sync.pull().then(sync.wake);
+
+/** Reads a company's copy from the disk and, if the server can be reached, brings it up to date. */
+export const openCompany = companyId => (_dispatch, _getState, sync) => sync.pullCompany(companyId);
 
 export { selectOnline, selectOperationsFor, selectPendingCount } from './outbox';

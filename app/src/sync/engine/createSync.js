@@ -1,33 +1,28 @@
+import { coalesce } from '@taxdocs/core';
+import pLimit from 'p-limit';
 import { scopeChanged, selectScope, sessionOutdated } from '../../store/scope';
-import { deviceDataErased } from '../../store/slices/documents';
+import { companiesFollowed, deviceDataErased } from '../../store/slices/documents';
 import { Closed, openWorkspace } from './workspace';
 
-/** Gives a function that runs the task now or, if it is running, once more when it ends. */
-function coalescing(task) {
-  let running = Promise.resolve();
-  let next = null;
-  return () =>
-    (next ??= running.then(() => {
-      next = null;
-      const result = task();
-      running = result.catch(() => {});
-      return result;
-    }));
-}
+const unlessStopped = signal => error => {
+  if (!signal.aborted) throw error;
+  return false;
+};
 
 /**
  * Keeps a workspace open for whoever is signed in. It touches the world only through `device`
- * (`api`, `storage`, `tabs`, `now`, `newId`, `report`) and has no timers, so it also runs under Node.
+ * (`api`, `storage`, `files`, `tabs`, `readPicture`, `now`, `newId`, `report`) and has no timers, so
+ * it also runs under Node.
  */
 export function createSync(device) {
-  const { storage, report } = device;
+  const { storage, files, report } = device;
   const wakeListeners = new Set();
   const watchers = new Set();
   let store;
   let scope = null;
   let session = {};
   let workspace = null;
-  let erasing = Promise.resolve();
+  const erasing = pLimit(1);
 
   const wake = () => wakeListeners.forEach(listener => listener());
 
@@ -38,20 +33,17 @@ export function createSync(device) {
     return false;
   }
 
-  function erase(isErased) {
-    const run = async () => storage.remove((await storage.keys()).filter(isErased));
-    erasing = erasing.then(run).catch(handle);
-  }
+  const erase = isErased =>
+    erasing(async () => storage.remove((await storage.keys()).filter(isErased))).catch(handle);
 
   function changeScope(next) {
     const previous = scope;
     scope = next;
     workspace?.close();
     // Every other scope, in case the app was stopped while it erased one.
-    erase(name => name.includes('/documents/') && !name.startsWith(`${next}/`));
+    const ready = erase(name => name.includes('/documents/') && !name.startsWith(`${next}/`));
     workspace =
-      next &&
-      openWorkspace({ ...device, ...store, scope, userId: session.user.id, ready: erasing });
+      next && openWorkspace({ ...device, ...store, scope, userId: session.user.id, ready, handle });
     store.dispatch(scopeChanged());
     if (previous) store.dispatch(deviceDataErased({ scope: previous, everything: false }));
   }
@@ -77,6 +69,7 @@ export function createSync(device) {
     if (everything) {
       if (erased === scope) workspace.close();
       erase(name => name.startsWith(`${erased}/`));
+      files.eraseFolder(erased).catch(handle);
     } else if (companyId) {
       if (erased === scope) workspace.closeCompany(companyId);
       erase(name => name.startsWith(`${erased}/documents/${companyId}/`));
@@ -88,18 +81,32 @@ export function createSync(device) {
     return next => action => {
       const result = next(action);
       if (deviceDataErased.match(action)) onErased(action.payload);
+      if (companiesFollowed.match(action))
+        for (const id of action.payload) workspace?.open(id).catch(handle);
       if (api.getState().session !== session) follow(api.getState());
       for (const watcher of watchers) watcher();
       return result;
     };
   };
 
+  // These never reject, and give false when they could not be done.
+  const safely = async work => Boolean(workspace) && work(workspace).catch(handle);
+  const pull = coalesce(() => safely(each => each.pull()));
+  const send = () => safely(each => each.send());
+
   return {
     middleware,
     workspace: () => workspace,
-    /** One exchange with the server. Gives true when another should follow at once. */
-    run: coalescing(async () => (await workspace?.exchange().catch(handle)) ?? false),
-    reload: coalescing(async () => workspace?.reload().catch(handle)),
+    /** Brings the followed companies up to date. */
+    pull,
+    pullCompany: companyId => safely(each => each.pullCompany(companyId)),
+    /** Waits for the next change, and takes it. */
+    listen: signal => safely(each => each.listen(signal).catch(unlessStopped(signal))),
+    /** Sends what is due. Gives true if there was anything. */
+    send,
+    /** One pull and one round of sending. Gives true when another should follow. */
+    run: () => pull().then(send),
+    reload: coalesce(() => safely(each => each.reload())),
     /** Resolves with the selector's first truthy result. */
     until: selector =>
       new Promise(resolve => {

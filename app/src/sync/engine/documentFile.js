@@ -1,10 +1,11 @@
+import pLimit from 'p-limit';
 import { EMPTY_COLLECTION, mergeDocuments } from '../../store/collection';
 import { collectionChanged } from '../../store/slices/documents';
 import { outboxChanged } from '../../store/slices/outbox';
-import { takingTurns } from './turns';
+import { upgradeDocument } from './firstRelease';
 
-/** Raise it when the API's document changes shape: older copies are then fetched again. */
-const VERSION = 1;
+/** Raise it when the API's document changes shape: an older copy is then used while it is fetched again. */
+const VERSION = 2;
 /** Some 300 kB, where Android allows a value 2 MB. */
 const PART_SIZE = 250;
 const SMALL_PARTS_ALLOWED = 40;
@@ -25,7 +26,7 @@ const inGroups = (items, size) =>
 export function openDocumentFile({ scope, storage, newId, dispatch }, companyId) {
   const folder = `${scope}/documents/${companyId}/`;
   const headName = `${folder}head`;
-  const inTurn = takingTurns();
+  const inTurn = pLimit(1);
   const parts = new Map();
   const unsaved = new Set();
   let collection = EMPTY_COLLECTION;
@@ -39,7 +40,7 @@ export function openDocumentFile({ scope, storage, newId, dispatch }, companyId)
   const keysOf = documents => documents.map(document => document.accessKey);
 
   function merge(documents, base = collection) {
-    const merged = mergeDocuments(base, documents);
+    const merged = mergeDocuments(base, documents.map(upgradeDocument));
     if (merged.collection !== collection) {
       collection = merged.collection;
       dispatch(collectionChanged({ companyId, collection }));
@@ -71,8 +72,9 @@ export function openDocumentFile({ scope, storage, newId, dispatch }, companyId)
 
   async function load() {
     const stored = await storage.read(headName);
-    if (stored?.version === VERSION) {
+    if (stored?.version <= VERSION) {
       head = savedHead = stored;
+      if (stored.version < VERSION) head = { ...head, version: VERSION, cursor: 0 };
       await readParts();
       if (collection.byKey.size < stored.count) head = { ...head, cursor: 0, complete: false };
       await removeStrays();
@@ -138,6 +140,8 @@ export function openDocumentFile({ scope, storage, newId, dispatch }, companyId)
         .catch(startAfresh)
         .catch(() => {}),
     ),
+    /** Pages are asked for and taken one at a time. */
+    pulling: pLimit(1),
     head: () => head,
     collection: () => collection,
     reload: () => inTurn(readParts),

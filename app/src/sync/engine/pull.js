@@ -1,20 +1,20 @@
-import { isEventOnItsWay, keyFields } from '@taxdocs/core';
+import { KINDS, kindOf } from '../../store/kinds';
+import { refusedAs } from '../../store/operations';
 
-/** Whether a restored server lacks a capture: it never had it, or has only an earlier deletion. */
-const isLost = (document, restored) =>
-  document.source !== 'feed' &&
-  (!restored || (restored.deletedAt && restored.deletedAt < document.createdAt));
+const LOST = 'answer_lost';
 
-function recapture({ companyId, accessKey, source, issueDate, totalCents, bookmarked }) {
-  const day = issueDate?.startsWith(keyFields(accessKey).issueMonth) ? issueDate : null;
-  const payload = { source, issueDate: day, totalCents };
-  return [
-    { kind: 'create_doc', companyId, accessKey, payload },
-    bookmarked && { kind: 'bookmark', companyId, accessKey, payload: { bookmarked } },
-  ].filter(Boolean);
-}
+const replaysOf = (held, restored) =>
+  Object.entries(KINDS).flatMap(([kind, { replay, captures }]) =>
+    (replay?.(held, restored) ?? []).map(draft => ({
+      kind,
+      companyId: held.companyId,
+      accessKey: held.accessKey,
+      makesDocument: captures,
+      ...draft,
+    })),
+  );
 
-/** After a restore from backup. Events are legal acts, and are never sent again unasked. */
+/** After a restore from backup: takes all that the server has, and queues what it has lost. */
 async function startOver({ requests, outbox }, companyId, file, firstPage) {
   const restored = new Map();
   let page = firstPage;
@@ -24,33 +24,63 @@ async function startOver({ requests, outbox }, companyId, file, firstPage) {
     page = await requests.changes(companyId, page);
     if (page.reset) restored.clear();
   }
-  const lost = file.collection().list.filter(each => isLost(each, restored.get(each.accessKey)));
+  const drafts = [...file.collection().list]
+    .reverse()
+    .flatMap(held => replaysOf(held, restored.get(held.accessKey)));
   // On disk before our copy goes, and ahead of the work that needs these documents.
-  await outbox.add(() => lost.reverse().flatMap(recapture), { first: true });
+  await outbox.add(() => drafts, { first: true });
   await file.replace([...restored.values()], page);
 }
 
-function isAnswered({ kind, eventId }, document) {
-  if (kind === 'consult') return !document?.consulting;
-  return !document?.events.some(event => event.id === eventId && isEventOnItsWay(event));
+/**
+ * Ends the operations that the authority has answered; a refusal stays, to be seen. That the server
+ * has lost one is believed only for those in `surelyKnown`, since our copy may just be behind.
+ */
+export async function closeAnswered({ outbox }, companyId, file, surelyKnown = []) {
+  function ending(operation) {
+    if (operation.state !== 'waiting' || operation.companyId !== companyId) return undefined;
+    const document = file.collection().byKey.get(operation.accessKey);
+    const outcome = document ? kindOf(operation).answer(document, operation) : { code: LOST };
+    if (!outcome || (outcome.code === LOST && !surelyKnown.includes(operation))) return undefined;
+    if (outcome.ok) return { remove: [operation] };
+    return { fields: { ...refusedAs(outcome, 'refused'), settled: true }, evenIfFull: true };
+  }
+  for (const { id } of outbox.operations().filter(ending)) await outbox.change(id, ending);
 }
 
-/** Brings a company's copy up to date, and closes the operations that the authority has answered. */
-export async function pullCompany(context, companyId) {
-  const { requests, outbox, documentsOf } = context;
-  const file = await documentsOf(companyId);
-  // Only a pull that began after the handover can be trusted to show it.
-  const waiting = outbox
-    .operations()
-    .filter(each => each.companyId === companyId && each.state === 'waiting');
+async function takePage(context, companyId, file, page, surelyKnown) {
+  await (page.reset ? startOver(context, companyId, file, page) : file.applyPage(page));
+  const more = page.more && !page.reset;
+  await closeAnswered(context, companyId, file, more ? [] : surelyKnown);
+  return more;
+}
 
-  for (let more = true; more;) {
-    const page = await requests.changes(companyId, file.head());
-    await (page.reset ? startOver(context, companyId, file, page) : file.applyPage(page));
-    more = page.more && !page.reset;
-  }
+/** Pulls one page of a company's changes. Gives true if there are more. */
+export async function pullPage(context, companyId) {
+  const file = await context.documentsOf(companyId);
+  return file.pulling(async () => {
+    const before = context.outbox.operations();
+    const page = await context.requests.changes(companyId, file.head());
+    return takePage(context, companyId, file, page, before);
+  });
+}
 
-  const { byKey } = file.collection();
-  const answered = waiting.filter(each => isAnswered(each, byKey.get(each.accessKey)));
-  await outbox.remove(answered.map(operation => operation.id));
+export async function pullAll(context, companyId) {
+  while (await pullPage(context, companyId));
+}
+
+/** Waits, on one connection, until any of the companies changes. Gives those that have more to pull. */
+export async function awaitChanges(context, [companyId, ...otherIds], signal) {
+  const [file, ...otherFiles] = await Promise.all(
+    [companyId, ...otherIds].map(context.documentsOf),
+  );
+  const others = otherIds.map((id, index) => [id, otherFiles[index].head().cursor]);
+  const asked = file.head();
+  const before = context.outbox.operations();
+  const page = await context.requests.awaitChanges(companyId, asked, others, signal);
+  // Another pull may have moved our cursor meanwhile, and this page must not move it back.
+  const more = await file.pulling(
+    () => file.head() !== asked || takePage(context, companyId, file, page, before),
+  );
+  return [...(more ? [companyId] : []), ...page.changedToo];
 }

@@ -1,64 +1,87 @@
 import { Refusal } from '@taxdocs/core';
+import { kindOf } from '../../store/kinds';
+import { idempotencyKeyOf } from '../../store/operations';
 
-const ROUTES = {
-  create_doc: ({ companyId, accessKey, payload }) => ({
-    method: 'post',
-    url: `/companies/${companyId}/documents`,
-    data: { accessKey, ...payload },
-  }),
-  bookmark: ({ payload }, id) => ({ method: 'patch', url: `/documents/${id}`, data: payload }),
-  delete: ({ payload }, id) =>
-    payload.deleted
-      ? { method: 'delete', url: `/documents/${id}` }
-      : { method: 'post', url: `/documents/${id}/restore` },
-  consult: (_, id) => ({ method: 'post', url: `/documents/${id}/consult` }),
-  event: ({ payload: { code, justification } }, id) => ({
-    method: 'post',
-    url: `/documents/${id}/events`,
-    data: { code, justification: justification ?? undefined },
-  }),
-};
+/** Under the minute after which proxies cut a silent request. */
+export const WAIT_SECONDS = 50;
+const WAIT_MS = (WAIT_SECONDS + 15) * 1000;
+/** A scan of 200 pages is read for minutes after its upload ends. */
+const UPLOAD_MS = 30 * 60_000;
 
-/** What a gateway says when our server is not behind it. */
-export const isUnreachable = error =>
-  error.code === 'unreachable' || [502, 503, 504].includes(error.status);
+/** The session is what is wrong, and not the operation. */
+export const isSessionProblem = error => error.status === 401 || error.code === 'scope_outdated';
+
+function asUpload({ data: fields = {}, ...request }, file, onProgress) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(fields)) data.append(name, value);
+  data.append('file', file);
+  return {
+    ...request,
+    data,
+    headers: { ...request.headers, 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_MS,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  };
+}
 
 /** The API calls of one scope. The server refuses them for any other user or database. */
-export function scopedRequests({ api, scope }) {
-  async function call(request, expectedField) {
+export function scopedRequests({ api, scope, now }) {
+  async function call(request, expectedField, headers) {
     const { data } = await api.request({
       ...request,
-      headers: { 'Device-Scope': scope, ...request.headers },
+      headers: { 'Device-Scope': scope, ...request.headers, ...headers },
     });
     // A Wi-Fi sign-in page answers 200 to anything, and must not pass for the server's receipt.
-    if (data?.[expectedField] === undefined) throw new Refusal('unreachable');
+    if (data?.[expectedField] === undefined)
+      throw Object.assign(new Refusal('unreachable'), { status: 0 });
     return data;
   }
+
+  const operationUrl = operation => `/operations/${idempotencyKeyOf(operation)}`;
 
   return {
     changes: (companyId, { cursor, epoch }) =>
       call({ url: `/companies/${companyId}/changes`, params: { cursor, epoch } }, 'items'),
 
-    async send(operation, documentId, epoch) {
-      const headers = {
-        'Idempotency-Key': operation.id,
-        Prefer: 'respond-async',
-        ...(epoch && { 'Device-Epoch': epoch }),
-      };
-      try {
-        return await call({ ...ROUTES[operation.kind](operation, documentId), headers }, 'id');
-      } catch (error) {
-        if (error.code === 'already_imported') return error.details.document;
-        throw error;
-      }
+    /** Held until this company changes, or one of `others`: `[companyId, cursor]` pairs. */
+    awaitChanges(companyId, { cursor, epoch }, others, signal) {
+      const also = others.map(pair => pair.join(':')).join(',') || undefined;
+      const params = { cursor, epoch, wait: WAIT_SECONDS, also };
+      // Or a browser makes one tab's request wait for another's to the same address.
+      const headers = { 'Cache-Control': 'no-cache' };
+      const url = `/companies/${companyId}/changes`;
+      // A server that does not hold requests says nothing of the other companies.
+      return call({ url, params, headers, signal, timeout: WAIT_MS }, 'changedToo');
     },
 
-    /** False when the authority has it already. */
-    async cancel({ id, kind }, documentId) {
-      const url = `/documents/${documentId}/cancel`;
-      const data = { kind, operationId: id };
-      const headers = { 'Idempotency-Key': `${id}.cancel` };
-      return (await call({ method: 'post', url, data, headers }, 'cancelled')).cancelled;
+    send(operation, { documentId, epoch, file, signal, onProgress }) {
+      const { request, receipt = 'id' } = kindOf(operation);
+      const plain = { ...request(operation, { documentId, now: now() }), signal };
+      return call(file ? asUpload(plain, file, onProgress) : plain, receipt, {
+        'Idempotency-Key': idempotencyKeyOf(operation),
+        Prefer: 'respond-async',
+        ...(epoch && { 'Device-Epoch': epoch }),
+      });
+    },
+
+    /** The reply that the server gave to an earlier attempt, if it has finished one. */
+    async earlierReply(operation) {
+      const { served, reply } = await call({ url: operationUrl(operation) }, 'served');
+      return served ? reply : undefined;
+    },
+
+    /** True if the operation has had no effect, and now never will. */
+    async cancel(operation, documentId) {
+      const url = `${operationUrl(operation)}/cancel`;
+      if ((await call({ method: 'post', url }, 'cancelled')).cancelled) return true;
+      const key = idempotencyKeyOf(operation);
+      const withdrawal = documentId && kindOf(operation).withdraw?.(documentId, key);
+      if (!withdrawal) return false;
+      const headers = { 'Idempotency-Key': `${key}.cancel` };
+      const reply = await call(withdrawal, 'cancelled', headers).catch(error => {
+        if (error.code !== 'not_found') throw error;
+      });
+      return Boolean(reply?.cancelled);
     },
   };
 }

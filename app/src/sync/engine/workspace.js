@@ -1,15 +1,17 @@
-import { sessionOutdated } from '../../store/scope';
-import { companyClosed, companyLoaded } from '../../store/slices/documents';
-import { operationsDiscarded, outboxChanged } from '../../store/slices/outbox';
+import { LIMITS, Refusal } from '@taxdocs/core';
+import { refusedAs } from '../../store/operations';
+import {
+  companyClosed,
+  companyLoaded,
+  selectFollowedCompanies,
+} from '../../store/slices/documents';
+import { watchConnection } from './connection';
+import { discard, dismiss, retry } from './discard';
 import { openDocumentFile } from './documentFile';
+import { openLanes } from './lanes';
 import { openOutboxFile } from './outboxFile';
-import { pullCompany } from './pull';
-import { isUnreachable, scopedRequests } from './requests';
-import { goesToAuthority, nextDue, rejection, sendOperation } from './send';
-import { takingTurns } from './turns';
-
-/** Between runs of this many operations, changes are pulled again. */
-const OPERATIONS_PER_RUN = 50;
+import { awaitChanges, pullAll } from './pull';
+import { scopedRequests } from './requests';
 
 /** Thrown into whatever was under way when its user signed out or its company was erased. */
 export class Closed extends Error {}
@@ -27,21 +29,25 @@ function closable(context) {
   return {
     ...context,
     storage: guarded(context.storage),
+    files: guarded(context.files),
     api: guarded({ request: request => context.api.request(request) }),
     dispatch: action => open && context.dispatch(action),
     close: () => (open = false),
   };
 }
 
+const UNREADABLE = ['NotFoundError', 'NotReadableError'];
+
 /** The documents and the outbox of one user on one database. `ready` is awaited before any read. */
 export function openWorkspace(options) {
   const base = closable(options);
-  const { dispatch, getState, now, tabs, ready } = base;
-  const outbox = openOutboxFile(base);
-  const requests = scopedRequests(base);
-  const context = { ...base, outbox, requests, documentsOf };
+  const { scope, files, newId, dispatch, getState, ready } = base;
   const companies = new Map();
-  const inTurn = takingTurns();
+  const reloadDocuments = () => Promise.all([...companies.values()].map(file => file.reload()));
+  const outbox = openOutboxFile({ ...base, reloadDocuments });
+  const context = { ...base, outbox, requests: scopedRequests(base), documentsOf, receive };
+  const connection = watchConnection(context);
+  const lanes = openLanes(context, connection);
   let outboxRead = false;
 
   async function documentsOf(companyId) {
@@ -55,144 +61,89 @@ export function openWorkspace(options) {
     return file;
   }
 
+  async function receive(documents) {
+    for (const companyId of new Set(documents.map(document => document.companyId))) {
+      const file = await documentsOf(companyId);
+      await file.receive(documents.filter(document => document.companyId === companyId));
+    }
+  }
+
   async function readOutbox() {
     await ready;
     if (!outboxRead) await outbox.reload();
     outboxRead = true;
   }
 
+  const showLoaded = (companyId, file) =>
+    dispatch(companyLoaded({ companyId, whole: file.head().complete }));
+
   /** Reads what the device holds, with no need of the server. */
   async function open(companyId) {
     const [file] = await Promise.all([companyId && documentsOf(companyId), readOutbox()]);
     const { outbox: status, session } = getState();
-    if (file && (file.head().complete || !status.online || session.expired)) {
-      dispatch(companyLoaded(companyId));
-    }
+    if (file && (file.head().complete || !status.online || session.expired))
+      showLoaded(companyId, file);
   }
 
-  /** Takes in other tabs' work. They write a document before they remove its operation. */
-  async function reload() {
-    await ready;
-    await Promise.all([...companies.values()].map(file => file.reload()));
-    await outbox.reload();
-  }
-
-  /** Runs the task on the operation as it now is, while nothing else here or in another tab does. */
-  const holding = (id, task) =>
-    inTurn(() =>
-      tabs.exclusively(`operation ${id}`, async () => {
-        const find = () => outbox.operations().find(operation => operation.id === id);
-        if (find() && !(await outbox.isCurrent(find()))) await reload();
-        return find() && task(find());
-      }),
-    );
-
-  async function noteOnline() {
-    if (getState().outbox.online) return;
-    dispatch(outboxChanged({ online: true }));
-    // What failed as the connection dropped goes as it returns, and keeps its place in the order.
-    for (const { id, state, errorCode } of outbox.operations()) {
-      if (state !== 'queued' || errorCode !== 'unreachable') continue;
-      await holding(id, () => outbox.update(id, { notBefore: 0 }));
-    }
-  }
-
-  /** The user was removed from the company, or it was deleted. */
-  async function abandon(companyId, error) {
-    for (const { id, state } of outbox.operations().filter(each => each.companyId === companyId)) {
-      if (state === 'waiting') await outbox.remove([id]);
-      if (state === 'queued') await holding(id, () => outbox.update(id, rejection(error)));
-    }
-    dispatch(sessionOutdated());
-  }
-
-  /** Also the test of whether the API is reachable, so that being offline uses up no attempts. */
-  async function pull(companyId) {
-    try {
-      await pullCompany(context, companyId);
-    } catch (error) {
-      if (isUnreachable(error)) dispatch(outboxChanged({ online: false }));
-      if (error.code === 'storage_failed') dispatch(outboxChanged({ diskFull: true }));
-      if (error.code === 'not_found') await abandon(companyId, error);
-      // A server that fails to list changes may still take work.
-      else if (error.status !== 500) throw error;
-    } finally {
-      dispatch(companyLoaded(companyId));
-    }
-    await noteOnline();
-  }
-
-  const due = () => nextDue(outbox.operations(), now());
-
-  /** Pulls, then sends. Gives true when there is reason to run again at once. */
-  async function exchange() {
-    const { companyId, expired } = getState().session;
+  /** Gives true if the company's copy is now up to date. */
+  async function pullCompany(companyId) {
     await open(companyId);
-    if (expired) return false;
-
-    const unfinished = outbox
-      .operations()
-      .filter(({ state }) => state === 'queued' || state === 'waiting');
-    const pulled = new Set([companyId, ...unfinished.map(each => each.companyId)].filter(Boolean));
-    for (const id of pulled) await pull(id);
-
-    for (let sent = 0; sent < OPERATIONS_PER_RUN; sent++) {
-      const next = due();
-      if (!next) return sent > 0;
-      if (!pulled.has(next.companyId)) break;
-      await holding(next.id, operation => due() === operation && sendOperation(context, operation));
-    }
-    return true;
+    if (getState().session.expired) return false;
+    const file = await documentsOf(companyId);
+    return connection
+      .through(companyId, () => pullAll(context, companyId))
+      .finally(() => showLoaded(companyId, file));
   }
 
-  /** Gives "discarded", or "already_sent" when it was too late. Needs the server if that may have it. */
-  const discard = id =>
-    holding(id, async operation => {
-      const { companyId, accessKey, kind, state, documentId } = operation;
-      const held = (await documentsOf(companyId)).collection().byKey.get(accessKey);
-      const onServer = Boolean(held) && !held.deletedAt;
-      let tooLate = kind === 'create_doc' && onServer;
-      if (goesToAuthority(operation) && documentId && state !== 'rejected') {
-        tooLate = !(await requests.cancel(operation, documentId));
-      }
-      // Without its capture, the later work on a document has nothing to apply to.
-      const depends = other =>
-        kind === 'create_doc' &&
-        !onServer &&
-        other.companyId === companyId &&
-        other.accessKey === accessKey &&
-        other.position > operation.position;
-      const ids = [
-        id,
-        ...outbox
-          .operations()
-          .filter(depends)
-          .map(other => other.id),
-      ];
-      if (tooLate && goesToAuthority(operation)) await pullCompany(context, companyId);
-      if (!tooLate) dispatch(operationsDiscarded(ids));
-      await outbox.remove(ids);
-      return tooLate ? 'already_sent' : 'discarded';
-    });
+  async function pullEach(companyIds) {
+    let upToDate = true;
+    for (const id of companyIds) upToDate = (await pullCompany(id)) && upToDate;
+    return upToDate;
+  }
+
+  /** Copies a picked file to the device's own storage, and gives the fields of its operation. */
+  async function keep(companyId, picked) {
+    const { name, type, size } = picked;
+    // iOS looks for a PNG when a picture's path has no extension.
+    const file = { name, type, size, path: `${scope}/${companyId}/${newId()}.file` };
+    const refused = code => ({ file, ...refusedAs(new Refusal(code)), settled: true });
+    if (size > LIMITS.fileBytes) return refused('file_too_large');
+    return files.keep(file.path, picked).then(
+      () => ({ file }),
+      error => refused(UNREADABLE.includes(error?.name) ? 'file_unreadable' : 'storage_failed'),
+    );
+  }
 
   return {
     open,
-    reload,
-    exchange,
-    discard,
-    close: base.close,
+    keep,
+    receive,
+    pullCompany,
     add: outbox.add,
-    retry: id =>
-      holding(
-        id,
-        ({ state }) =>
-          state !== 'waiting' && outbox.update(id, { state: 'queued', attempts: 0, notBefore: 0 }),
-      ),
-    async receive(documents) {
-      for (const companyId of new Set(documents.map(document => document.companyId))) {
-        const file = await documentsOf(companyId);
-        await file.receive(documents.filter(document => document.companyId === companyId));
-      }
+    openFile: ({ file }) => files.open(file.path, file),
+    eraseFile: ({ file }) => files.erase(file.path),
+    send: () => readOutbox().then(lanes.send),
+    async pull() {
+      await readOutbox();
+      const followed = selectFollowedCompanies(getState());
+      connection.keepOnly(followed);
+      return pullEach(followed);
+    },
+    listen: async signal =>
+      pullEach(await awaitChanges(context, selectFollowedCompanies(getState()), signal)),
+    /** Takes in other tabs' work. They write a document before they remove its operation. */
+    async reload() {
+      await ready;
+      await reloadDocuments();
+      await outbox.reload();
+      lanes.stopUnwanted();
+    },
+    discard: id => discard(context, id).finally(lanes.stopUnwanted),
+    dismiss: id => dismiss(context, id),
+    retry: (id, changes) => retry(context, id, changes),
+    close() {
+      base.close();
+      lanes.stopAll();
     },
     closeCompany(companyId) {
       companies.get(companyId)?.close();

@@ -35,6 +35,8 @@ const RULES = {
     'POST /companies',
     'POST /documents/extract-key',
     'POST /documents/batch',
+    'GET /operations/:key',
+    'POST /operations/:key/cancel',
   ],
   member: [
     'GET /companies/:companyId/plan',

@@ -3,7 +3,7 @@ import express from 'express';
 import multer from 'multer';
 import { ERRORS, LIMITS, Refusal } from '#core';
 import { authorize } from './access.js';
-import { onceOnly } from './idempotency.js';
+import { fingerprintOf, onceOnly, untilFinished } from './idempotency.js';
 
 const readJson = promisify(express.json({ limit: '100kb' }));
 const readMultipart = promisify(
@@ -39,6 +39,12 @@ export function mountRoute(app, route, services, reserveUpload) {
   const transactional = route.transaction ?? route.method !== 'get';
   const guards = route.guards?.(services) ?? [];
 
+  // An import takes many transactions, and its Idempotency-Key has to span them.
+  const isImport = route.upload && route.access === 'member';
+  const handleAlone = isImport
+    ? call => untilFinished(call, () => route.handle(call))
+    : route.handle;
+
   async function serve(request, response, subject) {
     await (route.upload ? readUpload : readJson)(request, response);
     if (route.upload && !request.file) throw new Refusal('file_missing');
@@ -51,6 +57,7 @@ export function mountRoute(app, route, services, reserveUpload) {
       file: request.file,
       body: validated(route.body, request.body),
       query: validated(route.query, withoutBlanks(request.query)),
+      fingerprint: await fingerprintOf(request),
     };
 
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
@@ -58,7 +65,7 @@ export function mountRoute(app, route, services, reserveUpload) {
       ? services.db
           .transaction()
           .execute(db => onceOnly({ ...call, db }, () => route.handle({ ...call, db })))
-      : route.handle(call));
+      : handleAlone(call));
     if (route.afterCommit) reply = await route.afterCommit(call, reply);
 
     if (response.headersSent) return;

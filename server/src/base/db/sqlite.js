@@ -34,7 +34,7 @@ class Dialect extends SqliteDialect {
   }
 }
 
-export function sqliteDialect(file) {
+export function sqliteDialect(file, onNotice) {
   const database = new SQLite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
@@ -43,5 +43,6 @@ export function sqliteDialect(file) {
   database.pragma('secure_delete = ON');
   // Up to 64 MB, which holds the indexes of some 300,000 documents.
   database.pragma('cache_size = -65536');
+  if (onNotice) database.function('notify', topic => void onNotice(topic));
   return new Dialect({ database: withStatementCache(database) });
 }

@@ -2,22 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmSheet, MenuRow, notify } from '../../../components';
-import { selectPendingCount } from '../../../store/slices/outbox';
+import { selectUnsentCount } from '../../../store/slices/outbox';
 import { selectUser } from '../../../store/slices/session';
-import { isFinished, selectImports, selectUnsavedCount } from '../../capture';
+import { selectUnsavedCount } from '../../capture';
 import { signOut } from '../session';
 
-/** Queued operations, files on their way in, and batch scans that are not saved yet. */
-const selectUnsentCount = state =>
-  selectPendingCount(state) +
-  selectImports(state).filter(job => !isFinished(job)).length +
-  selectUnsavedCount(state);
+/** The outbox's work and files, and batch scans that are not saved yet. */
+const selectUnsent = state => selectUnsentCount(state) + selectUnsavedCount(state);
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const email = useSelector(selectUser)?.email;
-  const unsent = useSelector(selectUnsentCount);
+  const unsent = useSelector(selectUnsent);
   const [asking, setAsking] = useState(false);
   const leave = () => {
     setAsking(false);

@@ -5,20 +5,25 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Card, Icon, IconButton, notify, ProgressBar, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
-import { selectOnline } from '../../../store/slices/documents';
+import { errorOf, isFaultless, isUnsent } from '../../../store/operations';
+import { selectOnline, selectProgress } from '../../../store/slices/outbox';
+import { retryOperations } from '../../../sync/actions';
 import { sizes, useTheme } from '../../../theme';
+import { canRetry, isOver, useDiscard } from '../../outbox';
 import { useOpenDocument } from '../../standing';
 import { describeCounts } from '../describeKey';
-import { chooseDocuments, discardImports, isFaultless, retryImport } from '../imports';
-import { DocumentChoice } from './DocumentChoice';
 import { KeyRow } from './KeyRow';
 
+const LISTED_KEYS = 5;
+
 /** `[icon, tone, text]` for a file's state. */
-function standingOf(job, online, t) {
-  const { state, error, outcome } = job;
-  if (state === 'failed') return ['exclamation-circle', 'bad', describeError(error)];
-  if (state === 'choosing')
-    return ['list-ul', 'accent', t('capture.file.choose', { count: job.found.length })];
+function standingOf(job, share, online, t) {
+  const { state, outcome } = job;
+  const error = errorOf(job);
+  if (state === 'failed' || state === 'rejected')
+    return ['exclamation-circle', 'bad', describeError(error)];
+  if (state === 'discarding') return ['clock-o', 'waiting', t('outbox.hints.discarding')];
+  if (state === 'too_late') return ['exclamation-circle', 'bad', t('outbox.hints.too_late')];
   if (state === 'done') {
     // A PDF or an XML for a document that is already held is still kept with it.
     const held = job.kind === 'picture' ? 'held' : 'completed';
@@ -26,11 +31,15 @@ function standingOf(job, online, t) {
       { imported: outcome.added, [held]: outcome.held, failed: outcome.failed },
       t,
     );
+    if (outcome.flagged) return ['exclamation-triangle', 'bad', text];
     return isFaultless(job)
       ? ['check-circle', 'good', text]
       : ['exclamation-triangle', 'waiting', text];
   }
-  if (state === 'working') return [null, 'muted', t('capture.file.reading')];
+  if (share !== undefined) {
+    const isSending = job.kind === 'file' && share < 1;
+    return [null, 'muted', t(isSending ? 'capture.file.sending' : 'capture.file.reading')];
+  }
   if (!online && job.kind !== 'picture') return ['clock-o', 'waiting', t('capture.file.offline')];
   return error
     ? ['clock-o', 'waiting', t('capture.file.retrying', { reason: describeError(error) })]
@@ -41,12 +50,14 @@ function Outcome({ outcome }) {
   const openDocument = useOpenDocument();
   return (
     <>
-      {outcome.failures.map((failure, index) => (
-        <Text key={index} variant="caption" tone="bad">
-          {`${failure.file}: ${describeError(failure)}`}
-        </Text>
-      ))}
-      {outcome.keys.map(accessKey => (
+      {outcome.results
+        .filter(result => !result.ok)
+        .map((failure, index) => (
+          <Text key={index} variant="caption" tone="bad">
+            {`${failure.file}: ${describeError(failure)}`}
+          </Text>
+        ))}
+      {outcome.keys.slice(0, LISTED_KEYS).map(accessKey => (
         <KeyRow
           key={accessKey}
           capture={{ accessKey }}
@@ -67,9 +78,11 @@ export const ImportCard = memo(function ImportCard({ job }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const online = useSelector(selectOnline);
-  const [icon, tone, text] = standingOf(job, online, t);
-  const act = action => dispatch(action).catch(notify.error);
-  const { state } = job;
+  const share = useSelector(state => selectProgress(state, job.id));
+  const discard = useDiscard();
+  const [icon, tone, text] = standingOf(job, share, online, t);
+  const retry = () => dispatch(retryOperations([job.id])).catch(notify.error);
+  const { state, file } = job;
 
   return (
     <Card style={styles.card}>
@@ -83,29 +96,26 @@ export const ImportCard = memo(function ImportCard({ job }) {
         </View>
         <View style={styles.copy}>
           <Text variant="strong" numberOfLines={2}>
-            {job.name}
+            {file.name}
           </Text>
-          <Text role={state === 'failed' ? 'alert' : 'status'} tone={tone}>
+          <Text role={tone === 'bad' ? 'alert' : 'status'} tone={tone}>
             {text}
           </Text>
         </View>
-        {(state === 'waiting' || state === 'choosing') && (
+        {isUnsent(job) && !isOver(job) && (
           <IconButton
             icon="trash-o"
-            label={t('capture.file.discard', { name: job.name })}
-            onPress={() => act(discardImports([job]))}
+            label={t('capture.file.discard', { name: file.name })}
+            onPress={() => discard(job).catch(notify.error)}
           />
         )}
       </View>
-      {state === 'working' && job.progress > 0 && <ProgressBar value={job.progress} label={text} />}
-      {state === 'waiting' && job.error && online && (
-        <Button kind="second" label={t('common.retry')} onPress={() => act(retryImport(job))} />
-      )}
-      {state === 'choosing' && (
-        <DocumentChoice found={job.found} onChoose={chosen => act(chooseDocuments(job, chosen))} />
+      {share > 0 && share < 1 && <ProgressBar value={share} label={text} />}
+      {canRetry(job) && online && share === undefined && (
+        <Button kind="second" label={t('common.retry')} onPress={retry} />
       )}
       {state === 'done' && <Outcome outcome={job.outcome} />}
-      {state === 'failed' && job.error.code !== 'unsupported_model' && (
+      {state === 'rejected' && job.errorCode !== 'unsupported_model' && (
         <Button
           kind="second"
           icon="keyboard-o"

@@ -7,13 +7,18 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { MenuRow, notify, ProgressBar, Screen, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { pickPhotos } from '../../../platform/pickers';
+import { isFaultless } from '../../../store/operations';
+import { dismissOperations } from '../../../sync/actions';
 import { sizes } from '../../../theme';
+import { isOver } from '../../outbox';
 import { useOpenDocument } from '../../standing';
 import { ImportCard } from '../components/ImportCard';
-import { discardImports, isFaultless, isFinished, selectImports } from '../imports';
+import { isFinished, selectImports } from '../imports';
 import { hasTwoPickers, usePickFile } from '../usePickFile';
 
 const renderJob = ({ item }) => <ImportCard job={item} />;
+
+const selectIsKeeping = state => state.outbox.keeping > 0;
 
 /** One file with one document in it needs no report: the document opens. */
 function useOpenLoneDocument(jobs) {
@@ -21,8 +26,10 @@ function useOpenLoneDocument(jobs) {
   const dispatch = useDispatch();
   const openDocument = useOpenDocument();
   const focused = useIsFocused();
+  const keeping = useSelector(selectIsKeeping);
   const lone =
     focused &&
+    !keeping &&
     jobs.length === 1 &&
     isFaultless(jobs[0]) &&
     jobs[0].outcome.keys.length === 1 &&
@@ -30,9 +37,9 @@ function useOpenLoneDocument(jobs) {
 
   useEffect(() => {
     if (!lone) return;
-    dispatch(discardImports([lone]));
+    dispatch(dismissOperations([lone.id])).catch(notify.error);
     if (lone.outcome.added)
-      notify.success(t('capture.file.imported', { count: 1, name: lone.name }));
+      notify.success(t('capture.file.imported', { count: 1, name: lone.file.name }));
     else if (lone.kind === 'picture') notify.info(describeError({ code: 'already_imported' }));
     else notify.info(t('capture.file.completed'));
     openDocument(lone.outcome.keys[0], { replace: true });
@@ -41,7 +48,7 @@ function useOpenLoneDocument(jobs) {
 
 function Tally({ jobs }) {
   const { t } = useTranslation();
-  const succeeded = jobs.filter(isFaultless).length;
+  const succeeded = jobs.filter(job => job.outcome?.failed === 0).length;
   const finished = jobs.filter(isFinished).length;
   const summary = t('common.outcome', { succeeded, failed: finished - succeeded });
   return (
@@ -53,8 +60,7 @@ function Tally({ jobs }) {
 }
 
 /** What needs the user comes first, so that one bad file among hundreds is seen. */
-const rankOf = job =>
-  isFaultless(job) ? 2 : Number(job.state === 'waiting' || job.state === 'working');
+const rankOf = job => (isFaultless(job) ? 2 : Number(job.state === 'queued'));
 
 export function FileImportScreen() {
   const { t } = useTranslation();
@@ -62,6 +68,7 @@ export function FileImportScreen() {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const jobs = useSelector(selectImports);
+  const keeping = useSelector(selectIsKeeping);
   const fromFiles = usePickFile();
   const fromPhotos = usePickFile(pickPhotos);
   useOpenLoneDocument(jobs);
@@ -70,7 +77,8 @@ export function FileImportScreen() {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        store.dispatch(discardImports(selectImports(store.getState()).filter(isFinished)));
+        const seen = selectImports(store.getState()).filter(isOver);
+        store.dispatch(dismissOperations(seen.map(({ id }) => id))).catch(notify.error);
       }),
     [navigation, store],
   );
@@ -91,6 +99,7 @@ export function FileImportScreen() {
         hint={t('capture.file.kinds')}
         onPress={fromFiles}
       />
+      {keeping && <Text role="status">{t('capture.file.keeping')}</Text>}
       {jobs.length > 1 && jobs.some(isFinished) && <Tally jobs={jobs} />}
     </View>
   );

@@ -7,7 +7,7 @@ import { Button, EmptyState, Icon, MenuRow, Notice, Screen, useGoBack } from '..
 import { branchesOf, sessionChanged } from '../../../store/slices/session';
 import { sizes } from '../../../theme';
 import { DeleteAccountRow, refreshSession, SignOutRow } from '../../account';
-import { ConnectionBanner } from '../../outbox';
+import { ConnectionBanner, StrandedWork } from '../../outbox';
 import { AddCompanySheet } from '../components/AddCompanySheet';
 
 function PlaceRow({ companyId, allBranches = false, isOpen, ...row }) {
@@ -45,6 +45,7 @@ export function CompaniesScreen() {
   return (
     <Screen title={t('companies.title')} back={Boolean(companyId)}>
       <ConnectionBanner />
+      <StrandedWork />
       {!companiesKnown && (
         <Notice tone="bad" action={retry}>
           {t('companies.notLoaded')}

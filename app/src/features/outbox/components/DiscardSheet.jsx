@@ -1,34 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { ConfirmSheet, Notice, notify } from '../../../components';
-import { useAction } from '../../../forms';
-import { describeError } from '../../../i18n/describeError';
-import { discardOperation } from '../../../sync/actions';
-import { isUnreachable } from '../../../sync/engine/requests';
-import { operationName } from './OperationCard';
+import { ConfirmSheet, Text } from '../../../components';
+import { Failure, useAction } from '../../../forms';
+import { kindOf } from '../../../store/kinds';
+import { operationName } from '../describeOperation';
+import { useDiscard } from '../useDiscard';
 
 export function DiscardSheet({ operation, onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { run, busy, failure } = useAction(async () => {
-    const result = await dispatch(discardOperation(operation.id));
-    onClose();
-    (result === 'discarded' ? notify.success : notify.problem)(t(`outbox.${result}`));
-  });
+  const discard = useDiscard();
+  const { run, busy, failure } = useAction(() => discard(operation).then(onClose));
 
   return (
     <ConfirmSheet
       visible
       onClose={onClose}
       title={t('outbox.discardTitle', { name: operationName(t, operation) })}
-      message={t(operation.kind === 'create_doc' ? 'outbox.discardCapture' : 'outbox.discardOther')}
+      message={t(kindOf(operation).ifDiscarded(operation))}
       confirm={{ kind: 'danger', label: t('outbox.discard'), busy, onPress: run }}
     >
-      {failure && (
-        <Notice tone="bad">
-          {isUnreachable(failure) ? t('outbox.discardNeedsServer') : describeError(failure)}
-        </Notice>
+      {!operation.untried && !operation.settled && (
+        <Text tone="muted">{t('outbox.mayHaveArrived')}</Text>
       )}
+      <Failure error={failure} />
     </ConfirmSheet>
   );
 }

@@ -2,48 +2,59 @@ import { formatTaxId, keyFields, MODEL_NAMES } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, ButtonRow, Card, Chip, Disc, Text } from '../../../components';
+import { Button, ButtonRow, Card, Chip, Disc, ProgressBar, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { formatClock, formatMoment } from '../../../i18n/formatTime';
+import { kindOf } from '../../../store/kinds';
+import { warningsOf } from '../../../store/kinds/files';
+import { isStuck } from '../../../store/operations';
 import { selectCollection } from '../../../store/slices/documents';
+import { selectProgress } from '../../../store/slices/outbox';
+import { MAX_ATTEMPTS } from '../../../sync/engine/order';
 import { sizes } from '../../../theme';
-import { MAX_ATTEMPTS } from '../../../sync/engine/send';
+import { useStandingLabel } from '../../standing';
+import { canRetry, errorText, isOver, operationName } from '../describeOperation';
 
-const ICONS = {
-  create_doc: 'barcode',
-  consult: 'refresh',
-  event: 'gavel',
-  bookmark: 'star-o',
-  delete: 'trash-o',
-};
-const TONES = { failed: 'bad', rejected: 'bad', sending: 'info', waiting: 'info' };
+const FINDINGS_LISTED = 5;
 
-export function operationName(t, { kind, payload }) {
-  if (payload.bookmarked === false) return t('outbox.kinds.unbookmark');
-  if (payload.deleted === false) return t('outbox.kinds.restore');
-  return t(`outbox.kinds.${payload.code ?? kind}`);
+function stateOf(operation, share, held) {
+  if (operation.state !== 'queued') return operation.state;
+  if (share === undefined) return held ? 'held' : 'queued';
+  return kindOf(operation).work || (operation.kind === 'file' && share === 1)
+    ? 'reading'
+    : 'sending';
 }
 
-/** An operation that went wrong at least once can be sent again at the user's word. */
-export const canRetry = ({ state, lastError }) => state !== 'waiting' && Boolean(lastError);
+const toneOf = (operation, state) =>
+  (isStuck(operation) && 'bad') ||
+  (['sending', 'reading', 'waiting'].includes(state) ? 'info' : 'waiting');
 
-function progressOf(t, { attempts, notBefore, lastError }, state) {
-  if (state === 'held') return t('outbox.heldHint');
-  if (state === 'failed') return t('outbox.gaveUp', { attempts });
+function hintOf(t, { attempts, notBefore, lastError, outcome }, state) {
+  if (['held', 'discarding', 'too_late'].includes(state)) return t(`outbox.hints.${state}`);
+  if (state === 'failed') return t('outbox.hints.failed', { attempts });
+  if (state === 'done')
+    return t('outbox.hints.done', { saved: outcome.added + outcome.held, failed: outcome.failed });
   if (state !== 'queued' || !lastError || !notBefore) return null;
-  return t('outbox.nextAttempt', {
-    attempt: attempts + 1,
-    attempts: MAX_ATTEMPTS,
-    time: formatClock(notBefore),
-  });
+  const time = formatClock(notBefore);
+  return t('outbox.hints.queued', { attempt: attempts + 1, attempts: MAX_ATTEMPTS, time });
 }
 
-function Subject({ operation: { companyId, accessKey, createdAt } }) {
+function DocumentName({ companyId, accessKey }) {
   const { t } = useTranslation();
   const { model, number, issuerCnpj } = keyFields(accessKey);
   const issuer = useSelector(
     state => selectCollection(state, companyId).byKey.get(accessKey)?.issuerName,
   );
+  return (
+    <Text>
+      {t('outbox.document', { model: MODEL_NAMES[model], number })} ·{' '}
+      {issuer ?? formatTaxId(issuerCnpj)}
+    </Text>
+  );
+}
+
+function Subject({ operation: { companyId, accessKey, accessKeys, file, createdAt } }) {
+  const { t } = useTranslation();
   const otherCompany = useSelector(({ session }) =>
     session.companyId === companyId
       ? null
@@ -51,10 +62,9 @@ function Subject({ operation: { companyId, accessKey, createdAt } }) {
   );
   return (
     <>
-      <Text>
-        {t('outbox.document', { model: MODEL_NAMES[model], number })} ·{' '}
-        {issuer ?? formatTaxId(issuerCnpj)}
-      </Text>
+      {accessKey ? <DocumentName companyId={companyId} accessKey={accessKey} /> : null}
+      {accessKeys ? <Text>{t('outbox.documents', { count: accessKeys.length })}</Text> : null}
+      {file && !accessKey ? <Text>{file.name}</Text> : null}
       <Text variant="caption">
         {[formatMoment(createdAt), otherCompany].filter(Boolean).join(' · ')}
       </Text>
@@ -62,41 +72,71 @@ function Subject({ operation: { companyId, accessKey, createdAt } }) {
   );
 }
 
-export function OperationCard({ operation, held, onRetry, onDiscard }) {
+/** What was refused, and what was imported with something against it. */
+function Findings({ outcome: { results } }) {
   const { t } = useTranslation();
-  const sending = useSelector(({ outbox }) => outbox.sendingId === operation.id);
-  const state = sending ? 'sending' : held ? 'held' : operation.state;
-  const { lastError, errorCode, errorDetails } = operation;
-  const progress = progressOf(t, operation, state);
+  const labelOf = useStandingLabel();
+  function lineOf(result) {
+    if (!result.ok) return [result.file, describeError(result)].filter(Boolean).join(': ');
+    const [worst] = warningsOf(result);
+    const { model, number } = keyFields(result.accessKey);
+    const name = t('outbox.document', { model: MODEL_NAMES[model], number });
+    return worst ? `${name}: ${labelOf(worst, { model })}` : [];
+  }
+  const lines = [...new Set(results.flatMap(lineOf))];
+  return (
+    <>
+      {lines.slice(0, FINDINGS_LISTED).map(line => (
+        <Text key={line} variant="caption" tone="bad">
+          {line}
+        </Text>
+      ))}
+      {lines.length > FINDINGS_LISTED && (
+        <Text variant="caption">{t('outbox.more', { count: lines.length - FINDINGS_LISTED })}</Text>
+      )}
+    </>
+  );
+}
+
+/** `onShowFiles` leads to the screen that has a file's whole outcome, where that can be reached. */
+export function OperationCard({ operation, held, onRetry, onDiscard, onDismiss, onShowFiles }) {
+  const { t } = useTranslation();
+  const share = useSelector(state => selectProgress(state, operation.id));
+  const state = stateOf(operation, share, held);
+  const isWorking = state === 'sending' || state === 'reading';
+  const hint = hintOf(t, operation, state);
+  const name = operationName(t, operation);
+  const label = t(`outbox.states.${state}`);
 
   return (
-    <Card role="group" aria-label={operationName(t, operation)} style={styles.card}>
+    <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.top}>
-        <Disc icon={ICONS[operation.kind]} />
+        <Disc icon={kindOf(operation).icon} />
         <View style={styles.copy}>
           <View style={styles.heading}>
-            <Text variant="strong">{operationName(t, operation)}</Text>
-            <Chip label={t(`outbox.states.${state}`)} tone={TONES[state] ?? 'waiting'} />
+            <Text variant="strong">{name}</Text>
+            <Chip label={label} tone={toneOf(operation, state)} />
           </View>
           <Subject operation={operation} />
         </View>
       </View>
-      {lastError ? (
-        <Text tone="bad">
-          {describeError({
-            code: errorCode,
-            details: errorDetails,
-            message: lastError,
-            status: 400,
-          })}
-        </Text>
-      ) : null}
-      {progress ? <Text variant="caption">{progress}</Text> : null}
+      {isWorking && operation.file ? <ProgressBar value={share} label={label} /> : null}
+      {operation.lastError && !isWorking ? <Text tone="bad">{errorText(operation)}</Text> : null}
+      {hint ? <Text variant="caption">{hint}</Text> : null}
+      {state === 'done' && <Findings outcome={operation.outcome} />}
       <ButtonRow>
         {canRetry(operation) && (
-          <Button label={t('common.retry')} disabled={sending} onPress={onRetry} />
+          <Button label={t('common.retry')} disabled={isWorking} onPress={onRetry} />
         )}
-        <Button kind="second" label={t('outbox.discard')} disabled={sending} onPress={onDiscard} />
+        {isOver(operation) && onShowFiles && (
+          <Button label={t('outbox.showFile')} onPress={onShowFiles} />
+        )}
+        {isOver(operation) && (
+          <Button kind="second" label={t('outbox.dismiss')} onPress={onDismiss} />
+        )}
+        {!isOver(operation) && state !== 'discarding' && (
+          <Button kind="second" label={t('outbox.discard')} onPress={onDiscard} />
+        )}
       </ButtonRow>
     </Card>
   );

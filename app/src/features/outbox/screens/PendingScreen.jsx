@@ -1,24 +1,48 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, EmptyState, notify, Screen } from '../../../components';
-import { selectOperations } from '../../../store/slices/outbox';
+import { Button, ButtonRow, EmptyState, ListSkeleton, notify, Screen } from '../../../components';
+import { isImport } from '../../../store/kinds/files';
+import { selectOperation, selectPending } from '../../../store/slices/outbox';
+import { dismissOperations, retryOperations, selectObstacles } from '../../../sync/actions';
 import { sizes } from '../../../theme';
-import { selectHasImports, WaitingFiles } from '../../capture';
-import { retryOperations, selectObstacles } from '../../../sync/actions';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { DiscardSheet } from '../components/DiscardSheet';
-import { canRetry, OperationCard } from '../components/OperationCard';
+import { OperationCard } from '../components/OperationCard';
+import { StrandedWork } from '../components/StrandedWork';
+import { canRetry, isOver } from '../describeOperation';
+import { strandedCaptures } from '../stranded';
 
-function Queue({ onDiscard, onRetry }) {
+/** Deleting a colleague's document, or asking the authority again, is for one card's own button. */
+const isRetriedWithAll = operation =>
+  canRetry(operation) && !isOver(operation) && operation.errorCode !== 'captured_elsewhere';
+
+function Nothing() {
   const { t } = useTranslation();
-  const operations = useSelector(selectOperations);
+  const loaded = useSelector(state => state.outbox.loaded && !state.outbox.keeping);
+  const isStranded = useSelector(state => strandedCaptures(state).keys.length > 0);
+  if (!loaded) return <ListSkeleton />;
+  return isStranded ? null : (
+    <EmptyState icon="check-circle-o" title={t('outbox.empty')} hint={t('outbox.emptyHint')} />
+  );
+}
+
+function Queue({ onDiscard }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const operations = useSelector(selectPending);
   const obstacles = useSelector(selectObstacles);
-  const filesWait = useSelector(selectHasImports);
-  const retriable = operations.filter(canRetry);
+  const companyId = useSelector(state => state.session.companyId);
+  const act = (thunk, some) => () => dispatch(thunk(some.map(({ id }) => id))).catch(notify.error);
+  const forAll = [
+    ['main', 'outbox.retryAll', retryOperations, operations.filter(isRetriedWithAll)],
+    ['second', 'outbox.dismissAll', dismissOperations, operations.filter(isOver)],
+  ].filter(([, , , some]) => some.length > 1);
+  const showFiles = () => navigation.navigate('FileImport');
 
   return (
     <View style={styles.column}>
@@ -30,31 +54,27 @@ function Queue({ onDiscard, onRetry }) {
         ListHeaderComponent={
           <>
             <ConnectionBanner style={styles.above} />
-            <WaitingFiles style={styles.above} />
-            {retriable.length > 1 && (
-              <Button
-                label={t('outbox.retryAll')}
-                style={styles.above}
-                onPress={() => onRetry(retriable)}
-              />
+            <StrandedWork style={styles.above} />
+            {forAll.length > 0 && (
+              <View style={styles.above}>
+                <ButtonRow>
+                  {forAll.map(([kind, label, thunk, some]) => (
+                    <Button key={label} kind={kind} label={t(label)} onPress={act(thunk, some)} />
+                  ))}
+                </ButtonRow>
+              </View>
             )}
           </>
         }
-        ListEmptyComponent={
-          filesWait ? null : (
-            <EmptyState
-              icon="check-circle-o"
-              title={t('outbox.empty')}
-              hint={t('outbox.emptyHint')}
-            />
-          )
-        }
+        ListEmptyComponent={Nothing}
         renderItem={({ item }) => (
           <OperationCard
             operation={item}
             held={Boolean(obstacles.get(item.id)?.lastError)}
-            onRetry={() => onRetry([item])}
+            onRetry={act(retryOperations, [item])}
+            onDismiss={act(dismissOperations, [item])}
             onDiscard={() => onDiscard(item)}
+            onShowFiles={isImport(item) && item.companyId === companyId && showFiles}
           />
         )}
       />
@@ -64,17 +84,16 @@ function Queue({ onDiscard, onRetry }) {
 
 export function PendingScreen() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const focused = useIsFocused();
-  const [discarding, setDiscarding] = useState(null);
-  const retry = operations =>
-    dispatch(retryOperations(operations.map(({ id }) => id))).catch(notify.error);
+  const [chosen, setChosen] = useState(null);
+  // It may be sent while the sheet is open, which changes what discarding it means.
+  const discarding = useSelector(state => chosen && (selectOperation(state, chosen.id) ?? chosen));
 
   return (
     <Screen title={t('outbox.title')} back={false} scroll={false}>
       {/* In a browser, a hidden FlashList mounts every one of its rows. */}
-      {focused && <Queue onRetry={retry} onDiscard={setDiscarding} />}
-      {discarding && <DiscardSheet operation={discarding} onClose={() => setDiscarding(null)} />}
+      {focused && <Queue onDiscard={setChosen} />}
+      {discarding && <DiscardSheet operation={discarding} onClose={() => setChosen(null)} />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { addListing } from './secondRelease/listing.js';
 import { addRecords } from './secondRelease/records.js';
 import { addSharing } from './secondRelease/sharing.js';
 import { addStanding } from './secondRelease/standing.js';
+import { addSync } from './secondRelease/sync.js';
 
 /** A released migration never changes: add the next one below it. */
 export const migrations = {
@@ -24,6 +25,7 @@ export const migrations = {
     async up(db) {
       await addRoomProbes(db);
       await addStanding(db);
+      await addSync(db);
       await addRecords(db);
       await addListing(db);
       await addAccountStates(db);

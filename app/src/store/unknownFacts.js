@@ -1,0 +1,21 @@
+/** What a document is taken to have until the server says otherwise. */
+export const UNKNOWN_FACTS = Object.freeze({
+  verdict: null,
+  details: null,
+  consulting: false,
+  hasXml: false,
+  pdfKind: null,
+  pdfUrl: null,
+  deletedAt: null,
+  events: [],
+  flags: [],
+  notAParty: false,
+  cancelledAt: null,
+  cancelledByFile: false,
+  addressedElsewhere: false,
+  correctedAt: null,
+  purpose: null,
+  arrivedAt: null,
+  arrivedBy: null,
+  instalments: [],
+});
