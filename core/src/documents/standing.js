@@ -81,6 +81,8 @@ const RULES = {
 
 export const FLAGS = Object.keys(RULES);
 
+export const weightOf = flag => RULES[flag].weight;
+
 export const RED_FLAGS = FLAGS.filter(flag => RULES[flag].weight === 'red');
 
 /** `document` is the API's or the server's row, and `now` is in milliseconds. */
