@@ -14,14 +14,21 @@ import {
 const NAMESPACE = 'http://www.portalfiscal.inf.br/nfe';
 
 function item(n, options) {
-  const { code, name, note, quantity = '1.0000', unitPrice } = product(n, options);
+  const {
+    code,
+    name,
+    note,
+    gtin = 'SEM GTIN',
+    quantity = '1.0000',
+    unitPrice,
+  } = product(n, options);
   const value = decimal(options.itemCents);
   const tax = decimal(share(options.itemCents, 180));
   return {
     $: { nItem: n },
     prod: {
       cProd: code,
-      cEAN: 'SEM GTIN',
+      cEAN: gtin,
       xProd: name,
       NCM: '73181500',
       CFOP: '5102',
@@ -29,7 +36,7 @@ function item(n, options) {
       qCom: quantity,
       vUnCom: unitPrice ?? value,
       vProd: value,
-      cEANTrib: 'SEM GTIN',
+      cEANTrib: gtin,
       uTrib: 'UN',
       qTrib: quantity,
       vUnTrib: unitPrice ?? value,

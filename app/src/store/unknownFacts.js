@@ -17,5 +17,6 @@ export const UNKNOWN_FACTS = Object.freeze({
   purpose: null,
   arrivedAt: null,
   arrivedBy: null,
+  dock: null,
   instalments: [],
 });

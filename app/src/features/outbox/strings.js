@@ -42,6 +42,11 @@ addStrings('outbox', {
     unbookmark: ['Remove bookmark', 'Remover dos favoritos'],
     delete: ['Delete', 'Excluir'],
     restore: ['Undo deletion', 'Desfazer exclusão'],
+    arrival: ['Record the arrival', 'Registrar chegada'],
+    undo_arrival: ['Undo the arrival', 'Desfazer chegada'],
+    check: ['Check of the goods', 'Conferência de mercadorias'],
+    photo: ['Photo of the goods', 'Foto da mercadoria'],
+    move: ['Move to another branch', 'Mover para outra filial'],
     210200: ['Confirm operation', 'Confirmação da Operação'],
     210210: ['Aware of operation', 'Ciência da Operação'],
     210220: ['Unknown operation', 'Desconhecimento da Operação'],
@@ -117,6 +122,17 @@ addStrings('outbox', {
   discard: ['Discard', 'Descartar'],
   discardTitle: ['Discard “{{name}}”?', 'Descartar “{{name}}”?'],
   ifDiscarded: {
+    arrival: ['This arrival will not be recorded.', 'Esta chegada não será registrada.'],
+    undo_arrival: ['The arrival stays recorded.', 'A chegada continua registrada.'],
+    check: [
+      'This part of the check is lost. The rest stays.',
+      'Esta parte da conferência se perde. O restante é mantido.',
+    ],
+    photo: [
+      'The remark stays, and its report will lack this photo.',
+      'A ressalva é mantida, e o relatório sai sem esta foto.',
+    ],
+    move: ['The document stays in this company.', 'O documento continua nesta empresa.'],
     capture: [
       'This key will not be imported, and your later work on it is discarded too. You would have to scan it again.',
       'Esta chave não será importada, e o que você fez depois com ela também é descartado. Será preciso escaneá-la de novo.',

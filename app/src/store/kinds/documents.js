@@ -38,7 +38,8 @@ function captured(document, { id, companyId, accessKey, payload, userId, created
 
 /** Whether a restored server lacks a capture: it never had it, or has only an earlier deletion. */
 const isLost = (held, restored) =>
-  held.source !== 'feed' &&
+  // The feed would bring its document again, but not what was done to it at the dock.
+  (held.source !== 'feed' || Boolean(held.arrivedAt || held.dock)) &&
   (!restored || (Boolean(restored.deletedAt) && restored.deletedAt < held.createdAt));
 
 export const documentKinds = {
@@ -55,6 +56,9 @@ export const documentKinds = {
       const day = issueDate?.startsWith(keyFields(accessKey).issueMonth) ? issueDate : null;
       return [{ payload: { source, issueDate: day, totalCents } }];
     },
+    // A code that release 1.0.0 read with a camera is an arrival, which follows as a new request.
+    settle: (_, { isScan, createdAt: at, round = 0 }) =>
+      isScan && { kind: 'arrival', payload: { at }, round: round + 1, makesDocument: false },
     apply: captured,
     icon: 'barcode',
     name: () => 'outbox.kinds.create_doc',

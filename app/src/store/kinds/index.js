@@ -1,4 +1,5 @@
 import { authorityKinds } from './authority';
+import { dockKinds } from './dock';
 import { documentKinds } from './documents';
 import { fileKinds } from './files';
 
@@ -25,6 +26,6 @@ import { fileKinds } from './files';
  * - `icon`, and `name(operation)`, the text key of its title.
  * - `ifDiscarded(operation)`: the text key that says how things stand without it.
  */
-export const KINDS = { ...documentKinds, ...authorityKinds, ...fileKinds };
+export const KINDS = { ...documentKinds, ...authorityKinds, ...fileKinds, ...dockKinds };
 
 export const kindOf = operation => KINDS[operation.kind];

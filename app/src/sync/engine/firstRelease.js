@@ -54,5 +54,7 @@ export function upgradeOperation(name, stored, earlier) {
     ({ kind, companyId, accessKey }) =>
       kind === 'create_doc' && companyId === stored.companyId && accessKey === stored.accessKey,
   );
-  return { ...stored, makesDocument: stored.kind === 'create_doc', dependsOn: capture?.id };
+  const makesDocument = stored.kind === 'create_doc';
+  const isScan = makesDocument && ['barcode', 'qrcode'].includes(stored.payload.source);
+  return { ...stored, makesDocument, isScan, dependsOn: capture?.id };
 }

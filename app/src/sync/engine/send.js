@@ -70,7 +70,9 @@ async function afterSuccess(context, copy, operation, { reply, adopted }) {
   const { id, companyId } = operation;
   // The documents first, so that there is no moment when the device holds neither.
   if (reply.accessKey && reply.seq) await context.receive([reply]);
-  else await pullAll(context, companyId).catch(() => {});
+  // Any other reply, or the document in the company that it moved to, leaves our copy behind.
+  if (!reply.seq || reply.companyId !== companyId)
+    await pullAll(context, companyId).catch(() => {});
 
   const update = adopted ? misdirected(context.outbox.operations(), operation, reply) : [];
   // These must outlast a restart, or the deletion would go after all.

@@ -15,8 +15,8 @@ const noteKey = number => composeKey({ number, issueMonth: thisMonth() });
 const importNote = (account, number, options) =>
   importSample(account, { number, issueMonth: thisMonth() }, options);
 
-const arrive = ({ api }, { id }, body) =>
-  succeeded(api.send('PUT', `/documents/${id}/arrival`, body));
+const arrive = ({ api }, { id }, body, headers) =>
+  succeeded(api.send('PUT', `/documents/${id}/arrival`, body, headers));
 const check = ({ api }, { id }, body) => api.patch(`/documents/${id}/check`, body);
 const move = ({ api }, { id }, { id: companyId }) =>
   api.post(`/documents/${id}/move`, { companyId });
@@ -65,8 +65,8 @@ describe('an arrival', () => {
 
   test('allows for a clock that is far off, and says so', async () => {
     const account = await world.open({ certificate: false });
-    const times = { at: '2001-01-01T10:00:00Z', sentAt: '2001-01-01T10:45:00Z' };
-    expect(await arrive(account, await account.capture(noteKey(3)), times)).toMatchObject({
+    const times = [{ at: '2001-01-01T10:00:00Z' }, { 'device-time': '2001-01-01T10:45:00Z' }];
+    expect(await arrive(account, await account.capture(noteKey(3)), ...times)).toMatchObject({
       arrivedAt: ago(45),
       dock: { clockWasOff: true },
     });

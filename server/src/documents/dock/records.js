@@ -39,8 +39,8 @@ export async function lockWithSuccessor({ db, user }, row) {
 }
 
 /** Who and when. After a restore a device also sends its colleagues' work, but cannot sign for them. */
-const signature = ({ clock, user }, document, { by = user.email, ...times }) => ({
-  ...trueTime(times, clock.now(), document),
+const signature = ({ clock, user, request }, document, { by = user.email, at }) => ({
+  ...trueTime({ at, sentAt: request.get('device-time') }, clock.now(), document),
   by: by === user.email ? by : null,
 });
 
