@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import pino from 'pino';
 import { createMailer } from './accounts/mail/mailer.js';
 import { createApp } from './api/app.js';
+import { startEraser } from './api/erasure/eraser.js';
 import { keepPruningReplies } from './api/http/idempotency.js';
 import { consultIfDoubted } from './api/consultIfDoubted.js';
 import { listen } from './api/listen.js';
@@ -75,6 +76,8 @@ export async function startServer(settings, options = {}) {
     closers.push(keepPruningReplies(services), keepIndexing(services));
     services.rereading = startRereading(services, consultIfDoubted);
     closers.push(services.rereading.stop);
+    services.eraser = startEraser(services);
+    closers.push(services.eraser.stop);
 
     const listener = await listen(wrap(createApp(services)), settings);
     // Held requests end first, or the listener would wait for them.

@@ -29,6 +29,14 @@ const newPassword = {
   problem: unless(value => value.length >= 8 && value.length <= 200, 'password_length'),
 };
 const role = { clean: oneLine, problem: unless(value => ROLES.includes(value), 'invalid_role') };
+const name = {
+  clean: oneLine,
+  problem: unless(value => value.length > 0 && value.length <= 120, 'invalid_company_name'),
+};
+const uf = {
+  clean: text => oneLine(text).toUpperCase(),
+  problem: unless(value => STATES.includes(value), 'invalid_state'),
+};
 
 /** The fields of each form, as both the app and the server check them. */
 export const FORMS = {
@@ -41,16 +49,11 @@ export const FORMS = {
   invitation: { email, role },
   role: { role },
   company: {
-    name: {
-      clean: oneLine,
-      problem: unless(value => value.length > 0 && value.length <= 120, 'invalid_company_name'),
-    },
+    name,
     cnpj: { clean: text => cleanCnpj(oneLine(text)), problem: unless(isCnpj, 'invalid_cnpj') },
-    uf: {
-      clean: text => oneLine(text).toUpperCase(),
-      problem: unless(value => STATES.includes(value), 'invalid_state'),
-    },
+    uf,
   },
+  companyDetails: { name, uf },
 };
 
 /** The cleaned `values`, and the code of each field's problem in `problems`. */

@@ -2,8 +2,8 @@ export const accountErrors = {
   wrong_credentials: [401, 'Wrong email or password', 'E-mail ou senha incorretos'],
   access_removed: [
     401,
-    'You were removed from a company. Sign in again to see the others',
-    'Você foi removido de uma empresa. Entre novamente para ver as outras',
+    'You no longer have access to a company, and were signed out',
+    'Você perdeu o acesso a uma empresa, e sua sessão foi encerrada',
   ],
   account_deleted: [401, 'This account was deleted', 'Esta conta foi excluída'],
   sign_up_closed: [
@@ -49,6 +49,11 @@ export const accountErrors = {
     409,
     'This person is already a member',
     'Esta pessoa já é usuária desta empresa',
+  ],
+  confirmation_outdated: [
+    409,
+    'Nothing was done, because what this would do has changed. Read it again before you confirm',
+    'Nada foi feito, porque o efeito desta ação mudou. Leia de novo antes de confirmar',
   ],
   last_admin: [
     409,

@@ -30,6 +30,11 @@ export async function companyForMember(db, userId, companyId) {
   return company;
 }
 
+export async function correctCompany(db, company, { name = company.name, uf = company.uf }) {
+  await db.updateTable('companies').set({ name, uf }).where('id', '=', company.id).execute();
+  return { ...company, name, uf };
+}
+
 /** Adds a company with the user as its admin. Call it inside a transaction. */
 export async function createCompany(call, user, { name, cnpj, uf }) {
   const { db, clock } = call;

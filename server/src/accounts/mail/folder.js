@@ -29,11 +29,10 @@ export function mailFolder({ settings, clock }) {
       );
     },
 
-    async forget({ companyIds, emails }) {
-      const tags = [...companyIds, ...emails].map(tagOf);
+    async forget(emailOrCompanyId) {
+      const tag = tagOf(emailOrCompanyId);
       for (const name of existsSync(folder) ? await readdir(folder) : []) {
-        if (tags.some(tag => name.includes(tag)))
-          await rm(path.join(folder, name), { force: true });
+        if (name.includes(tag)) await rm(path.join(folder, name), { force: true });
       }
     },
   };

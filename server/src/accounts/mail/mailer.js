@@ -23,7 +23,12 @@ export function createMailer(services, origin) {
 
   return {
     link: path => origin() + path,
-    forget: folder.forget,
+
+    /** Removes the mail folder's messages to an address or about a company, those under way too. */
+    async forget(emailOrCompanyId) {
+      if (!settings.SMTP_URL) await Promise.all(underWay);
+      await folder.forget(emailOrCompanyId);
+    },
 
     /** Whether an SMTP server took the message. A failure is logged, never thrown. */
     async send(message) {

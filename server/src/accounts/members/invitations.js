@@ -109,6 +109,7 @@ export async function acceptInvitation(call, { token, password }) {
   const passwordHash = !known && (await hashNewPassword(password));
 
   return inTransaction(call, async call => {
+    await lockCompany(call.db, companyId);
     const { numDeletedRows } = await call.db
       .deleteFrom('invitations')
       .where('id', '=', id)

@@ -176,6 +176,16 @@ test('an admin sees a deletion request until it is withdrawn', async () => {
   expect(await seen()).toBe(0);
 });
 
+test("an admin corrects the company's name or state, and never its CNPJ", async () => {
+  await succeeded(admin.api.patch(base, { name: ' Padaria Sol ', cnpj: '11222333000181' }));
+  expect((await admin.api.patch(base, { uf: 'XX' })).body.code).toBe('invalid_state');
+  expect(await succeeded(admin.api.patch(base, { uf: 'mg' }))).toMatchObject({
+    name: 'Padaria Sol',
+    cnpj: admin.company.cnpj,
+    uf: 'MG',
+  });
+});
+
 test("another company's members and invitations are out of an admin's reach", async () => {
   const other = await signUpWithCompany(server.url);
   const invitation = await invite('three@example.com');

@@ -32,11 +32,12 @@ export async function createUser({ db, clock }, { email, passwordHash }) {
   return user;
 }
 
-/** Holds off other changes to the user until the transaction ends, and gives the current row. */
+/** Holds off other changes to the user until the transaction ends, and gives the row if they live. */
 export const lockUser = (db, id) =>
   db
     .updateTable('users')
     .set(eb => ({ plan: eb.ref('plan') }))
     .where('id', '=', id)
+    .where('erasedAt', 'is', null)
     .returningAll()
     .executeTakeFirst();

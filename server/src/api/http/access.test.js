@@ -77,6 +77,9 @@ const RULES = {
     'POST /documents/:documentId/restore',
   ],
   admin: [
+    'PATCH /companies/:companyId',
+    'GET /companies/:companyId/deletion',
+    'DELETE /companies/:companyId',
     'GET /companies/:companyId/members',
     'PATCH /companies/:companyId/members/:userId',
     'DELETE /companies/:companyId/members/:userId',

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { FORMS, Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
 import { addressLimit, countAttempt } from '../../accounts/users/attempts.js';
-import { companiesOnlyAdministeredBy, eraseAccount, eraseTraces } from '../erasure/erasure.js';
+import { membershipsOf } from '../../accounts/members/memberships.js';
+import { closeAccount } from '../erasure/closing.js';
+import { describeAccountDeletion } from '../erasure/confirmation.js';
+import { erasing } from '../erasure/eraser.js';
 import { formSchema } from './formSchema.js';
 import { askForReset, completeReset, describeReset } from '../../accounts/users/reset.js';
 import { closeSession, openSession, refreshSession } from '../../accounts/users/sessions.js';
@@ -119,10 +122,10 @@ export const accountRoutes = [
     method: 'get',
     path: '/account',
     access: 'user',
-    summary: 'The user, and the companies that deleting the account would remove',
+    summary: 'The user, what deleting the account would remove, and the confirmation of that',
     handle: async ({ db, user }) => ({
       ...presentUser(user),
-      soleAdminOf: await companiesOnlyAdministeredBy(db, user.id),
+      ...(await describeAccountDeletion(db, user)),
     }),
   },
   {
@@ -130,9 +133,11 @@ export const accountRoutes = [
     path: '/account',
     access: 'user',
     summary: 'Delete the account, and the companies that have no other admin. Not for operators',
-    transaction: false,
-    handle: call => inTransaction(call, ({ db, user }) => eraseAccount(db, user)),
-    afterCommit: eraseTraces,
+    ...erasing(async call => {
+      const roles = (await membershipsOf(call.db, call.user.id)).map(({ role }) => role);
+      if (roles.length && !roles.includes('admin')) throw new Refusal('admin_only');
+      return closeAccount(call, call.user.id, call.query);
+    }),
   },
   {
     method: 'post',

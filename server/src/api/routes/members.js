@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { FORMS } from '#core';
-import { dismissMember, eraseTraces } from '../erasure/erasure.js';
+import { removeMember } from '../erasure/closing.js';
+import { describeRemoval } from '../erasure/confirmation.js';
+import { erasing } from '../erasure/eraser.js';
 import { formSchema } from './formSchema.js';
-import { inTransaction } from '../../base/db/transaction.js';
 import {
   acceptInvitation,
   describeInvitation,
@@ -17,10 +18,17 @@ export const memberRoutes = [
     path: '/companies/:companyId/members',
     access: 'admin',
     summary: 'The members, with their deletion requests, and the open invitations',
-    handle: async call => ({
-      items: await membersOf(call.db, call.company.id),
-      invitations: await openInvitations(call, call.company.id),
-    }),
+    async handle(call) {
+      const { db, company } = call;
+      const described = async member => ({
+        ...member,
+        ...(await describeRemoval(db, company.id, member)),
+      });
+      return {
+        items: await Promise.all((await membersOf(db, company.id)).map(described)),
+        invitations: await openInvitations(call, company.id),
+      };
+    },
   },
   {
     method: 'patch',
@@ -39,13 +47,7 @@ export const memberRoutes = [
     path: '/companies/:companyId/members/:userId',
     access: 'admin',
     summary: 'Remove a member. One who asked for deletion and has no other company is erased',
-    transaction: false,
-    handle: call =>
-      inTransaction(call, async ({ db, company, params: { userId } }) => {
-        await requireReplaceable(db, company.id, userId);
-        return dismissMember(db, company.id, userId);
-      }),
-    afterCommit: eraseTraces,
+    ...erasing(call => removeMember(call, call.params.userId, call.query)),
   },
   {
     method: 'post',

@@ -78,19 +78,3 @@ export async function recordCheck(call, row, said) {
   if (successor) await writeDock(db, successor, withCheck(successor, change));
   return writeDock(db, document, fields);
 }
-
-/** Takes an erased user's name off their arrivals, deliveries and checks, which stay. */
-export async function unsignDockWork(db, email) {
-  const candidates = await db
-    .selectFrom('documents')
-    .select(['id', 'companyId', 'arrivedBy', 'dock'])
-    .where(eb => eb('arrivedBy', '=', email).or('dock', 'like', `%${JSON.stringify(email)}%`))
-    .execute();
-  const unsigned = name => (name === email ? null : name);
-  for (const document of candidates) {
-    const dock = JSON.parse(document.dock, (key, value) =>
-      key === 'by' ? unsigned(value) : value,
-    );
-    await writeDock(db, document, { arrivedBy: unsigned(document.arrivedBy), dock: dock ?? {} });
-  }
-}

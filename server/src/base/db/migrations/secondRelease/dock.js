@@ -23,5 +23,12 @@ export async function addDock(db) {
     .addPrimaryKeyConstraint('photoKey', ['documentId', 'id'])
     .execute();
   await db.schema.createIndex('filePhotos').on('photos').column('fileId').execute();
+  // An erasure reads through these alone, for the names that they hold.
+  await db.schema
+    .createIndex('documentsWith_dock')
+    .on('documents')
+    .column('id')
+    .where(sql.ref('dock'), 'is not', null)
+    .execute();
   await countScansAsArrivals(db);
 }
