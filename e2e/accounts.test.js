@@ -1,7 +1,7 @@
 import { composeKey } from '#core';
 import { assignPlan } from '../server/src/accounts/plans/index.js';
-import { signUp, signUpWithCompany, succeeded } from '../testing/apiClient.js';
-import { joinCompany, linkMailedTo } from '../testing/members.js';
+import { apiClient, signUp, signUpWithCompany, succeeded } from '../testing/apiClient.js';
+import { joinCompany, linkMailedTo, tokenOfLink } from '../testing/members.js';
 import { button, DESKTOP, shown, tab } from './support/browser.js';
 import { card } from './support/list.js';
 import { setUpPanel } from './support/panel.js';
@@ -48,6 +48,22 @@ async function untilErased(page, ...texts) {
 
 const expireTokens = () =>
   panel.server.services.db.updateTable('sessionTokens').set({ tokenExpiresAt: '2000' }).execute();
+
+async function resetElsewhere({ email }) {
+  await panel.server.api.post('/auth/reset', { email });
+  const token = tokenOfLink(await linkMailedTo(panel.server, email));
+  await succeeded(
+    panel.server.api.post('/auth/reset/complete', { token, password: 'another password' }),
+  );
+}
+
+/** The server does the next such request, and its reply never comes. */
+const loseNextReply = (page, path) =>
+  page.route(
+    url => url.pathname === path,
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
 
 const documentsOf = async ({ api, company }) =>
   (await succeeded(api.get(`/companies/${company.id}/documents`))).items;
@@ -128,15 +144,18 @@ test('an invited person joins as an operator, asks for deletion, and is erased b
   await shown(dock, /^This link has expired or was already used/);
 });
 
-test("a removed member's device gives up the company's documents", async () => {
+test("a removed member's device gives up the company's documents, though a reset had ended its session", async () => {
   const admin = await signUpWithCompany(panel.url);
   const { accessKey } = await admin.capture(composeKey({ number: 12 }));
   const operator = await joinCompany(panel.url, admin);
   const { page } = await panel.open({ account: operator });
   await card(page, 12).waitFor();
+  await resetElsewhere(operator);
+  await page.reload();
+  await button(page, /^Sign in/).waitFor();
   await succeeded(admin.api.delete(`/companies/${admin.company.id}/members/${operator.user.id}`));
   await page.reload();
-  await shown(page, /^You were removed from a company/);
+  await shown(page, 'You were removed from a company.');
   await untilErased(page, accessKey, COMPANY);
 });
 
@@ -148,7 +167,8 @@ test('a forgotten password is replaced through the mailed link', async () => {
   await button(page, 'Send reset link').click();
   await shown(page, /has an account, the link is in the server’s mail folder/);
 
-  await page.goto(await linkMailedTo(panel.server, account.email));
+  const link = await linkMailedTo(panel.server, account.email);
+  await page.goto(link);
   await field(page, 'New password').fill('short');
   await button(page, 'Save and sign in').click();
   await shown(page, 'Use a password of 8 to 200 characters');
@@ -156,18 +176,33 @@ test('a forgotten password is replaced through the mailed link', async () => {
   await button(page, 'Save and sign in').click();
   await shown(page, 'Your companies');
   expect((await account.api.get('/companies')).status).toBe(401);
+
+  await page.goto(link);
+  await button(page, 'Ask for a new link').waitFor();
+  expect(await field(page, 'New password').count()).toBe(0);
 });
 
-test('deleting the account offers the export, needs the typed word, and clears the device', async () => {
+test('deleting the account erases only what it showed, offers the export, needs the typed word, and clears the device', async () => {
   const account = await signUpWithCompany(panel.url);
   const { accessKey } = await account.capture(composeKey({ number: 13 }));
+  const [partner, operator] = [
+    await joinCompany(panel.url, account, 'admin'),
+    await joinCompany(panel.url, account),
+  ];
   const { page } = await panel.open({ account });
   await card(page, 13).waitFor();
   expect(await storedOn(page)).toContain(accessKey);
 
   await openSetting(page, 'Delete account');
-  await button(page, 'Export everything').waitFor();
+  await shown(page, /No company is deleted with it/);
+  await succeeded(partner.api.delete('/account'));
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
   const confirm = button(page, 'Delete account for good');
+  await confirm.click();
+  await shown(page, /^Nothing was done, because what this would do has changed/);
+  await button(page, 'Export everything').waitFor();
+  await shown(page, operator.email);
+  expect(await documentsOf(account)).toHaveLength(1);
   expect(await confirm.isDisabled()).toBe(true);
   await field(page, 'Type DELETE to confirm').fill('delete ');
   await confirm.click();
@@ -244,12 +279,14 @@ test('a change made at phone size shows up in the panel', async () => {
   expect(await documentsOf(account)).toMatchObject([{ number: 16, bookmarked: true }]);
 });
 
-test('the language chosen in Settings survives a reload', async () => {
-  const { page } = await panel.open({
-    account: await signUpWithCompany(panel.url),
-    path: '/panel/settings',
-  });
+test('the language is chosen before signing in, and survives a reload', async () => {
+  const { email, password } = await signUpWithCompany(panel.url);
+  const { page } = await panel.open({ path: '/panel/settings' });
   await radio(page, 'Português').click();
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Senha').fill(password);
+  await button(page, 'Entrar').click();
+  await button(page, /^Comércio Demo Ltda/).click();
   await shown(page, 'Documentos neste mês');
   await page.reload();
   await shown(page, 'Documentos neste mês');
@@ -287,6 +324,66 @@ test("Settings warns when the month's documents pass the plan's allowance", asyn
   const { page } = await panel.open({ account, path: '/panel/settings' });
   await shown(page, '201 of 200');
   await shown(page, /over the allowance\. Nothing is lost or locked/);
+});
+
+test('a sign-up and a new company go through though replies are lost and the list fails', async () => {
+  const { page } = await panel.open({ path: '/panel/sign-up' });
+  await page.route(
+    url => url.pathname === '/companies',
+    route => (route.request().method() === 'GET' ? route.abort() : route.fallback()),
+  );
+  await loseNextReply(page, '/auth/sign-up');
+  await field(page, 'Email').fill('patient@example.com');
+  await field(page, 'Password').fill('a long password');
+  await button(page, 'Create account').click();
+  await shown(page, /^The server cannot be reached/);
+  await button(page, 'Create account').click();
+  await shown(page, 'You are signed in, but your companies could not be loaded.');
+
+  await button(page, 'Add company').click();
+  await field(page, 'Company name').fill('Patient Shop');
+  await field(page, 'CNPJ').fill('45723174000110');
+  await radio(page, 'SP').click();
+  await loseNextReply(page, '/companies');
+  await button(page, 'Save').click();
+  await shown(page, /^The server cannot be reached/);
+  await button(page, 'Save').click();
+  await shown(page, EMPTY);
+});
+
+test('an admin confirms their email, withdraws an old request, and corrects and deletes a company', async () => {
+  const account = await signUpWithCompany(panel.url);
+  await succeeded(account.api.post('/account/deletion-request'));
+  const { page } = await panel.open({ account, path: '/panel/settings' });
+  await button(page, 'Send confirmation link').click();
+  await shown(page, /^This server sends no email/);
+  await page.goto(await linkMailedTo(panel.server, account.email));
+  await shown(page, `${account.email} is confirmed.`);
+  await button(page, 'Continue').click();
+  await openSetting(page, /^Deletion requested/);
+  await button(page, 'Withdraw request').click();
+  await button(page, /^Deletion requested/).waitFor({ state: 'detached' });
+  await shown(page, 'Email confirmed');
+
+  await button(page, /^Company details/).click();
+  await field(page, 'Company name').fill('Mistyped Shop');
+  await button(page, 'Save').click();
+  await button(page, /^Mistyped Shop/).waitFor();
+  await button(page, /^Company details/).click();
+  await button(page, 'Delete company').click();
+  await button(page, 'Export everything').waitFor();
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await button(page, 'Delete company for good').click();
+  await shown(page, 'No company yet');
+  expect((await succeeded(account.api.get('/companies'))).items).toEqual([]);
+});
+
+test('a demo says when it is erased, and warns that signing out ends it', async () => {
+  const account = await succeeded(apiClient(panel.url).post('/demo', {}));
+  const { page } = await panel.open({ account, path: '/panel/settings' });
+  await shown(page, /^This is a demo\. It is erased after 7 days without use/);
+  await button(page, /^Sign out/).click();
+  await shown(page, /you cannot return to it/);
 });
 
 test('a crash shows a way back in place of a blank screen', async () => {

@@ -1,3 +1,4 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 import { onSessionEnded } from '../../api/client';
 import { remote } from '../../api/remote';
@@ -36,6 +37,13 @@ export function keepSession(store) {
   const stops = [
     () => foreground.remove(),
     () => clearInterval(timer),
+    setupListeners(dispatch, (_, { onFocus }) => {
+      const focus = AppState.addEventListener(
+        'change',
+        now => now === 'active' && dispatch(onFocus()),
+      );
+      return () => focus.remove();
+    }),
     store.subscribe(mirrorToDisk(store)),
     onSecretsChangedElsewhere(() => dispatch(followOtherTab())),
     // A plain expiry leaves the app usable. A removal or a deletion takes the documents away.

@@ -1,4 +1,5 @@
 import { AskResetScreen } from './screens/AskResetScreen';
+import { ConfirmEmailScreen } from './screens/ConfirmEmailScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { InvitationScreen } from './screens/InvitationScreen';
 import { NewPasswordScreen } from './screens/NewPasswordScreen';
@@ -27,7 +28,8 @@ export const screens = [
     withoutCompany: true,
   },
   { name: 'AskReset', component: AskResetScreen, path: 'reset', anytime: true },
-  // The server's mail links to these two.
+  // The server's mail links to these.
+  { name: 'ConfirmEmail', component: ConfirmEmailScreen, path: 'confirm/:token', anytime: true },
   { name: 'NewPassword', component: NewPasswordScreen, path: 'reset/:token', anytime: true },
   { name: 'Invitation', component: InvitationScreen, path: 'invitation/:token', anytime: true },
 ];

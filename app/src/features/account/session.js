@@ -118,10 +118,9 @@ export const signOut = () => async dispatch => {
   await dispatch(leave());
 };
 
-export const deleteAccount = () => async dispatch => {
+export const deleteAccount = confirmation => async dispatch => {
   try {
-    // A large company takes a while to erase.
-    await api.delete('/account', { timeout: 120_000 });
+    await api.delete('/account', { params: { confirmation } });
   } catch (error) {
     // The reply to an earlier try was lost.
     if (error.code !== 'account_deleted') throw error;

@@ -10,6 +10,51 @@ addStrings('account', {
   signIn: ['Sign in', 'Entrar'],
   forgot: ['Forgot password?', 'Esqueceu a senha?'],
   demo: ['Try the demo', 'Experimentar a demonstração'],
+  demoHint: [
+    'A demo is erased after {{days}} days without use.',
+    'A demonstração é apagada após {{days}} dias sem uso.',
+  ],
+  demoNotice: [
+    'This is a demo. It is erased after {{days}} days without use, and signing out ends it. Create an account for real work.',
+    'Esta é uma demonstração. Ela é apagada após {{days}} dias sem uso e termina quando você sai. Para o trabalho real, crie uma conta.',
+  ],
+  ended: {
+    removed: ['You were removed from a company.', 'Seu acesso a uma empresa foi removido.'],
+    company_deleted: [
+      'A company that you were in was deleted by its administrator.',
+      'Uma empresa da qual você fazia parte foi excluída pelo administrador.',
+    ],
+    demo_unused: [
+      'The demo was erased after {{days}} days without use.',
+      'A demonstração foi apagada após {{days}} dias sem uso.',
+    ],
+    others: ['Sign in again to see the others.', 'Entre de novo para ver as outras.'],
+  },
+  confirm: {
+    title: ['Email confirmation', 'Confirmação de e-mail'],
+    done: ['{{email}} is confirmed.', '{{email}} está confirmado.'],
+    whereToAsk: [
+      'Settings shows whether your email is confirmed, and sends a new link.',
+      'Em Configurações você vê se o e-mail está confirmado e pede um novo link.',
+    ],
+    goOn: ['Continue', 'Continuar'],
+    verified: ['Email confirmed', 'E-mail confirmado'],
+    unverified: ['Email not confirmed', 'E-mail não confirmado'],
+    why: [
+      'Notices about documents are mailed to administrators only at a confirmed address.',
+      'Os avisos sobre documentos só são enviados a administradores com e-mail confirmado.',
+    ],
+    resend: ['Send confirmation link', 'Enviar link de confirmação'],
+    sent: ['The link was sent. It works for 7 days.', 'O link foi enviado. Ele vale por 7 dias.'],
+    filed: [
+      'This server sends no email. The link is in its mail folder for 7 days: ask whoever runs it.',
+      'Este servidor não envia e-mails. O link fica por 7 dias na pasta de mensagens dele: peça a quem o mantém.',
+    ],
+    refused: [
+      'The mail server did not take the message. Try again later.',
+      'O servidor de e-mail não aceitou a mensagem. Tente mais tarde.',
+    ],
+  },
   newHere: ['New here?', 'Primeira vez?'],
   createAccount: ['Create an account', 'Crie uma conta'],
   backToSignIn: ['Back to sign-in', 'Voltar para a entrada'],
@@ -48,8 +93,8 @@ addStrings('account', {
     ],
     choose: ['Choose a new password', 'Escolha uma nova senha'],
     chooseHint: [
-      'Your other devices will ask for it.',
-      'Seus outros aparelhos vão pedir a nova senha.',
+      'For {{email}}. Your other devices will ask for it.',
+      'Para {{email}}. Seus outros aparelhos vão pedir a nova senha.',
     ],
     newPassword: ['New password', 'Nova senha'],
     save: ['Save and sign in', 'Salvar e entrar'],
@@ -74,6 +119,13 @@ addStrings('account', {
     account: ['Account', 'Conta'],
     language: ['Language', 'Idioma'],
     deviceLanguage: ['Automatic', 'Automático'],
+    Company: {
+      title: ['Company details', 'Cadastro da empresa'],
+      hint: [
+        'Correct its name or state, or delete it',
+        'Corrija o nome ou a UF, ou exclua a empresa',
+      ],
+    },
     Certificate: {
       title: ['Digital certificate', 'Certificado digital'],
       hint: ['Upload one to consult and manifest', 'Envie um para consultar e manifestar'],
@@ -131,6 +183,11 @@ addStrings('account', {
       '{{count}} operations have not reached the server. They stay on this device and are sent when you sign in here again.',
       '{{count}} operações ainda não chegaram ao servidor. Elas ficam neste aparelho e são enviadas quando você entrar aqui de novo.',
     ],
+    demoTitle: ['End the demo?', 'Encerrar a demonstração?'],
+    demo: [
+      'A demo has no password, so after signing out you cannot return to it or to its documents.',
+      'A demonstração não tem senha. Depois de sair, você não consegue voltar a ela nem aos seus documentos.',
+    ],
     anyway: ['Sign out anyway', 'Sair mesmo assim'],
   },
   request: {
@@ -169,6 +226,15 @@ addStrings('account', {
     exportFirst: [
       'Export first. The law requires a company to keep its XML files, and these may be the only copies.',
       'Exporte antes. A lei obriga a empresa a guardar seus XMLs, e estas podem ser as únicas cópias.',
+    ],
+    members_one: ['1 other member loses it:', '1 outro usuário perde o acesso:'],
+    members_other: [
+      '{{count}} other members lose it:',
+      '{{count}} outros usuários perdem o acesso:',
+    ],
+    erasedToo: [
+      '{{email}}, whose account is erased too, as they asked',
+      '{{email}}, cuja conta também é apagada, como pediu',
     ],
     export: ['Export everything', 'Exportar tudo'],
     word: ['DELETE', 'EXCLUIR'],

@@ -26,6 +26,22 @@ addStrings('companies', {
     'Operators capture, consult, manifest and share. Administrators also manage the certificate and the members.',
     'Operadores capturam, consultam, manifestam e compartilham. Administradores também cuidam do certificado e dos usuários.',
   ],
+  details: {
+    cnpj: [
+      'The CNPJ, {{cnpj}}, cannot be changed. If it is wrong, add the right company and delete this one.',
+      'O CNPJ, {{cnpj}}, não pode ser alterado. Se estiver errado, cadastre a empresa certa e exclua esta.',
+    ],
+    saved: ['Company saved', 'Cadastro salvo'],
+  },
+  deletion: {
+    title: ['Delete company', 'Excluir empresa'],
+    warning: [
+      'This company will be erased for good, with all its documents, files and its certificate. Your account stays.',
+      'Esta empresa será apagada para sempre, com todos os seus documentos, arquivos e o certificado. Sua conta continua.',
+    ],
+    action: ['Delete company for good', 'Excluir empresa para sempre'],
+    done: ['{{name}} was deleted', 'A empresa {{name}} foi excluída'],
+  },
   invite: {
     title: ['Invite someone', 'Convidar alguém'],
     send: ['Send invitation', 'Enviar convite'],
@@ -58,6 +74,10 @@ addStrings('companies', {
     removal: [
       'This person is signed out, and the company’s documents leave their devices when they next connect. What they captured stays here.',
       'Esta pessoa é desconectada, e os documentos da empresa saem dos aparelhos dela na próxima conexão. O que ela capturou continua aqui.',
+    ],
+    erasure: [
+      'This is their last company, so their account is erased for good, as they asked. What they captured stays here, without their email.',
+      'Esta é a última empresa desta pessoa, então a conta dela é apagada para sempre, como ela pediu. O que ela capturou continua aqui, sem o e-mail.',
     ],
     confirm: ['Remove', 'Remover'],
   },

@@ -39,6 +39,7 @@ export function CompanyRows({ company }) {
       />
       {company.role === 'admin' && (
         <>
+          {row('Company', 'pencil')}
           {row(
             'Certificate',
             'id-card-o',

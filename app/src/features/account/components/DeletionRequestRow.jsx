@@ -1,21 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { api } from '../../../api/client';
 import { ConfirmSheet, MenuRow } from '../../../components';
 import { Failure, useAction } from '../../../forms';
 import { formatMoment } from '../../../i18n/formatTime';
-import { useAccountQuery } from '../api/queries';
+import { accountChanged } from '../api/queries';
 
 /** An operator cannot delete the account, but can ask the admins to. */
-export function DeletionRequestRow() {
+export function DeletionRequestRow({ account }) {
   const { t } = useTranslation();
-  const account = useAccountQuery();
+  const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
-  const askedAt = account.data?.deletionRequestedAt;
+  const askedAt = account?.deletionRequestedAt;
   const step = askedAt ? 'withdraw' : 'ask';
   const change = useAction(async () => {
-    await api.request({ method: askedAt ? 'delete' : 'post', url: '/account/deletion-request' });
-    await account.refetch();
+    const { data } = await api.request({
+      method: askedAt ? 'delete' : 'post',
+      url: '/account/deletion-request',
+    });
+    await dispatch(accountChanged(data));
     setAsking(false);
   });
   return (

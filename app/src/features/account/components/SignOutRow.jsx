@@ -1,3 +1,4 @@
+import { isDemoUser } from '@taxdocs/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -13,7 +14,8 @@ const selectUnsent = state => selectUnsentCount(state) + selectUnsavedCount(stat
 export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const email = useSelector(selectUser)?.email;
+  const user = useSelector(selectUser);
+  const isDemo = isDemoUser(user);
   const unsent = useSelector(selectUnsent);
   const [asking, setAsking] = useState(false);
   const leave = () => {
@@ -25,14 +27,14 @@ export function SignOutRow() {
       <MenuRow
         icon="sign-out"
         title={t('account.signOut.action')}
-        hint={email}
+        hint={user?.email}
         trailing={null}
-        onPress={unsent ? () => setAsking(true) : leave}
+        onPress={unsent || isDemo ? () => setAsking(true) : leave}
       />
       <ConfirmSheet
         visible={asking}
-        title={t('account.signOut.title')}
-        message={t('account.signOut.unsent', { count: unsent })}
+        title={t(isDemo ? 'account.signOut.demoTitle' : 'account.signOut.title')}
+        message={t(isDemo ? 'account.signOut.demo' : 'account.signOut.unsent', { count: unsent })}
         confirm={{ label: t('account.signOut.anyway'), onPress: leave }}
         onClose={() => setAsking(false)}
       />

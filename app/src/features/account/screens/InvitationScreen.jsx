@@ -4,7 +4,7 @@ import { Awaiting, Button, Card, Facts, useGoBack } from '../../../components';
 import { Failure, PasswordField, useCheckedForm } from '../../../forms';
 import { useInvitationQuery } from '../api/queries';
 import { Entrance } from '../components/Entrance';
-import { useEnterAndClose } from '../useEnterAndClose';
+import { useEnterAndClose } from '../useEnter';
 
 function Acceptance({ invitation: { company, email, role, hasAccount }, onAccept, onForgot }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function InvitationScreen({ navigation, route }) {
       {query.data && (
         <Acceptance
           invitation={query.data}
-          onAccept={typed => enter({ ...typed, token })}
+          onAccept={typed => enter({ ...typed, email: query.data.email, token })}
           onForgot={() => navigation.navigate('AskReset')}
         />
       )}

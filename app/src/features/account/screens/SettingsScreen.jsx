@@ -1,19 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { DEMO, isDemoUser } from '@taxdocs/core';
 import Constants from 'expo-constants';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Screen, Text } from '../../../components';
+import { Notice, Screen, Text } from '../../../components';
 import { selectCompany } from '../../../store/slices/session';
 import { sizes } from '../../../theme';
 import { ConnectionBanner } from '../../outbox';
+import { AccountRows } from '../components/AccountRows';
 import { CompanyRows } from '../components/CompanyRows';
-import { DeleteAccountRow } from '../components/DeleteAccountRow';
-import { DeletionRequestRow } from '../components/DeletionRequestRow';
 import { LanguagePills } from '../components/LanguagePills';
 import { PlanCard } from '../components/PlanCard';
-import { SignOutRow } from '../components/SignOutRow';
 import { refreshSession } from '../session';
 
 function Section({ title, children }) {
@@ -33,7 +32,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const company = useSelector(selectCompany);
-  const { address, companies } = useSelector(state => state.session);
+  const { address, user } = useSelector(state => state.session);
   useFocusEffect(useCallback(() => void dispatch(refreshSession()), [dispatch]));
   if (!company) return null;
 
@@ -41,6 +40,9 @@ export function SettingsScreen() {
   return (
     <Screen title={t('common.tabs.Settings')} back={false}>
       <ConnectionBanner />
+      {isDemoUser(user) && (
+        <Notice icon="flask">{t('account.demoNotice', { days: DEMO.idleDays })}</Notice>
+      )}
       <Section title={t('account.settings.company')}>
         <CompanyRows company={company} />
         <PlanCard key={company.id} company={company} />
@@ -49,12 +51,7 @@ export function SettingsScreen() {
         <LanguagePills />
       </Section>
       <Section title={t('account.settings.account')}>
-        <SignOutRow />
-        {companies.some(({ role }) => role === 'admin') ? (
-          <DeleteAccountRow />
-        ) : (
-          <DeletionRequestRow />
-        )}
+        <AccountRows />
       </Section>
       <Text variant="caption" style={styles.version}>
         {address ? `${version}\n${address}` : version}

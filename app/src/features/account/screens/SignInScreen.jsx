@@ -1,12 +1,12 @@
-import { FORMS } from '@taxdocs/core';
+import { DEMO, FORMS } from '@taxdocs/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { choosesServer } from '../../../api/serverAddress';
-import { Button, Notice, Text } from '../../../components';
+import { Button, Text } from '../../../components';
 import { EmailField, Failure, PasswordField, useAction, useCheckedForm } from '../../../forms';
-import { describeError } from '../../../i18n/describeError';
+import { EndNotice } from '../components/EndNotice';
 import { Entrance } from '../components/Entrance';
 import { ServerForm } from '../components/ServerForm';
 import { enterThrough } from '../session';
@@ -14,7 +14,7 @@ import { enterThrough } from '../session';
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { address, server, endReason } = useSelector(state => state.session);
+  const { address, server } = useSelector(state => state.session);
   const [changingServer, setChangingServer] = useState(false);
   const form = useCheckedForm(
     FORMS.signIn,
@@ -31,7 +31,7 @@ export function SignInScreen({ navigation }) {
   const open = server?.signUp !== 'closed';
   return (
     <Entrance>
-      {endReason ? <Notice>{describeError({ code: endReason })}</Notice> : null}
+      <EndNotice />
       <EmailField form={form} next="password" />
       <PasswordField form={form} />
       <Failure error={form.failure} />
@@ -43,13 +43,18 @@ export function SignInScreen({ navigation }) {
       />
       <Button label={t('account.signIn')} busy={form.busy} onPress={form.submit} />
       {open && server?.authority === 'sandbox' && (
-        <Button
-          kind="second"
-          icon="flask"
-          label={t('account.demo')}
-          busy={demo.busy}
-          onPress={demo.run}
-        />
+        <>
+          <Button
+            kind="second"
+            icon="flask"
+            label={t('account.demo')}
+            busy={demo.busy}
+            onPress={demo.run}
+          />
+          <Text variant="caption" style={styles.centred}>
+            {t('account.demoHint', { days: DEMO.idleDays })}
+          </Text>
+        </>
       )}
       <Failure error={demo.failure} />
       {open && (
@@ -77,6 +82,7 @@ export function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
   forgot: { alignSelf: 'flex-end', marginVertical: -8 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

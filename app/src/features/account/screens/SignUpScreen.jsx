@@ -1,22 +1,16 @@
 import { FORMS } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Button, useGoBack } from '../../../components';
 import { EmailField, Failure, PasswordField, useCheckedForm } from '../../../forms';
 import { Entrance } from '../components/Entrance';
-import { enterThrough } from '../session';
+import { useEnter } from '../useEnter';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const goBack = useGoBack();
-  const form = useCheckedForm(
-    FORMS.signUp,
-    typed => dispatch(enterThrough('/auth/sign-up', typed)),
-    {
-      blame: { email_taken: 'email' },
-    },
-  );
+  const form = useCheckedForm(FORMS.signUp, useEnter('/auth/sign-up'), {
+    blame: { email_taken: 'email' },
+  });
   return (
     <Entrance title={t('account.signUp.title')} hint={t('account.signUp.hint')}>
       <EmailField form={form} next="password" />

@@ -28,9 +28,10 @@ export const {
       url: `/companies/${companyId}/members/${userId}`,
       data: { role },
     })),
-    removeMember: change(build, ({ companyId, userId }) => ({
+    removeMember: change(build, ({ companyId, userId, confirmation }) => ({
       method: 'delete',
       url: `/companies/${companyId}/members/${userId}`,
+      params: { confirmation },
     })),
   }),
 });

@@ -11,13 +11,13 @@ import { roleOptions } from './roleOptions';
 export function MemberSheet({ companyId, member, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { userId, email, deletionRequestedAt } = member;
+  const { userId, email, deletionRequestedAt, erasedOnRemoval, confirmation } = member;
   const [role, setRole] = useState(member.role);
   const [removing, setRemoving] = useState(false);
   const [changeRole] = useChangeRoleMutation();
   const [removeMember] = useRemoveMemberMutation();
   const change = useAction(async request => {
-    await request({ companyId, userId, role }).unwrap();
+    await request({ companyId, userId, role, confirmation }).unwrap();
     onClose();
     // The member may be the user, and the count of deletion requests may have changed.
     dispatch(refreshSession());
@@ -32,7 +32,9 @@ export function MemberSheet({ companyId, member, onClose }) {
       )}
       {removing ? (
         <>
-          <Text>{t('companies.member.removal')}</Text>
+          <Text>
+            {t(erasedOnRemoval ? 'companies.member.erasure' : 'companies.member.removal')}
+          </Text>
           <ButtonRow>
             <Button kind="second" label={t('common.cancel')} onPress={() => setRemoving(false)} />
             <Button

@@ -34,6 +34,8 @@ export function MembersScreen() {
   const [open, setOpen] = useState({});
   const sheet = { companyId, onClose: () => setOpen({}) };
   const { items = [], invitations = [] } = (!query.error && query.data) || {};
+  // As the server last described them, since a removal sends that description back.
+  const opened = query.data?.items.find(({ userId }) => userId === open.userId);
 
   const describe = ({ userId, role, deletionRequestedAt, expiresAt }) =>
     [
@@ -55,7 +57,7 @@ export function MembersScreen() {
           title={member.email}
           hint={describe(member)}
           hintTone={member.deletionRequestedAt ? 'bad' : undefined}
-          onPress={() => setOpen({ member })}
+          onPress={() => setOpen({ userId: member.userId })}
         />
       ))}
       {invitations.length > 0 && (
@@ -80,7 +82,7 @@ export function MembersScreen() {
         />
       )}
       <InviteSheet visible={Boolean(open.inviting)} {...sheet} />
-      {open.member && <MemberSheet member={open.member} {...sheet} />}
+      {opened && <MemberSheet member={opened} {...sheet} />}
       {open.invitation && <WithdrawSheet invitation={open.invitation} {...sheet} />}
     </Screen>
   );
