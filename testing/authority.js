@@ -1,14 +1,20 @@
 import { generateCnpj } from '@brazilian-utils/brazilian-utils/generate-cnpj';
-import { makeTestCertificate } from '../sandbox/src/index.js';
+import { makeKeyPair } from '../sandbox/src/certificates.js';
+import { makeTestCertificate, startSandbox } from '../sandbox/src/index.js';
 import { signUpWithCompany, succeeded } from './apiClient.js';
 import { handClock, startTestServer } from './server.js';
 
 const certificates = new Map();
+// Finding primes is most of a certificate's cost, so all share one key.
+let keyPair;
 
 /** Uploads a test certificate for the account's company. `options` go to makeTestCertificate. */
 export async function giveCertificate({ api, company: { id, cnpj } }, options) {
   const name = JSON.stringify([cnpj, options]);
-  if (!certificates.has(name)) certificates.set(name, makeTestCertificate({ cnpj, ...options }));
+  keyPair ??= makeKeyPair();
+  if (!certificates.has(name)) {
+    certificates.set(name, makeTestCertificate({ cnpj, keyPair, ...options }));
+  }
   const { pfx, password } = await certificates.get(name);
   return succeeded(api.upload(`/companies/${id}/certificate`, pfx, { name: 'a1.pfx', password }));
 }
@@ -27,21 +33,26 @@ export async function passTime({ services: { db, clock, jobs } }, ms) {
 }
 
 /**
- * For a test file: a server on a hand clock, and `open()`, which gives an account with a certificate
- * and a CNPJ of its own, so that no test uses up another's allowance.
+ * For a test file: a server on a hand clock, whose feed brings only what the test issues, and
+ * `open()`, which gives an account with a certificate and a CNPJ of its own, so that no test uses up
+ * another's allowance.
  */
 export function useAuthority(options) {
   const world = { open: fields => openAccount(world.server, fields) };
   beforeAll(async () => {
     world.clock = handClock();
-    world.server = await startTestServer({ clock: world.clock, ...options });
-    world.sandbox = world.server.services.sandbox;
+    world.sandbox = await startSandbox({ clock: world.clock });
+    world.server = await startTestServer({
+      clock: world.clock,
+      sandbox: world.sandbox,
+      ...options,
+    });
   });
-  afterAll(() => world.server.close());
+  afterAll(() => world.server.close().finally(world.sandbox.close));
   return world;
 }
 
-async function openAccount(server, { certificate = true, ...fields } = {}) {
+export async function openAccount(server, { certificate = true, ...fields } = {}) {
   const { db, sandbox } = server.services;
   const account = await signUpWithCompany(server.url, { cnpj: generateCnpj(), ...fields });
   const { api, company } = account;

@@ -8,8 +8,10 @@ const { asn1, pki } = forge;
 const CNPJ_OID = '2.16.76.1.3.3';
 const CNPJ_OID_BYTES = Buffer.from(asn1.oidToDer(CNPJ_OID).getBytes(), 'latin1');
 
-async function selfSigned({ commonName, validUntil, extensions }) {
-  const { privateKey } = await promisify(generateKeyPair)('rsa', { modulusLength: 2048 });
+export const makeKeyPair = () => promisify(generateKeyPair)('rsa', { modulusLength: 2048 });
+
+async function selfSigned({ commonName, validUntil, extensions, keyPair = makeKeyPair() }) {
+  const { privateKey } = await keyPair;
   const key = pki.privateKeyFromPem(privateKey.export({ type: 'pkcs1', format: 'pem' }));
   const subject = [
     { name: 'countryName', value: 'BR' },
@@ -62,8 +64,10 @@ export async function makeTestCertificate({
   validUntil = Date.now() + 365 * DAY,
   password = randomBytes(12).toString('base64url'),
   cipher = '3des',
+  keyPair,
 }) {
   const { key, certificate } = await selfSigned({
+    keyPair,
     commonName: `${name.toUpperCase().slice(0, 49).toWellFormed()}:${cnpj}`,
     validUntil: new Date(validUntil).getTime(),
     extensions: [

@@ -1,4 +1,8 @@
-/** Misbehaviour that a test has asked for, each for so many calls to a service (or to any). */
+/**
+ * Misbehaviour that a test has asked for, each for so many `times` at a `service` (or at any). Its
+ * `kind` is down, lose-reply, hold-xml, slow (`ms`), http (`status`), reply (`cStat`), untidy (`how`)
+ * or damaged (`damage`).
+ */
 export function createFaults() {
   const pending = new Set();
   return {

@@ -9,13 +9,22 @@ import { commonRejection, openEnvelope, soapFault, soapReply } from './soap.js';
 const MAX_BODY_BYTES = 500 * 1024;
 const CALLS_KEPT = 2000;
 
+const reworded = (text, words) => text.replace('</xMotivo>', ` ${words}</xMotivo>`);
+
+/** How real authorizers have broken their replies. Each still declares UTF-8. */
+const UNTIDY = {
+  latin1: text => Buffer.from(reworded(text, '- operação concluída, não há restrição'), 'latin1'),
+  'null-entity': text => reworded(text, '&null;'),
+  ampersand: text => reworded(text, 'A & B'),
+};
+
 function playsUnreachable(memory, body) {
   const key = /<ch(?:NFe|CTe)>(\w{44})</.exec(body)?.[1];
   return key && scenarioOf(key) === 'unreachable' && !loadedDocument(memory, key);
 }
 
 /** The request listener: transport checks first, then one service inside one transaction. */
-export function createHandler({ memory, clock, faults, calls }) {
+export function createHandler({ memory, clock, faults, calls, inventsTrade }) {
   function process(call, { certificate, bytes, contentType, fault }) {
     const { payload, fault: refused } = openEnvelope(call.service, contentType, call.body);
     if (refused) return refused;
@@ -31,6 +40,8 @@ export function createHandler({ memory, clock, faults, calls }) {
       holder: call.cnpj,
       size: bytes.length,
       holdsXml: fault?.kind === 'hold-xml',
+      damage: fault?.damage,
+      inventsTrade,
     };
     const rejection =
       fault?.kind === 'reply'
@@ -40,7 +51,8 @@ export function createHandler({ memory, clock, faults, calls }) {
       rejection ? service.refuse(request, rejection) : service.answer(request),
     );
     call.cStat = cStat;
-    return { status: 200, text: soapReply(call.service, content) };
+    const text = soapReply(call.service, content);
+    return { status: 200, text: fault?.kind === 'untidy' ? UNTIDY[fault.how](text) : text };
   }
 
   /** Gives the reply, or null where the connection is to drop. */
@@ -58,6 +70,7 @@ export function createHandler({ memory, clock, faults, calls }) {
     if (calls.push(call) > CALLS_KEPT) calls.shift();
     const fault = faults.take(service);
     if (fault?.kind === 'down') return null;
+    if (fault?.kind === 'http') return { status: fault.status, text: '' };
     if (fault?.kind === 'slow') await delay(fault.ms, undefined, { ref: false });
     const contentType = incoming.headers['content-type'];
     const reply = process(call, { certificate, bytes, contentType, fault });

@@ -6,10 +6,10 @@ export function abuseGuard({ memory, now }, cnpj, scope) {
   return {
     block,
     isBlocked: () => memory.get(cnpj, `blocked/${scope}`) > now,
-    /** Counts one use, and blocks when the last hour now holds more than `allowed`. */
-    overuses(what, allowed) {
+    /** Counts one use, and blocks when the last `span` now holds more than `allowed`. */
+    overuses(what, allowed, span = HOUR) {
       const name = `uses/${scope}/${what}`;
-      const uses = [...(memory.get(cnpj, name) ?? []).filter(time => time > now - HOUR), now];
+      const uses = [...(memory.get(cnpj, name) ?? []).filter(time => time > now - span), now];
       memory.set(cnpj, name, uses);
       if (uses.length > allowed) block();
       return uses.length > allowed;

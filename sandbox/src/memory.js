@@ -12,11 +12,12 @@ export function openMemory(dataDir) {
   db.pragma('synchronous = OFF');
   db.exec(`CREATE TABLE IF NOT EXISTS facts (
     id INTEGER PRIMARY KEY AUTOINCREMENT, owner TEXT NOT NULL, name TEXT NOT NULL,
-    value TEXT NOT NULL, UNIQUE (owner, name))`);
+    value TEXT NOT NULL, UNIQUE (owner, name));
+    CREATE INDEX IF NOT EXISTS factsInOrder ON facts (owner)`);
   const select = db.prepare('SELECT value FROM facts WHERE owner = ? AND name = ?').pluck();
   const upsert = db.prepare(`INSERT INTO facts (owner, name, value) VALUES (?, ?, ?)
     ON CONFLICT (owner, name) DO UPDATE SET value = excluded.value`);
-  const selectLater = db.prepare(`SELECT id, value FROM facts
+  const selectLater = db.prepare(`SELECT id, value FROM facts INDEXED BY factsInOrder
     WHERE owner IN (SELECT value FROM json_each(?)) AND name GLOB ? AND id > ? ORDER BY id`);
   const selectOwners = db.prepare('SELECT owner FROM facts WHERE name = ?').pluck();
   const remove = db.prepare('DELETE FROM facts WHERE owner = ?');

@@ -61,22 +61,21 @@ export function authorizationXml({ family, key, authorizedAt, nProt, digest, cSt
   });
 }
 
-/** The issuer's cancellation and its result, as consultations and feeds carry it. */
-export function cancellationXml({ family, key, issuer, nProt, cancelledAt }) {
+/** An event of the issuer's and its result, as consultations and feeds carry it. */
+function issuerEventXml({ family, key, issuer }, { tpEvento, at, detail }) {
   const isNfe = family === 'nfe';
   const versao = isNfe ? '1.00' : '4.00';
   const cOrgao = key.slice(0, 2);
-  const Id = `ID110111${key}${isNfe ? '01' : '001'}`;
+  const Id = `ID${tpEvento}${key}${isNfe ? '01' : '001'}`;
   const subject = { [`ch${SUFFIX[family]}`]: key };
-  const detail = { descEvento: 'Cancelamento', nProt, xJust: 'Cancelamento ficticio do sandbox' };
   const infEvento = {
     $: { Id },
     cOrgao,
     tpAmb: ENVIRONMENT.tpAmb,
     ...issuer.id,
     ...subject,
-    dhEvento: stamp(cancelledAt),
-    tpEvento: 110111,
+    dhEvento: stamp(at),
+    tpEvento,
     nSeqEvento: 1,
     verEvento: isNfe ? versao : null,
     detEvento: isNfe
@@ -88,11 +87,11 @@ export function cancellationXml({ family, key, issuer, nProt, cancelledAt }) {
     cOrgao,
     ...outcome(family, 135),
     ...subject,
-    tpEvento: 110111,
-    xEvento: 'Cancelamento',
+    tpEvento,
+    xEvento: detail.descEvento,
     nSeqEvento: 1,
-    dhRegEvento: stamp(cancelledAt),
-    nProt: protocolNumber(cOrgao, cancelledAt, Id),
+    dhRegEvento: stamp(at),
+    nProt: protocolNumber(cOrgao, at, Id),
   };
   return toXml({
     [`procEvento${SUFFIX[family]}`]: {
@@ -102,3 +101,27 @@ export function cancellationXml({ family, key, issuer, nProt, cancelledAt }) {
     },
   });
 }
+
+export const cancellationXml = document =>
+  issuerEventXml(document, {
+    tpEvento: 110111,
+    at: document.cancelledAt,
+    detail: {
+      descEvento: 'Cancelamento',
+      nProt: document.nProt,
+      xJust: 'Cancelamento ficticio do sandbox',
+    },
+  });
+
+/** Only an NF-e is ever corrected here. */
+export const correctionXml = document =>
+  issuerEventXml(document, {
+    tpEvento: 110110,
+    at: document.correctedAt,
+    detail: {
+      descEvento: 'Carta de Correcao',
+      xCorrecao: 'Correção fictícia do sandbox: a entrega é na doca 2, e não na doca 1.',
+      xCondUso:
+        'A Carta de Correcao e disciplinada pelo paragrafo 1o-A do art. 7o do Convenio S/N, de 15 de dezembro de 1970',
+    },
+  });

@@ -1,6 +1,6 @@
 import { checkKey, cnpjRoot } from '#core';
-import { inventContent, inventDocument } from './invented/index.js';
-import { authorizationXml, cancellationXml } from './protocols.js';
+import { inventContent, inventDocument, recentIssueTime } from './invented/index.js';
+import { authorizationXml, cancellationXml, correctionXml } from './protocols.js';
 import { stamp } from './time.js';
 import { NAMESPACES, toXml } from './xml.js';
 
@@ -19,18 +19,35 @@ export function keyRejection(key, family, models = MODELS[family]) {
 
 export const loadedDocument = (memory, key) => memory.get(ISSUERS, `document/${key}`);
 
+const inventedFacts = (memory, key, asker) => memory.get(cnpjRoot(asker), `invented/${key}`);
+
+/** Fixes facts of an invented document for one asker: its times, or the keys that it cites. */
+export const settleFacts = (memory, key, asker, facts) =>
+  memory.set(cnpjRoot(asker), `invented/${key}`, {
+    ...inventedFacts(memory, key, asker),
+    ...facts,
+  });
+
+function inventFor({ memory, now }, key, asker) {
+  if (!asker) return inventDocument(key, asker);
+  const issuedAt = !inventedFacts(memory, key, asker) && recentIssueTime(key, now);
+  if (issuedAt) settleFacts(memory, key, asker, { issuedAt });
+  return inventDocument(key, asker, inventedFacts(memory, key, asker));
+}
+
 /** What the authority knows of a key: what was loaded, else what it invents for this asker. */
-export function findDocument(memory, key, asker) {
-  const document = loadedDocument(memory, key) ?? inventDocument(key, asker);
+export function findDocument(context, key, asker) {
+  const { memory } = context;
+  const document = loadedDocument(memory, key) ?? inventFor(context, key, asker);
   if (!document) return null;
   const cancelledAt = memory.get(ISSUERS, `cancelled/${key}`) ?? document.cancelledAt;
   return { ...document, cancelledAt, denied: [110, 301, 302, 303].includes(document.cStat) };
 }
 
 /** Puts an item in the way of an addressee's feed, once. A root addresses all of its branches. */
-export function deliver({ memory, now }, addressee, { family, key }, kind) {
+export function deliver({ memory, now }, addressee, { family, key }, kind, more) {
   const name = `delivery/${family}/${kind}/${key}`;
-  if (!memory.get(addressee, name)) memory.set(addressee, name, { key, kind, at: now });
+  if (!memory.get(addressee, name)) memory.set(addressee, name, { key, kind, at: now, ...more });
 }
 
 /** An invented CT-e has no parties of its own, so it goes to whoever asked about it. */
@@ -56,7 +73,7 @@ export function authorize(context, document) {
 
 export function cancelDocument(context, key) {
   const { memory, now } = context;
-  const document = findDocument(memory, key, null);
+  const document = findDocument(context, key, null);
   if (!document) throw new Error('The sandbox cannot cancel a document that it does not know');
   memory.set(ISSUERS, `cancelled/${key}`, now);
   if (!isDistributed(key)) return;
@@ -95,13 +112,13 @@ const summaryXml = document =>
     },
   });
 
-/** One item of a distribution lot: `kind` is "summary", "full" or "cancellation". */
+/** One item of a distribution lot: `kind` is summary, full, cancellation or correction. */
 export function distributedItem(document, kind) {
   const isNfe = document.family === 'nfe';
   if (kind === 'summary') return { schema: 'resNFe_v1.01.xsd', xml: summaryXml(document) };
-  if (kind === 'cancellation') {
+  if (kind !== 'full') {
     const schema = isNfe ? 'procEventoNFe_v1.00.xsd' : 'procEventoCTe_v4.00.xsd';
-    return { schema, xml: cancellationXml(document) };
+    return { schema, xml: (kind === 'correction' ? correctionXml : cancellationXml)(document) };
   }
   const name = { 55: 'procNFe', 57: 'procCTe', 67: 'procCTeOS' }[document.key.slice(20, 22)];
   return { schema: `${name}_v4.00.xsd`, xml: fullXml(document) };

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import pino from 'pino';
+import { startSandbox } from '../../sandbox/src/index.js';
 import { createMailer } from './accounts/mail/mailer.js';
 import { createApp } from './api/app.js';
 import { startEraser } from './api/erasure/eraser.js';
@@ -33,6 +34,13 @@ function takeDataFolder({ DATA_DIR, DATABASE_URL }) {
   }
   clearScratch(DATA_DIR);
   return unlock;
+}
+
+async function ownSandbox({ settings, clock }, closers) {
+  if (settings.AUTHORITY !== 'sandbox') return undefined;
+  const sandbox = await startSandbox({ dataDir: settings.DATA_DIR, clock, inventsTrade: true });
+  closers.push(sandbox.close);
+  return sandbox;
 }
 
 /**
@@ -72,7 +80,8 @@ export async function startServer(settings, options = {}) {
     services.databaseWatch = watchDatabase(db);
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.settled);
-    await startAuthority(services, closers, options);
+    services.sandbox = options.sandbox ?? (await ownSandbox(services, closers));
+    startAuthority(services, closers, options);
     closers.push(keepPruningReplies(services), keepIndexing(services));
     services.rereading = startRereading(services, consultIfDoubted);
     closers.push(services.rereading.stop);
@@ -82,6 +91,8 @@ export async function startServer(settings, options = {}) {
     const listener = await listen(wrap(createApp(services)), settings);
     // Held requests end first, or the listener would wait for them.
     closers.push(listener.close, notices.close);
+    // Not before: a job's mail links to this address.
+    services.jobs.wake();
     return { url: listener.url, services, close };
   } catch (error) {
     await close();

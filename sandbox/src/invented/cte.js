@@ -1,7 +1,8 @@
 import { composeKey, keyFields } from '#core';
 import { blankSignature, drawn } from '../protocols.js';
 import { stamp } from '../time.js';
-import { address, ASKER_NAME, decimal, NOTICE, town } from './parties.js';
+import { cargoOfNote } from './nfe.js';
+import { address, ASKER_NAME, decimal, inventIssuer, NOTICE, town } from './parties.js';
 
 const ICMS_RATE = 12;
 const SENDER_CNPJ = '11222333000181';
@@ -29,19 +30,19 @@ function chargesOf(key) {
   };
 }
 
-function cargoOf(key) {
-  const { uf, issueMonth, number } = keyFields(key);
+function cargoOf(citedKeys) {
+  const notes = citedKeys.map(cargoOfNote);
+  const sum = field => notes.reduce((total, note) => total + note[field], 0);
   return {
     infCarga: {
-      vCarga: decimal(500_000 + drawn(`${key}cargo`, 4_000_000)),
+      vCarga: decimal(sum('cents')),
       proPred: 'Material de escritório fictício',
-      infQ: {
-        cUnid: '01',
-        tpMed: 'PESO BRUTO',
-        qCarga: (80 + drawn(`${key}weight`, 2400)).toFixed(4),
-      },
+      infQ: [
+        { cUnid: '01', tpMed: 'PESO BRUTO', qCarga: (sum('grossGrams') / 1000).toFixed(4) },
+        { cUnid: '03', tpMed: 'VOLUMES', qCarga: sum('volumes').toFixed(4) },
+      ],
     },
-    infDoc: { infNFe: { chave: composeKey({ uf, issueMonth, issuerCnpj: SENDER_CNPJ, number }) } },
+    infDoc: { infNFe: citedKeys.map(chave => ({ chave })) },
     infModal: { $: { versaoModal: '4.00' }, rodo: { RNTRC: '99999999' } },
   };
 }
@@ -52,13 +53,15 @@ const PASSENGERS = {
 };
 
 /** A CT-e, or a CT-e OS, whose tomador is the asker. */
-export function inventCte({ key, issuer, issuedAt, recipient }) {
-  const { uf, model, series, number, emissionType } = keyFields(key);
+export function inventCte({ key, issuer, issuedAt, recipient, citedKeys }) {
+  const { uf, issueMonth, model, series, number, emissionType } = keyFields(key);
+  const carried = citedKeys ?? [composeKey({ uf, issueMonth, issuerCnpj: SENDER_CNPJ, number })];
+  const shipper = inventIssuer(carried[0]);
   const isCargo = model === '57';
   const place = seed => ({ ...address(uf, seed), CEP: '99999999', UF: uf });
   const asker = { CNPJ: recipient, xNome: ASKER_NAME };
   const route = { ...townFields(uf, 'Ini'), ...townFields(uf, 'Fim') };
-  const sender = { CNPJ: SENDER_CNPJ, xNome: 'Remetente Fictício (sandbox)' };
+  const sender = { ...shipper.id, xNome: shipper.name };
   const infCte = {
     $: { versao: '4.00', Id: `CTe${key}` },
     ide: {
@@ -93,12 +96,12 @@ export function inventCte({ key, issuer, issuedAt, recipient }) {
     },
     ...(isCargo
       ? {
-          rem: { ...sender, enderReme: place(SENDER_CNPJ) },
+          rem: { ...sender, enderReme: place(shipper.name) },
           dest: { ...asker, enderDest: place(recipient) },
         }
       : { toma: { ...asker, enderToma: place(recipient) } }),
     ...chargesOf(key),
-    infCTeNorm: isCargo ? cargoOf(key) : PASSENGERS,
+    infCTeNorm: isCargo ? cargoOf(carried) : PASSENGERS,
   };
   const signed = {
     infCte,

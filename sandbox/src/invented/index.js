@@ -1,6 +1,6 @@
 import { keyFields } from '#core';
 import { drawn, protocolNumber } from '../protocols.js';
-import { MINUTE } from '../time.js';
+import { HOUR, MINUTE, stamp } from '../time.js';
 import { toXml } from '../xml.js';
 import { inventCte } from './cte.js';
 import { inventNfe, nfeTotal } from './nfe.js';
@@ -11,18 +11,22 @@ const ENDINGS = { 404: 'unknown', 410: 'cancelled', 403: 'denied', 503: 'unreach
 /** What the last three digits of the document's number ask the sandbox to play, if anything. */
 export const scenarioOf = key => ENDINGS[keyFields(key).number % 1000];
 
-/** The first day of the key's month, so that this month's documents never lie in the future. */
+/** Early on the first day of the key's month. */
 function issueTime(key) {
   const [year, month] = keyFields(key).issueMonth.split('-').map(Number);
   return Date.UTC(year, Math.min(Math.max(month, 1), 12) - 1, 1, 3, drawn(key, 480));
 }
 
-/** The facts of a document that nobody loaded, as `asker` sees them. */
-export function inventDocument(key, asker) {
+/** A key of this month was issued just before it is first asked about, so every deadline is open. */
+export const recentIssueTime = (key, now) =>
+  keyFields(key).issueMonth === stamp(now).slice(0, 7) && Math.max(issueTime(key), now - 2 * HOUR);
+
+/** The facts of a document that nobody loaded, as `asker` sees them, with any that are `settled`. */
+export function inventDocument(key, asker, settled) {
   const scenario = scenarioOf(key);
   if (scenario === 'unknown') return null;
   const family = ['55', '65'].includes(keyFields(key).model) ? 'nfe' : 'cte';
-  const issuedAt = issueTime(key);
+  const issuedAt = settled?.issuedAt ?? issueTime(key);
   return {
     key,
     family,
@@ -39,6 +43,7 @@ export function inventDocument(key, asker) {
     nProt: protocolNumber(key.slice(0, 2), issuedAt, key),
     digest: null,
     cStat: scenario === 'denied' ? 110 : 100,
+    ...settled,
   };
 }
 

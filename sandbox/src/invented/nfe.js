@@ -5,41 +5,72 @@ import { address, ASKER_NAME, decimal, NOTICE, town } from './parties.js';
 
 const ICMS_RATE = 18;
 
+/** Name, NCM, unit, price in cents, grams, and whether it has a barcode. */
 const GOODS = [
-  ['Papel sulfite A4 75 g, resma', '48025610', 'PCT', 2790],
-  ['Caixa de papelão 40 x 30 x 25 cm', '48191000', 'UN', 485],
-  ['Fita adesiva transparente 48 mm', '39191010', 'RL', 690],
-  ['Café torrado e moído 500 g', '09012100', 'PCT', 2450],
-  ['Luva nitrílica, caixa com 100', '40151900', 'CX', 3990],
-  ['Filme stretch 500 mm', '39201099', 'RL', 5860],
-  ['Palete de madeira 1,00 x 1,20 m', '44152000', 'UN', 7400],
-  ['Etiqueta térmica 100 x 150 mm', '48219000', 'RL', 3215],
-  ['Detergente neutro 5 L', '34025000', 'GL', 2180],
+  ['Papel sulfite A4 75 g, resma', '48025610', 'PCT', 2790, 2340, true],
+  ['Caixa de papelão 40 x 30 x 25 cm', '48191000', 'UN', 485, 320, true],
+  ['Fita adesiva transparente 48 mm', '39191010', 'RL', 690, 110, true],
+  ['Café torrado e moído 500 g', '09012100', 'PCT', 2450, 500, true],
+  ['Luva nitrílica, caixa com 100', '40151900', 'CX', 3990, 450, true],
+  ['Filme stretch 500 mm', '39201099', 'RL', 5860, 3800, true],
+  ['Palete de madeira 1,00 x 1,20 m', '44152000', 'UN', 7400, 22_000, false],
+  ['Etiqueta térmica 100 x 150 mm', '48219000', 'RL', 3215, 760, true],
+  ['Detergente neutro 5 L', '34025000', 'GL', 2180, 5100, true],
 ];
+
+/** An EAN-13 under the prefix 200, which GS1 keeps for a shop's own use and gives to no product. */
+function gtinOf(code) {
+  const body = `200${String(101 + code).padStart(9, '0')}`;
+  const weighted = [...body].reduce((total, digit, at) => total + digit * (at % 2 ? 3 : 1), 0);
+  return `${body}${(10 - (weighted % 10)) % 10}`;
+}
 
 function itemsOf(key) {
   const first = drawn(`${key}first`, GOODS.length);
   return Array.from({ length: 3 + drawn(`${key}count`, 5) }, (_, index) => {
     const code = (first + index) % GOODS.length;
-    const [name, ncm, unit, price] = GOODS[code];
+    const [name, ncm, unit, price, grams, hasBarcode] = GOODS[code];
     const quantity = 2 + drawn(`${key}quantity${index}`, 40);
     const total = price * quantity;
     const tax = Math.round((total * ICMS_RATE) / 100);
-    return { code, name, ncm, unit, price, quantity, total, tax };
+    const gtin = hasBarcode ? gtinOf(code) : 'SEM GTIN';
+    return { code, gtin, name, ncm, unit, price, quantity, total, tax, grams: grams * quantity };
   });
 }
 
 const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
 
-export const nfeTotal = key => decimal(sum(itemsOf(key), 'total'));
+const BOX_GRAMS = 400;
+
+/** What the note's goods are worth and how they travel, which its CT-e must agree with. */
+export function cargoOfNote(key) {
+  const items = itemsOf(key);
+  const volumes = items.reduce((count, item) => count + Math.ceil(item.quantity / 12), 0);
+  const netGrams = sum(items, 'grams');
+  const grossGrams = netGrams + volumes * BOX_GRAMS;
+  return { cents: sum(items, 'total'), volumes, netGrams, grossGrams };
+}
+
+export const nfeTotal = key => decimal(cargoOfNote(key).cents);
+
+/** One to three, 30 days apart. The first takes the odd cents. */
+function instalmentsOf(key, cents, issuedAt) {
+  const count = 1 + drawn(`${key}instalments`, 3);
+  const each = Math.floor(cents / count);
+  return Array.from({ length: count }, (_, index) => ({
+    nDup: `00${index + 1}`,
+    dVenc: stamp(issuedAt + 30 * (index + 1) * DAY).slice(0, 10),
+    vDup: decimal(index ? each : cents - each * (count - 1)),
+  }));
+}
 
 const zeros = names => Object.fromEntries(names.split(' ').map(name => [name, '0.00']));
 
-const itemFields = ({ code, name, ncm, unit, price, quantity, total, tax }, index) => ({
+const itemFields = ({ code, gtin, name, ncm, unit, price, quantity, total, tax }, index, xPed) => ({
   $: { nItem: index + 1 },
   prod: {
     cProd: `SBX-${101 + code}`,
-    cEAN: 'SEM GTIN',
+    cEAN: gtin,
     xProd: `${name} (fictício)`,
     NCM: ncm,
     CFOP: 5102,
@@ -47,11 +78,13 @@ const itemFields = ({ code, name, ncm, unit, price, quantity, total, tax }, inde
     qCom: quantity.toFixed(4),
     vUnCom: decimal(price),
     vProd: decimal(total),
-    cEANTrib: 'SEM GTIN',
+    cEANTrib: gtin,
     uTrib: unit,
     qTrib: quantity.toFixed(4),
     vUnTrib: decimal(price),
     indTot: 1,
+    xPed,
+    nItemPed: index + 1,
   },
   imposto: {
     ICMS: {
@@ -72,7 +105,9 @@ const itemFields = ({ code, name, ncm, unit, price, quantity, total, tax }, inde
 export function inventNfe({ key, issuer, issuedAt, recipient }) {
   const { uf, series, number, emissionType } = keyFields(key);
   const items = itemsOf(key);
-  const total = nfeTotal(key);
+  const { cents, volumes, netGrams, grossGrams } = cargoOfNote(key);
+  const total = decimal(cents);
+  const order = `PC-${10_000 + drawn(`${key}order`, 90_000)}`;
   const place = seed => ({ ...address(uf, seed), UF: uf, CEP: '99999999' });
   const infNFe = {
     $: { versao: '4.00', Id: `NFe${key}` },
@@ -106,7 +141,7 @@ export function inventNfe({ key, issuer, issuedAt, recipient }) {
       CRT: 3,
     },
     dest: { CNPJ: recipient, xNome: ASKER_NAME, enderDest: place(recipient), indIEDest: 9 },
-    det: items.map(itemFields),
+    det: items.map((item, index) => itemFields(item, index, order)),
     total: {
       ICMSTot: {
         vBC: total,
@@ -120,14 +155,20 @@ export function inventNfe({ key, issuer, issuedAt, recipient }) {
     transp: {
       modFrete: 0,
       transporta: { xNome: 'Transportadora Fictícia (sandbox)', xMun: town(uf).name, UF: uf },
-      vol: { qVol: items.length, esp: 'Caixa', pesoB: sum(items, 'quantity').toFixed(3) },
+      vol: {
+        qVol: volumes,
+        esp: 'Caixa',
+        pesoL: (netGrams / 1000).toFixed(3),
+        pesoB: (grossGrams / 1000).toFixed(3),
+      },
     },
     cobr: {
       fat: { nFat: number, vOrig: total, vDesc: '0.00', vLiq: total },
-      dup: { nDup: '001', dVenc: stamp(issuedAt + 30 * DAY).slice(0, 10), vDup: total },
+      dup: instalmentsOf(key, cents, issuedAt),
     },
     pag: { detPag: { tPag: 15, vPag: total } },
     infAdic: { infCpl: NOTICE },
+    compra: { xPed: order },
   };
   return { NFe: { infNFe, Signature: blankSignature(`NFe${key}`) } };
 }

@@ -33,8 +33,9 @@ function formRejection({ authorizer }, event) {
   return authorizersOf(event.key).usual === authorizer ? undefined : 226;
 }
 
-function documentRejection({ memory, now }, event) {
-  const document = findDocument(memory, event.key, event.author);
+function documentRejection(request, event) {
+  const { memory, now } = request;
+  const document = findDocument(request, event.key, event.author);
   if (events.sameEvent(memory, event)) return 631;
   const next = events.eventsOf(memory, event.author, event.key).length + 1;
   if (event.sequence > Math.min(next, HIGHEST_SEQUENCE)) return 636;

@@ -4,6 +4,7 @@ import { abuseGuard } from '../limits.js';
 import { ENVIRONMENT, outcome } from '../reasons.js';
 import { distributedItem, findDocument, keyRejection } from '../registry.js';
 import { DAY, HOUR, stamp } from '../time.js';
+import { inventTrade } from '../trade.js';
 import { at, hasShape, NAMESPACES, valueAt } from '../xml.js';
 import { releasesXml } from './manifestation.js';
 
@@ -18,12 +19,18 @@ const SHAPES = {
   cte: 'tpAmb cUFAutor CNPJ (distNSU|consNSU)',
 };
 
+/** What a fault may do to the first item of a lot. */
+const DAMAGES = {
+  gzip: xml => gzipSync(xml).subarray(0, 40),
+  xml: xml => gzipSync(xml.slice(0, 120)),
+};
+
 const padded = nsu => String(nsu).padStart(15, '0');
 
-function reply({ family, now }, cStat, { last = 0, highest = 0, items = [] } = {}) {
-  const docZip = items.map(({ nsu, schema, xml }) => ({
+function reply({ family, now, damage }, cStat, { last = 0, highest = 0, items = [] } = {}) {
+  const docZip = items.map(({ nsu, schema, xml }, index) => ({
     $: { ...(nsu && { NSU: padded(nsu) }), schema },
-    _: gzipSync(xml).toString('base64'),
+    _: (damage && !index ? DAMAGES[damage](xml) : gzipSync(xml)).toString('base64'),
   }));
   const retDistDFeInt = {
     $: { xmlns: NAMESPACES[family], versao: family === 'nfe' ? '1.01' : '1.00' },
@@ -38,14 +45,14 @@ function reply({ family, now }, cStat, { last = 0, highest = 0, items = [] } = {
 }
 
 /** A CNPJ's feed, with a number given to everything that was delivered since it was last read. */
-function openFeed({ memory, family }, cnpj) {
+export function openFeed({ memory, family }, cnpj) {
   const feed = memory.get(cnpj, `feed/${family}`) ?? { highest: 0, last: 0, seen: 0, readAt: null };
   const deliveries = memory.later([cnpj, cnpjRoot(cnpj)], `delivery/${family}/`, feed.seen);
   for (const { id, ...delivery } of deliveries) {
     feed.seen = id;
     // NF-e items are numbered only for a CNPJ that read its feed lately, with no backfill.
     const isFollowed = feed.readAt !== null && delivery.at - feed.readAt <= FEED_LAPSES_AFTER;
-    if (family === 'cte' || isFollowed) {
+    if (family === 'cte' || isFollowed || delivery.isTrade) {
       memory.set(cnpj, `item/${family}/${++feed.highest}`, delivery);
     }
   }
@@ -54,14 +61,17 @@ function openFeed({ memory, family }, cnpj) {
 }
 
 /** The item under an NSU, in a list that is empty once it has expired. */
-function itemAt({ memory, family, now }, cnpj, nsu) {
+function itemAt(request, cnpj, nsu) {
+  const { memory, family, now } = request;
   const delivery = memory.get(cnpj, `item/${family}/${nsu}`);
   if (!delivery || now - delivery.at > SERVED_FOR) return [];
-  return [{ nsu, ...distributedItem(findDocument(memory, delivery.key, cnpj), delivery.kind) }];
+  const { key, kind, endsLot } = delivery;
+  return [{ nsu, endsLot, ...distributedItem(findDocument(request, key, cnpj), kind) }];
 }
 
 function nextLot(request, cnpj, guard, after) {
   const { memory, family, now } = request;
+  if (request.inventsTrade) inventTrade(request, cnpj);
   const feed = openFeed(request, cnpj);
   if (after > feed.highest) return reply(request, 589);
   if (feed.restsUntil > now || after !== feed.last) {
@@ -69,7 +79,7 @@ function nextLot(request, cnpj, guard, after) {
     return reply(request, 656, { last: feed.last });
   }
   const items = [];
-  while (feed.last < feed.highest && items.length < LOT_SIZE) {
+  while (feed.last < feed.highest && items.length < LOT_SIZE && !items.at(-1)?.endsLot) {
     items.push(...itemAt(request, cnpj, ++feed.last));
   }
   const restsUntil = feed.last === feed.highest ? now + HOUR : 0;
@@ -88,7 +98,7 @@ function byKey(request, cnpj, key) {
   const { memory, now, holdsXml } = request;
   const rejection = keyRejection(key, 'nfe', ['55']);
   if (rejection) return reply(request, rejection);
-  const document = findDocument(memory, key, cnpj);
+  const document = findDocument(request, key, cnpj);
   if (!document) return reply(request, 217);
   const isReader = document.readers.includes(cnpj);
   if (!isReader && document.recipient !== cnpj) {

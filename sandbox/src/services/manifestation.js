@@ -73,7 +73,7 @@ function judge(request, event) {
   const guard = abuseGuard(request, request.holder, 'manifestation');
   if (guard.isBlocked()) return { cStat: 656 };
   const malformed = formRejection(event) ?? events.signatureRejection(event, request.now);
-  const document = malformed ? null : findDocument(request.memory, event.key, event.author);
+  const document = malformed ? null : findDocument(request, event.key, event.author);
   const rejection =
     malformed ??
     historyRejection(request, event) ??
@@ -82,6 +82,11 @@ function judge(request, event) {
     const isAbuse = guard.overuses(`${event.id}/${rejection}`, events.REPEATED_REJECTIONS);
     return { cStat: isAbuse ? 656 : rejection };
   }
+  return accept(request, event, document);
+}
+
+/** Registers a manifestation that has passed every rule. */
+export function accept(request, event, document) {
   const nProt = events.register(request, event);
   if (!document) return { cStat: 136, nProt };
   noteInterest(request, event.author, document);
@@ -132,7 +137,7 @@ function answerEach(request, decide) {
   return results ? reply(request, 128, results) : reply(request, 225);
 }
 
-const WHOLE_LOT = [108, 109, 225, 281, 282, 402, 404, 588, 656, 999];
+const WHOLE_LOT = [108, 109, 225, 280, 281, 282, 284, 286, 402, 404, 588, 656, 999];
 
 export const manifestation = {
   answer: request => answerEach(request, event => judge(request, event)),

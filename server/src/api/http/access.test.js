@@ -40,6 +40,7 @@ const RULES = {
   ],
   member: [
     'GET /companies/:companyId/plan',
+    'GET /companies/:companyId/feed',
     'GET /companies/:companyId/readings',
     'GET /companies/:companyId/documents',
     'GET /companies/:companyId/totals',
@@ -88,6 +89,8 @@ const RULES = {
     'POST /companies/:companyId/certificate',
     'POST /companies/:companyId/test-certificate',
     'PATCH /companies/:companyId/receiving',
+    'POST /companies/:companyId/connection-test',
+    'GET /companies/:companyId/feed/items/:itemId',
   ],
 };
 

@@ -12,6 +12,7 @@ export const consultationRoutes = [
     path: '/documents/:documentId/consult',
     access: 'member',
     summary: 'Ask the authority for the status; 202 while the answer is on its way',
+    body: z.object({ bulk: z.boolean().optional() }),
     async handle(call) {
       await requestConsult(call, call.company, call.document);
     },

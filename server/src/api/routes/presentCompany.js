@@ -1,5 +1,16 @@
 import { certificateOf } from '../../authority/certificates/store.js';
+import { feedSummary } from '../../authority/feed/report.js';
 import { membersOf } from '../../accounts/members/memberships.js';
+
+/** What an admin may have the server do unasked. */
+export const SWITCHES = [
+  'consultAfterCapture',
+  'receiveAutomatically',
+  'awareAutomatically',
+  'mailCancellations',
+  'mailFeedDown',
+  'mailCertificateExpiry',
+];
 
 /** A company as its member sees it. Only an admin learns of deletion requests. */
 export async function presentCompany(db, { changeSeq, erasedAt, ...company }) {
@@ -8,8 +19,8 @@ export async function presentCompany(db, { changeSeq, erasedAt, ...company }) {
   return {
     ...company,
     certificate: subjectCnpj ? { subjectCnpj, validUntil } : null,
-    consultAfterCapture: Boolean(company.consultAfterCapture),
-    receiveAutomatically: Boolean(company.receiveAutomatically),
+    ...Object.fromEntries(SWITCHES.map(name => [name, Boolean(company[name])])),
+    feed: await feedSummary(db, company),
     deletionRequests: members.filter(member => member.deletionRequestedAt).length,
   };
 }

@@ -63,6 +63,9 @@ export async function installCertificate({ db, clock, vault }, company, { pfx, o
         identityCipher: vault.seal(Buffer.from(JSON.stringify(opened.identity))),
         ...facts,
         uploadedAt: isoTime(clock),
+        // The company has proved itself once, and stays proved until a certificate of its is refused.
+        acceptedAt: old?.acceptedAt,
+        warnedDays: old?.validUntil === facts.validUntil ? old.warnedDays : null,
         isTest: Number(Boolean(isTest)),
       })
       .execute();

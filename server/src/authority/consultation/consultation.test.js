@@ -1,6 +1,7 @@
-import { composeKey, consultOutcome } from '#core';
+import { composeKey, consultOutcome, eventsReleasingXml, offeredEvents } from '#core';
 import { giveCertificate, passTime, useAuthority } from '../../../../testing/authority.js';
 import { sampleXml } from '../../../../testing/sampleXml.js';
+import { examine } from '../../formats/model/signature.js';
 import { HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
 
 const world = useAuthority();
@@ -119,6 +120,124 @@ test.each([
     expect(document.authorityMessage).toContain(`(${cStat})`);
   },
 );
+
+test.each([
+  ['286', { kind: 'reply', cStat: 286 }],
+  ['one HTTP 403', { kind: 'http', status: 403 }],
+])('%s is tried again, and does not condemn the certificate', async (_, fault) => {
+  const account = await world.open();
+  const document = await account.capture(nextKey());
+  world.sandbox.fault({ service: CONSULT, ...fault });
+  expect(await account.consult(document)).toMatchObject({ consulting: true, authorityCode: null });
+  await passTime(world.server, 2 * SECOND);
+  expect((await account.read(document)).status).toBe('authorized');
+});
+
+test('three 403s in a row do, until a new certificate clears the error', async () => {
+  const account = await world.open();
+  const document = await account.consult(await account.capture(nextKey()));
+  world.sandbox.fault({ service: CONSULT, kind: 'http', status: 403, times: 3 });
+  await account.consult(document);
+  await passTime(world.server, 5 * SECOND);
+  expect(await account.read(document)).toMatchObject({
+    status: 'error',
+    authorityCode: 'certificate_refused',
+  });
+  await giveCertificate(account);
+  expect(await account.read(document)).toMatchObject({ status: 'authorized', authorityCode: null });
+});
+
+test('an NF-e that its state does not know is put to SVRS, whose own refusal is ignored', async () => {
+  const account = await world.open();
+  const key = world.sandbox.load(sampleXml(nextKey()), { authorizer: 'SVRS' });
+  expect((await account.consult(await account.capture(key))).status).toBe('authorized');
+  const unknown = await account.consult(await account.capture(composeKey({ number: 1404 })));
+  expect(unknown).toMatchObject({
+    status: 'not_found',
+    authorityMessage: expect.stringContaining('(217)'),
+  });
+  expect(account.calls(CONSULT).map(call => `${call.authorizer} ${call.cStat}`)).toEqual([
+    'SP 217',
+    'SVRS 100',
+    'SP 217',
+    'SVRS 226',
+  ]);
+});
+
+test.each([
+  ['latin1', 'operação concluída'],
+  ['null-entity', 'Autorizado'],
+  ['ampersand', 'A & B'],
+])('a reply with %s is read', async (how, words) => {
+  const account = await world.open();
+  world.sandbox.fault({ service: CONSULT, kind: 'untidy', how });
+  expect(await account.consult(await account.capture(nextKey({ model: '65' })))).toMatchObject({
+    status: 'authorized',
+    authorityMessage: expect.stringContaining(words),
+  });
+});
+
+test('the reason why no XML is served is kept, and it is not asked for again', async () => {
+  const account = await world.open();
+  const { cnpj } = account.company;
+  const now = world.clock.now();
+  const old = sampleXml(nextKey(), { recipientCnpj: cnpj });
+  const keys = {
+    too_old: world.sandbox.load(old, { authorizedAt: now - 91 * 24 * HOUR }),
+    own_issue: world.sandbox.load(sampleXml(nextKey({ issuerCnpj: cnpj })), { authorizedAt: now }),
+  };
+  for (const [notServed, key] of Object.entries(keys)) {
+    const document = await account.consult(await account.consult(await account.capture(key)));
+    expect(document).toMatchObject({ status: 'authorized', notServed, waitingUntil: null });
+    expect(eventsReleasingXml(document, now)).toEqual([]);
+  }
+  expect(account.calls(FETCH).map(call => call.cStat)).toEqual([632, 641]);
+});
+
+test('"not a party" outranks an imported XML that names the company', async () => {
+  const account = await world.open();
+  const key = world.sandbox.load(sampleXml(nextKey()), { authorizedAt: world.clock.now() });
+  const forged = sampleXml(key, { recipientCnpj: account.company.cnpj });
+  const { body } = await account.api.upload(`/companies/${account.company.id}/files`, forged);
+  const document = await account.consult(body.results[0]);
+  expect(document.flags).toContain('other_recipient');
+  expect(offeredEvents(document, world.clock.now())).toEqual([]);
+});
+
+test('a matching digest does not end the wait for the signed original', async () => {
+  const account = await world.open();
+  const xml = sampleXml(nextKey(), { recipientCnpj: account.company.cnpj });
+  const [digest] = examine(Buffer.from(xml)).digests;
+  const registered = xml.replace(/<digVal>[^<]*/, `<digVal>${digest}`);
+  world.sandbox.load(registered, { authorizedAt: world.clock.now() });
+  const { body } = await account.api.upload(`/companies/${account.company.id}/files`, xml);
+  expect((await account.consult(body.results[0])).xmlCheck).toBe('verified');
+  const { id } = await account.declare(body.results[0], '210210');
+  expect(String((await account.api.get(`/documents/${id}/xml`)).body)).toBe(registered);
+});
+
+test('tapping Consult does not use up the retries for a late XML', async () => {
+  const account = await world.open();
+  const document = await account.consult(await account.capture(nextKey()));
+  world.sandbox.fault({ service: FETCH, kind: 'hold-xml', times: 9 });
+  await account.declare(document, '210210');
+  for (let taps = 0; taps < 8; taps++) await account.consult(document);
+  await passTime(world.server, MINUTE);
+  expect((await account.read(document)).pdfKind).toBe('full');
+});
+
+test('a cancellation that a fetch reveals is consulted, for its time and its file', async () => {
+  const account = await world.open();
+  const document = await account.consult(await account.capture(nextKey()));
+  world.sandbox.fault({ service: FETCH, kind: 'hold-xml' });
+  await account.declare(document, '210210');
+  world.sandbox.cancel(document.accessKey);
+  const cancelledAt = new Date(world.clock.now() - (world.clock.now() % SECOND)).toISOString();
+  await passTime(world.server, MINUTE);
+  const { events, ...now } = await account.read(document);
+  expect(now).toMatchObject({ status: 'cancelled', cancelledAt });
+  expect(events.map(event => event.code)).toContain('110111');
+});
 
 test('a CF-e stays pending, and Consult says why', async () => {
   const account = await world.open();

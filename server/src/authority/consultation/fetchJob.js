@@ -1,37 +1,53 @@
 import { isVoid } from '#core';
 import { changeDocument, findDocument } from '../../documents/records/records.js';
-import { HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
+import { awaitCertificate } from '../jobs/exchange.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
 import { jobsAhead } from '../jobs/queue.js';
-import { distributionScope, isXmlReleased, lacksContent } from './requests.js';
+import { distributionScope } from '../jobs/scopes.js';
+import { openItem } from '../sefaz/items.js';
+import { storeUnreadable } from './inbox.js';
+import { consultNext, lacksContent } from './requests.js';
 import { receiveItem, recordVerdict } from './verdicts.js';
 
-// NT 2014.002. A few of the 20 are left for the documents that users open while a backlog drains.
-const PER_HOUR = 20;
-const KEPT_FOR_USERS = 4;
+/** Of the 20 single queries an hour (NT 2014.002), each kind of work leaves some to the one before. */
+export const SINGLE_QUERIES = { tap: 20, bulk: 16, gap: 12 };
 
-// The XML follows a manifestation "after a while", and each look for it is one of the 20.
-const RETRY_DELAYS = [30 * SECOND, 5 * MINUTE, HOUR, 6 * HOUR, 24 * HOUR];
+// The XML follows a manifestation "after a while", and each look for it is one of the 20. The last
+// comes about when the authority stops serving it.
+const RETRY_DELAYS = [
+  30 * SECOND,
+  5 * MINUTE,
+  HOUR,
+  6 * HOUR,
+  DAY,
+  DAY,
+  ...Array(12).fill(7 * DAY),
+];
 
-const allowanceOf = job => (job.priority ? PER_HOUR : PER_HOUR - KEPT_FOR_USERS);
+const allowanceOf = job => SINGLE_QUERIES[job.priority ? 'tap' : 'bulk'];
 
-export const singleQueryPacing = (step, family) => ({
+export const singleQueryPacing = (step, family, allowed) => ({
   silence: distributionScope(step, step.company, family),
-  limit: {
-    bucket: distributionScope(step, step.company, family, 'single'),
-    perHour: allowanceOf(step.job),
-  },
+  limits: [{ bucket: distributionScope(step, step.company, family, 'single'), allowed }],
 });
 
-export function tryLater({ clock, job }) {
+function tryLater({ clock, job }) {
   const delay = RETRY_DELAYS[job.tries - 1];
   return delay && { at: clock.now() + delay };
 }
+
+/** What a refusal tells about the document. */
+const FACTS = {
+  not_a_party: { notAParty: true },
+  too_old: { notServed: 'too_old' },
+  own_issue: { notServed: 'own_issue' },
+};
 
 /** Fetches an NF-e's summary by its key, or its whole XML once that has been released. */
 export const fetchJob = {
   isNeeded: ({ db, document }) => lacksContent(db, document),
 
-  pacing: step => singleQueryPacing(step, 'nfe'),
+  pacing: step => singleQueryPacing(step, 'nfe', allowanceOf(step.job)),
 
   /** A long line is spread over the hours that it will take, so that "waiting until" is true. */
   async turn({ db, job }, opening) {
@@ -44,18 +60,22 @@ export const fetchJob = {
 
   async record(step, { meaning, message, items }) {
     const { db, company, document } = step;
-    if (meaning === 'not_a_party') await changeDocument(db, document, { notAParty: true });
-    if (isVoid(meaning)) await recordVerdict(step, document, meaning, { message });
-    for (const item of items) await receiveItem(step, item);
-
-    // "Empty" means that the state has not yet passed the NF-e on to the national service.
-    if (meaning === 'empty') return tryLater(step);
+    if (FACTS[meaning]) await changeDocument(db, document, FACTS[meaning]);
+    if (isVoid(meaning)) {
+      await recordVerdict(step, document, meaning, { message });
+      // Only a consultation carries the cancellation's own file.
+      await consultNext(step, document);
+    }
+    for (const item of items) {
+      const isFiled = await receiveItem(step, openItem('nfe', item.bytes));
+      if (!isFiled) await storeUnreadable(step, 'nfe', item);
+    }
+    // The state may not have passed the NF-e on to the national service yet, or that the XML to us.
     const now = await findDocument(db, company.id, document.accessKey);
-    const isXmlLate = meaning === 'found' && isXmlReleased(now) && (await lacksContent(db, now));
-    return isXmlLate ? tryLater(step) : undefined;
+    return (await lacksContent(db, now)) ? tryLater(step) : undefined;
   },
 
-  // The status stands: only the content is missing, and the next Consult asks for it again.
+  // The status stands: only the content is missing.
   unanswered: tryLater,
-  giveUp: () => undefined,
+  uncertified: awaitCertificate,
 };

@@ -1,34 +1,39 @@
-import { checkConsult, cnpjRoot, EVENT_KINDS, isVoid, Refusal } from '#core';
+import { checkConsult, EVENT_KINDS, isVoid, Refusal } from '#core';
+import { lockCompany } from '../../accounts/members/memberships.js';
+import { holdsOriginal } from '../../documents/files/choose.js';
 import { passed, requireCertificate } from '../certificates/store.js';
 import { priorityOf, requestJob, showProgress } from '../jobs/answers.js';
-import { opaqueName } from '../jobs/pacing.js';
 import { enqueue } from '../jobs/queue.js';
-import { lockCompany } from '../../accounts/members/memberships.js';
+import { consultScope, distributionScope } from '../jobs/scopes.js';
 import { authorizersToAsk } from '../sefaz/addresses.js';
 import { familyOf } from '../sefaz/services.js';
+import { unlinkedEventsOf } from './declarations.js';
 
-/** Consultations are counted by certificate, which a head office shares with its branches. */
-export const consultScope = (services, company, { model }, ...more) =>
-  opaqueName(services, cnpjRoot(company.cnpj), 'consult', familyOf(model), ...more);
+const jobAbout = ({ id, companyId }) => ({ companyId, documentId: id, subject: id });
 
-export const distributionScope = (services, company, family, ...more) =>
-  opaqueName(services, company.cnpj, 'distribution', family, ...more);
+const consultationOf = (services, company, document) => ({
+  ...jobAbout(document),
+  kind: 'consult',
+  lane: consultScope(
+    services,
+    company,
+    familyOf(document.model),
+    authorizersToAsk(document.accessKey)[0],
+  ),
+});
 
 /** Queues a consultation in the caller's transaction and gives the document's row. */
 export async function requestConsult(call, company, document, priority = priorityOf(call)) {
   passed(checkConsult(document));
   await lockCompany(call.db, company.id);
   await requireCertificate(call, company);
-  await requestJob(call, {
-    kind: 'consult',
-    companyId: company.id,
-    documentId: document.id,
-    subject: document.id,
-    lane: consultScope(call, company, document, authorizersToAsk(document.accessKey)[0]),
-    priority,
-  });
+  await requestJob(call, { ...consultationOf(call, company, document), priority });
   return showProgress(call.db, document.id);
 }
+
+/** From inside a job whose answer has put the document's status in doubt. */
+export const consultNext = (step, document) =>
+  enqueue(step, { ...consultationOf(step, step.company, document), priority: step.job.priority });
 
 /** "Consult after capture". A capture never fails for want of a certificate. */
 export async function afterCapture(call, company, document) {
@@ -39,24 +44,21 @@ export async function afterCapture(call, company, document) {
   });
 }
 
-/** Whether a manifestation has made the authority release the NF-e's XML (NT 2014.002). */
-export const isXmlReleased = ({ manifestation }) =>
+/** Whether a manifestation has, or may have, made the authority release the XML (NT 2014.002). */
+const isXmlReleased = ({ manifestation, concludedElsewhere }) =>
+  concludedElsewhere ||
   [...EVENT_KINDS.values()].some(
     ({ effect, releasesXml }) => releasesXml && effect.manifestation === manifestation,
   );
 
 /** Whether one of the hour's few fetches could bring anything that the company lacks. */
 export async function lacksContent(db, document) {
-  const { model, verdict, xmlCheck, issuerName, notAParty } = document;
-  if (model !== '55' || notAParty || xmlCheck === 'verified') return false;
-  if (isVoid(verdict)) return false;
-  const served = await db
-    .selectFrom('documentFiles')
-    .select('fileId')
-    .where(eb => eb.and({ documentId: document.id, kind: 'xml' }))
-    .where('origin', '<>', 'imported')
-    .executeTakeFirst();
-  return !served && (isXmlReleased(document) || !issuerName || xmlCheck === 'mismatch');
+  const { model, verdict, notAParty, notServed, summarizedAt, xmlFileId } = document;
+  if (model !== '55' || notAParty || notServed || isVoid(verdict)) return false;
+  if ((await unlinkedEventsOf(db, document)).length) return true;
+  // One look shows whether other software has had it released. With no digest, a file is left be.
+  const isWorthALook = !summarizedAt && (!xmlFileId || document.authorityDigest);
+  return Boolean(isXmlReleased(document) || isWorthALook) && !(await holdsOriginal(db, document));
 }
 
 /** From inside a job: queues the fetch of the document's summary or XML, as urgent as that job. */
@@ -64,11 +66,11 @@ export async function requestContent(step, document) {
   const { db, company, job } = step;
   if (!(await lacksContent(db, document))) return;
   await enqueue(step, {
+    ...jobAbout(document),
     kind: 'fetch',
-    companyId: company.id,
-    documentId: document.id,
-    subject: document.id,
     lane: distributionScope(step, company, 'nfe'),
     priority: job.priority,
+    // A look that someone asked for starts the retries afresh, and never uses them up.
+    tries: 0,
   });
 }

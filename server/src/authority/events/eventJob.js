@@ -1,49 +1,51 @@
-import { errorMessage, EVENT_CODES, EVENT_KINDS } from '#core';
 import { TRIES_BEFORE_ERROR } from '../consultation/consultJob.js';
-import { requestContent } from '../consultation/requests.js';
-import { keepXml, recordFailure } from '../consultation/verdicts.js';
-import { changeDocument } from '../../documents/records/records.js';
-import { anHourOn, HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
-import { eventScope } from './requests.js';
+import { clearFailure, recordFailure } from '../consultation/verdicts.js';
+import { awaitCertificate } from '../jobs/exchange.js';
+import { anHourOn, DAY, HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
+import { withdrawEvent } from '../jobs/cancel.js';
+import { changeEvent, isFinal, recordOutcome, reject } from './outcomes.js';
+import { eventLane } from './requests.js';
 
-// An event that got no answer may be registered all the same, so it is sent until one comes: about
-// a day. Its sequence number never changes, which makes a repeat a duplicate and not a second act.
+// An event's sequence number never changes, which makes a repeat a duplicate and not a second act.
+// One that never got through is given up after about a day. One that may have is `inDoubt`, and is
+// sent until the authority says how it stands.
 const RETRY_DELAYS = [SECOND, 2 * SECOND, MINUTE, 10 * MINUTE, ...Array(24).fill(HOUR)];
 
-async function changeEvent({ db, job, document }, fields, documentFields) {
-  const event = await db
-    .updateTable('events')
-    .set(fields)
-    .where('id', '=', job.subject)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { event, document: await changeDocument(db, document, documentFields?.(event)) };
-}
+const eventOf = ({ db, job }) =>
+  db.selectFrom('events').selectAll().where('id', '=', job.subject).executeTakeFirstOrThrow();
 
-async function reject(step, authorityCode, message) {
-  const authorityMessage = message ?? errorMessage(authorityCode);
-  await changeEvent(step, { state: 'rejected', authorityCode, authorityMessage });
-}
+const keepInDoubt = (step, authorityMessage = null) =>
+  changeEvent(step, {
+    state: 'sending',
+    inDoubt: 1,
+    authorityCode: 'event_outcome_unknown',
+    authorityMessage,
+  });
 
-/** An imported XML may have told of this very event, which the timeline shows once. Its file stays. */
-const dropImportedTwin = (db, { documentId, code, sequence, state }) =>
-  db
-    .deleteFrom('events')
-    .where(eb => eb.and({ documentId, code, sequence, state, origin: 'imported' }))
-    .execute();
+const keepQueued = step => changeEvent(step, { state: 'queued', inDoubt: 0 });
 
-/** Awareness never takes the place of a conclusive manifestation. */
-const effectOn = (document, { code }) =>
-  code === EVENT_CODES.aware && document.manifestation !== 'none'
-    ? {}
-    : EVENT_KINDS.get(code).effect;
+const nextTry = ({ clock, job }) => ({ at: clock.now() + (RETRY_DELAYS[job.tries - 1] ?? DAY) });
 
 export const eventJob = {
-  pacing: step => ({ silence: eventScope(step, step.company, step.document) }),
+  /** An order that has been lifted sends no more. */
+  async isNeeded(step) {
+    if (step.company.awareAutomatically) return true;
+    const event = await eventOf(step);
+    if (event.origin !== 'standing_order' || event.inDoubt) return true;
+    await withdrawEvent(step.db, step.document, event.id);
+    return false;
+  },
 
-  prepare: async step => (await changeEvent(step, { state: 'sending' })).event,
+  pacing: step => ({ silence: eventLane(step, step.company, step.document) }),
 
-  ask: ({ sefaz, clock, company, document }, identity, event) =>
+  /** Gives the event as it was. The doubt is written first, since the process may die in the call. */
+  async prepare(step) {
+    const event = await eventOf(step);
+    await changeEvent(step, { state: 'sending', inDoubt: 1 });
+    return event;
+  },
+
+  ask: ({ sefaz, clock, company, document, prepared: event }, identity) =>
     sefaz.register(identity, {
       ...event,
       cnpj: company.cnpj,
@@ -51,35 +53,38 @@ export const eventJob = {
       now: clock.now(),
     }),
 
-  async record(step, { meaning, message, protocol, eventXml }) {
-    const { db, document: before } = step;
-    if (before.authorityCode === 'authority_unreachable' && step.job.tries > TRIES_BEFORE_ERROR) {
-      const status = before.verdict ?? 'pending';
-      await changeDocument(db, before, { status, authorityCode: null, authorityMessage: null });
+  async record(step, answer) {
+    const { job, prepared: event } = step;
+    const wasShownAsError =
+      job.tries > TRIES_BEFORE_ERROR && step.document.authorityCode === 'authority_unreachable';
+    const document = wasShownAsError ? await clearFailure(step.db, step.document) : step.document;
+    if (isFinal(answer) || !event.inDoubt) {
+      return void (await recordOutcome({ ...step, document }, event, answer));
     }
-    if (meaning === 'refused') return reject(step, 'authority_refused', message);
-
-    const accepted = { state: 'accepted', authorityMessage: message, protocol };
-    const { event, document } = await changeEvent(step, accepted, row => effectOn(before, row));
-    await dropImportedTwin(db, event);
-    if (eventXml) await keepXml(step, Buffer.from(eventXml));
-    return requestContent(step, document);
+    await keepInDoubt(step, answer.message);
+    return nextTry(step);
   },
 
   async blocked(step) {
-    const tries = step.job.tries - 1;
-    if (!tries) await changeEvent(step, { state: 'queued' });
-    return { at: anHourOn(step.clock), tries };
+    await (step.prepared.inDoubt ? keepInDoubt : keepQueued)(step);
+    return { at: anHourOn(step.clock), tries: step.job.tries - 1 };
   },
 
-  async unanswered(step, message) {
-    const { clock, job, document } = step;
+  async unanswered(step, { message, mayHaveArrived }) {
+    const { job, document, prepared: event } = step;
     if (job.tries === TRIES_BEFORE_ERROR) {
       await recordFailure(step, document, 'authority_unreachable', message);
     }
-    const delay = RETRY_DELAYS[job.tries - 1];
-    return delay ? { at: clock.now() + delay } : reject(step, 'authority_unreachable', message);
+    if (event.inDoubt || mayHaveArrived) await keepInDoubt(step, message);
+    else if (job.tries <= RETRY_DELAYS.length) await keepQueued(step);
+    else return void (await reject(step, 'authority_unreachable', message));
+    return nextTry(step);
   },
 
-  giveUp: reject,
+  async uncertified(step, code, message) {
+    const { inDoubt } = step.prepared ?? (await eventOf(step));
+    if (!inDoubt) return void (await reject(step, code, message));
+    await keepInDoubt(step, message);
+    return awaitCertificate(step);
+  },
 };

@@ -1,4 +1,4 @@
-import { composeKey } from '#core';
+import { composeKey, eventOutcome, offeredEvents } from '#core';
 import { giveCertificate, passTime, useAuthority } from '../../../../testing/authority.js';
 import { sampleXml } from '../../../../testing/sampleXml.js';
 import { HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
@@ -6,6 +6,8 @@ import { HOUR, MINUTE, SECOND } from '../jobs/pacing.js';
 const world = useAuthority({ answerWaitMs: 3000 });
 const NFE_EVENT = 'NFeRecepcaoEvento4';
 const REASON = 'Mercadoria recusada na doca';
+
+const IN_DOUBT = { state: 'sending', authorityCode: 'event_outcome_unknown' };
 
 let lastNumber = 0;
 const nextKey = fields => composeKey({ number: ++lastNumber, ...fields });
@@ -106,13 +108,146 @@ test.each([
   async (model, code, duplicate, effect) => {
     const [account, document] = await authorized({ model });
     world.sandbox.fault({ kind: 'lose-reply' });
-    expect(statesOf(await account.declare(document, code, REASON))).toEqual(['sending']);
+    expect((await account.declare(document, code, REASON)).events).toMatchObject([IN_DOUBT]);
     await passTime(world.server, MINUTE);
     expect(answersTo(account)).toEqual([135, duplicate]);
     expect(await account.read(document)).toMatchObject({
       ...effect,
-      events: [{ state: 'accepted' }],
+      events: [{ state: 'accepted', authorityCode: null }],
     });
+  },
+);
+
+test.each([
+  ['55', '210240', { manifestation: 'none', concludedElsewhere: true, pdfKind: 'full' }],
+  ['57', '610110', { disputed: false }],
+])("the accountant's event on model %s is not shown as ours", async (model, code, facts) => {
+  const [account, document] = await authorized({ model });
+  world.sandbox.declare(account.company.cnpj, document.accessKey, code);
+  const after = await account.declare(document, code, REASON);
+  expect(after).toMatchObject({
+    ...facts,
+    events: [{ state: 'rejected', authorityCode: 'event_registered_elsewhere', protocol: null }],
+  });
+  expect(offeredEvents(after)).toEqual([]);
+  expect(after.flags).not.toContain('not_arrived');
+});
+
+test('nor is it after a send that certainly never arrived, or when it is older than ours', async () => {
+  for (const [model, code, fault] of [
+    ['55', '210240', { kind: 'reply', cStat: 296 }],
+    ['55', '210240', { kind: 'http', status: 403 }],
+    ['57', '610110', { kind: 'down' }],
+  ]) {
+    const [account, document] = await authorized({ model });
+    world.sandbox.declare(account.company.cnpj, document.accessKey, code);
+    world.clock.advance(HOUR);
+    world.sandbox.fault(fault);
+    await account.declare(document, code, REASON);
+    await passTime(world.server, MINUTE);
+    expect((await account.read(document)).events).toMatchObject([
+      { state: 'rejected', authorityCode: 'event_registered_elsewhere' },
+    ]);
+  }
+});
+
+test('awareness that other software declared counts as ours', async () => {
+  const [account, document] = await authorized();
+  world.sandbox.declare(account.company.cnpj, document.accessKey, '210210');
+  expect(await account.declare(document, '210210')).toMatchObject({
+    manifestation: 'aware',
+    pdfKind: 'full',
+  });
+});
+
+test('an event on a key that the authority lacks declares nothing until the note appears', async () => {
+  const account = await world.open();
+  const document = await account.capture(composeKey({ number: 2404 }));
+  const unlinked = await account.declare(document, '210200');
+  expect(unlinked).toMatchObject({ status: 'not_found', manifestation: 'none' });
+  expect(eventOutcome(unlinked.events[0])).toMatchObject({ ok: false, code: 'event_unlinked' });
+  expect(offeredEvents(unlinked)).toEqual([]);
+
+  world.sandbox.load(sampleXml(document.accessKey, { recipientCnpj: account.company.cnpj }), {
+    authorizedAt: world.clock.now(),
+  });
+  const linked = await account.consult(document);
+  expect(linked).toMatchObject({
+    status: 'authorized',
+    manifestation: 'confirmed',
+    pdfKind: 'full',
+  });
+  expect(linked.events.map(event => eventOutcome(event).ok)).toEqual([true]);
+});
+
+test('a lost reply stays unknown through any passing refusal, however long, until it is settled', async () => {
+  const [account, document] = await authorized();
+  world.sandbox.fault({ service: NFE_EVENT, kind: 'lose-reply' });
+  for (const cStat of [286, 296, 656, 225])
+    world.sandbox.fault({ service: NFE_EVENT, kind: 'reply', cStat });
+  world.sandbox.fault({ service: NFE_EVENT, kind: 'http', status: 503, times: 26 });
+  world.sandbox.fault({ service: NFE_EVENT, kind: 'reply', cStat: 281 });
+  await account.declare(document, '210240', REASON);
+  for (const wait of [5 * SECOND, 2 * HOUR, 7 * 24 * HOUR]) {
+    expect(await account.read(document)).toMatchObject({
+      manifestation: 'none',
+      events: [IN_DOUBT],
+    });
+    await passTime(world.server, wait);
+  }
+  expect(await account.read(document)).toMatchObject({
+    status: 'authorized',
+    manifestation: 'not_performed',
+    events: [{ state: 'accepted' }],
+  });
+});
+
+test.each([
+  ['55', 410, '210210', 650, 'cancelled'],
+  ['55', 403, '210220', 651, 'denied'],
+  ['57', 410, '610110', 218, 'cancelled'],
+  ['57', 403, '610110', 205, 'denied'],
+])(
+  'model %s number %i: %s is refused with %i, and the document is found %s',
+  async (model, number, code, cStat, status) => {
+    const account = await world.open();
+    const after = await account.declare(
+      await account.capture(composeKey({ model, number })),
+      code,
+      REASON,
+    );
+    expect(answersTo(account)).toEqual([cStat]);
+    expect(after.status).toBe(status);
+    expect(after.events.at(-1)).toMatchObject({
+      state: 'rejected',
+      authorityCode: 'event_on_void_document',
+    });
+  },
+);
+
+test('655 reveals a conclusive event, so the XML is fetched and nothing more is offered', async () => {
+  const [account, document] = await authorized();
+  world.sandbox.declare(account.company.cnpj, document.accessKey, '210200');
+  const after = await account.declare(document, '210210');
+  expect(answersTo(account)).toEqual([655]);
+  expect(after).toMatchObject({ manifestation: 'none', concludedElsewhere: true, pdfKind: 'full' });
+  expect(offeredEvents(after)).toEqual([]);
+});
+
+test.each([
+  ['55', '210200', 575, true],
+  ['57', '610110', 755, false],
+])(
+  "on another company's model %s, %s gets %i and is offered no more",
+  async (model, code, cStat, notAParty) => {
+    const account = await world.open();
+    const key = world.sandbox.issue(nextKey({ model }), '11444777000161');
+    const after = await account.declare(await account.capture(key), code, REASON);
+    expect([answersTo(account), after.notAParty, offeredEvents(after)]).toEqual([
+      [cStat],
+      notAParty,
+      [],
+    ]);
   },
 );
 
@@ -162,7 +297,7 @@ test('an outage shows error after three tries, and the event goes through when i
   });
 });
 
-test('after a day with no answer the event is given up, and may be sent again', async () => {
+test('after a day in which it never got through, the event is given up, and may be sent again', async () => {
   const account = await world.open();
   const document = await account.capture(composeKey({ number: 503 }));
   await account.declare(document, '210200');

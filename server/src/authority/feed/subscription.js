@@ -1,11 +1,12 @@
 import { Refusal } from '#core';
+import { isoTime } from '../../base/clock.js';
 import { requireCertificate } from '../certificates/store.js';
-import { distributionScope } from '../consultation/requests.js';
+import { liftOrder } from '../events/standingOrder.js';
 import { requestJob } from '../jobs/answers.js';
-import { adminsOf } from '../../accounts/members/memberships.js';
-import { feedStoppedMessage } from './messages.js';
-
-const FAMILIES = ['nfe', 'cte'];
+import { distributionScope } from '../jobs/scopes.js';
+import { mailAfterStep } from '../notices/mail.js';
+import { FAMILIES } from '../sefaz/services.js';
+import { changeFeed, FEED_NAMES, feedOf, feedsOf, HEALTHY } from './health.js';
 
 /** A CNPJ has one sequence at the authority, so its place in it outlives any one account. */
 const cursorId = (services, company, family) => distributionScope(services, company, family, 'nsu');
@@ -45,34 +46,56 @@ export async function isHeldElsewhere(db, company) {
     .select('companies.id')
     .where(eb => eb.and({ cnpj: company.cnpj, receiveAutomatically: 1 }))
     .where('companies.id', '<>', company.id)
+    .where('erasedAt', 'is', null)
     .where('acceptedAt', 'is not', null)
     .executeTakeFirst();
   return Boolean(holder);
 }
 
-const setReceiving = (db, company, fields) =>
-  db.updateTable('companies').set(fields).where('id', '=', company.id).execute();
+const setReceiving = (db, company, receiveAutomatically, feedNotice = null) =>
+  db
+    .updateTable('companies')
+    .set({ receiveAutomatically, feedNotice })
+    .where('id', '=', company.id)
+    .execute();
 
+/** Turns the feed on, or resumes a family that was stopped. */
 export async function startFeed(call, company) {
+  const { db, clock } = call;
   await requireCertificate(call, company);
-  if (await isHeldElsewhere(call.db, company)) throw new Refusal('feed_held_elsewhere');
-  await setReceiving(call.db, company, { receiveAutomatically: 1, feedNotice: null });
+  if (await isHeldElsewhere(db, company)) throw new Refusal('feed_held_elsewhere');
+  await setReceiving(db, company, 1);
   for (const family of FAMILIES) {
+    const feed = await feedOf({ ...call, company }, family);
+    if (feed.stoppedAt || !company.receiveAutomatically) {
+      await changeFeed(db, feed, { ...HEALTHY, startedAt: isoTime(clock), stoppedAt: null });
+    }
     const lane = distributionScope(call, company, family);
     await requestJob(call, { kind: 'feed', companyId: company.id, subject: family, lane });
   }
 }
 
 /** Its jobs end at their next turn, so that a lot which is on its way is still filed. */
-export const stopFeed = (db, company, feedNotice = null) =>
-  setReceiving(db, company, { receiveAutomatically: 0, feedNotice });
+export async function stopFeed(db, company) {
+  await setReceiving(db, company, 0);
+  await liftOrder(db, company);
+  await db
+    .updateTable('feeds')
+    .set({ ...HEALTHY, stoppedAt: null })
+    .where('companyId', '=', company.id)
+    .execute();
+}
 
-/** From inside a job: turns the feed off, and tells the admins why. `notice` is an error code. */
-export async function suspendFeed({ db, company, mailer, afterCommit }, notice) {
+/** From inside a job: stops these families and tells the admins why. `problem` is an error code. */
+export async function suspendFeed(step, families, problem) {
+  const { db, clock, company } = step;
   if (!company.receiveAutomatically) return;
-  await stopFeed(db, company, notice);
-  for (const { email } of await adminsOf(db, company.id)) {
-    const message = { to: email, companyId: company.id, ...feedStoppedMessage(company, notice) };
-    afterCommit.push(() => mailer.inBackground(() => mailer.send(message)));
+  for (const family of families) {
+    const stopped = { problem, down: 1, stoppedAt: isoTime(clock) };
+    await changeFeed(db, await feedOf(step, family), stopped);
   }
+  const stopped = (await feedsOf(db, company.id)).filter(feed => feed.stoppedAt);
+  if (stopped.length === FAMILIES.length) await setReceiving(db, company, 0, problem);
+  const name = families.map(family => FEED_NAMES[family]).join(' / ');
+  mailAfterStep(step, 'feedStopped', { name, problem });
 }

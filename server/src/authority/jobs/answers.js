@@ -1,5 +1,6 @@
 import { changeDocument } from '../../documents/records/records.js';
-import { enqueue } from './queue.js';
+import { isoTime } from '../../base/clock.js';
+import { enqueue, SOON_MS } from './queue.js';
 
 /** Well inside the app's 15 seconds. What has not come by then arrives through sync. */
 export const ANSWER_WAIT_MS = 10_000;
@@ -29,14 +30,15 @@ export async function showProgress(db, documentId) {
 /** Queues a job from inside a request's transaction, to start as soon as that has ended. */
 export async function requestJob(call, job) {
   await enqueue(call, { operationId: call.request?.get('idempotency-key'), ...job });
-  if (call.response && !call.response.locals.wakesJobs) {
+  if (!call.response) call.jobs?.wake();
+  else if (!call.response.locals.wakesJobs) {
     call.response.locals.wakesJobs = true;
     call.response.once('close', call.jobs.wake);
   }
 }
 
 /** A request about one document has a user watching it, and the latest such request goes first. */
-export const priorityOf = call => (call.document ? call.clock.now() : 0);
+export const priorityOf = call => (call.document && !call.body?.bulk ? call.clock.now() : 0);
 
 const nextProgress = ({ progress }) =>
   new Promise(resolve => {
@@ -50,7 +52,7 @@ const nextProgress = ({ progress }) =>
   });
 
 /** After the commit: waits, briefly, until the documents' jobs are done or put off for later. */
-export async function awaitAnswers({ db, jobs, request, answerWaitMs }, documentIds) {
+export async function awaitAnswers({ db, clock, jobs, request, answerWaitMs }, documentIds) {
   let deadline = performance.now() + answerWaitMs;
   jobs.wake();
   if (/\brespond-async\b/i.test(request?.get('prefer') ?? '')) return;
@@ -58,12 +60,12 @@ export async function awaitAnswers({ db, jobs, request, answerWaitMs }, document
     const progressed = nextProgress(jobs);
     const open = await db
       .selectFrom('jobs')
-      .select(['documentId', 'kind', 'resting'])
+      .select(['documentId', 'kind', 'runAt'])
       .where('documentId', 'in', documentIds)
       .execute();
     // An event behind a resting one rests with it.
     const lineOf = job => job.documentId + job.kind;
-    const resting = new Set(open.filter(job => job.resting).map(lineOf));
+    const resting = new Set(open.filter(job => job.runAt > isoTime(clock, SOON_MS)).map(lineOf));
     const awaited = open.filter(job => !resting.has(lineOf(job)));
     if (!awaited.length) return;
     if (awaited.every(job => job.kind === 'fetch')) {

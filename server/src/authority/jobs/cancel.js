@@ -2,6 +2,22 @@ import { changeDocument } from '../../documents/records/records.js';
 import { lockCompany } from '../../accounts/members/memberships.js';
 import { showProgress } from './answers.js';
 
+export async function withdrawEvent(db, document, id) {
+  await db.deleteFrom('events').where('id', '=', id).execute();
+  await changeDocument(db, document);
+}
+
+/** An event that has left may be registered whether or not we heard back. */
+async function mayTakeEffect(db, { kind, subject, tries, lease }) {
+  if (kind !== 'event') return tries > 0 && lease;
+  const event = await db
+    .selectFrom('events')
+    .select('inDoubt')
+    .where('id', '=', subject)
+    .executeTakeFirst();
+  return event?.inDoubt;
+}
+
 /**
  * Withdraws the job that the request with this Idempotency-Key queued. False if it has been sent;
  * true also if the request never arrived.
@@ -16,12 +32,8 @@ export async function cancelRequest(call, { kind, operationId, neverArrived }) {
     .executeTakeFirst();
   if (!job) return neverArrived;
 
-  // An event that has left may be registered whether or not we heard back.
-  if (job.tries > 0 && (kind === 'event' || job.lease)) return false;
-  if (kind === 'event') {
-    await db.deleteFrom('events').where('id', '=', job.subject).execute();
-    await changeDocument(db, document);
-  }
+  if (await mayTakeEffect(db, job)) return false;
+  if (kind === 'event') await withdrawEvent(db, document, job.subject);
   await db.deleteFrom('jobs').where('id', '=', job.id).execute();
   await showProgress(db, document.id);
   return true;

@@ -68,7 +68,7 @@ test(
     const first = await launch();
     const { account, ids } = await openWithDocuments(first, 200);
     await askOfAll(account.api, ids, { action: 'consult' });
-    await first.runUntilIdle(clock.now());
+    for (let step = 0; step < 5; step++) await first.runUntilIdle(clock.advance(step && MINUTE));
 
     // The process dies while the authority holds its 81st event, which it goes on to register.
     sandbox.fault({ service: NFE_EVENT, kind: 'slow', ms: 0, times: 80 });
@@ -131,6 +131,9 @@ onPostgres(
     expect(Math.min(...jobsRun)).toBeGreaterThan(0);
     expect(consults()).toHaveLength(50);
 
+    // A new minute, with room for 60 more.
+    clock.advance(MINUTE);
+    await Promise.all([doomed, survivor].map(server => server.runUntilIdle(clock.now())));
     await Promise.all([
       askBoth(ids.slice(50), { action: 'consult' }),
       askBoth(ids.slice(0, 40), { action: 'event', code: '210220' }),

@@ -4,6 +4,7 @@ import { isoTime } from '../../base/clock.js';
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 /** A name for something of a CNPJ's that gives nothing away, and differs from mode to mode. */
 export const opaqueName = ({ installation, settings }, ...parts) =>
@@ -11,13 +12,17 @@ export const opaqueName = ({ installation, settings }, ...parts) =>
     .update([installation.databaseId, settings.AUTHORITY, ...parts].join('/'))
     .digest('base64url');
 
-// A limit is `{ bucket, perHour }`. Each call leaves a mark in its bucket, which counts for an hour.
+// A limit is `{ bucket, allowed, span }`. Each call leaves a mark in its bucket, which counts for
+// that span of milliseconds, or else for an hour.
+
+/** After a block, one mark closes a bucket for an hour. */
+export const silenceIn = bucket => ({ bucket, allowed: 1 });
 
 /** When every limit next has room, in milliseconds, or null if all have room now. */
 export async function nextOpening({ db, clock }, limits) {
   const marks = await db
     .selectFrom('pacingMarks')
-    .selectAll()
+    .select(['bucket', 'until'])
     .where(
       'bucket',
       'in',
@@ -27,7 +32,7 @@ export async function nextOpening({ db, clock }, limits) {
     .orderBy('until', 'desc')
     .execute();
   const openings = limits
-    .map(({ bucket, perHour }) => marks.filter(mark => mark.bucket === bucket)[perHour - 1])
+    .map(({ bucket, allowed }) => marks.filter(mark => mark.bucket === bucket)[allowed - 1])
     .flatMap(mark => (mark ? Date.parse(mark.until) : []));
   return openings.length ? Math.max(...openings) : null;
 }
@@ -35,14 +40,20 @@ export async function nextOpening({ db, clock }, limits) {
 /** An hour from now, to a whole minute, with at least one to spare for the authority's clock. */
 export const anHourOn = clock => Math.ceil((clock.now() + HOUR + MINUTE) / MINUTE) * MINUTE;
 
-export async function addMark({ db, clock }, bucket) {
-  const id = randomUUID();
-  const until = new Date(anHourOn(clock)).toISOString();
-  await db.insertInto('pacingMarks').values({ id, bucket, until }).execute();
-  return id;
+/** Counts one call against each limit, and gives the marks' ids. */
+export async function addMarks({ db, clock }, limits) {
+  const marks = limits.map(({ bucket, span }) => ({
+    id: randomUUID(),
+    bucket,
+    until: new Date(span ? clock.now() + span : anHourOn(clock)).toISOString(),
+  }));
+  if (marks.length) await db.insertInto('pacingMarks').values(marks).execute();
+  return marks.map(mark => mark.id);
 }
 
-export const removeMark = (db, id) => db.deleteFrom('pacingMarks').where('id', '=', id).execute();
+export async function removeMarks(db, ids) {
+  if (ids.length) await db.deleteFrom('pacingMarks').where('id', 'in', ids).execute();
+}
 
 export const sweepMarks = ({ db, clock }) =>
   db.deleteFrom('pacingMarks').where('until', '<=', isoTime(clock)).execute();

@@ -46,6 +46,26 @@ test('the eleventh consultation of one key waits for the hour, and holds up no o
   expect(account.calls(CONSULT).map(call => call.cStat)).toEqual(Array(12).fill(100));
 });
 
+test('a backlog of consultations leaves at 60 a minute, says until when, and lets a tap through', async () => {
+  const account = await world.open();
+  const documents = await Promise.all(
+    Array.from({ length: 131 }, () => account.capture(nextKey({ model: '65' }))),
+  );
+  const tapped = documents.pop();
+  for (let from = 0; from < 100; from += 50)
+    await consultAll(account, documents.slice(from, from + 50));
+  for (const { id } of documents.slice(100))
+    await account.post(`/documents/${id}/consult`, { bulk: true });
+  expect(account.calls(CONSULT)).toHaveLength(60);
+  expect((await account.consult(tapped)).status).toBe('authorized');
+  const { waitingUntil } = await account.read(documents.at(-1));
+  expect(Date.parse(waitingUntil) - world.clock.now()).toBe(2 * MINUTE);
+  await passTime(world.server, MINUTE);
+  expect(account.calls(CONSULT)).toHaveLength(121);
+  await passTime(world.server, MINUTE);
+  expect(account.calls(CONSULT).map(call => call.cStat)).toEqual(Array(131).fill(100));
+});
+
 test('twenty fetches go out in an hour, and the document that a user is waiting for goes first', async () => {
   const account = await world.open();
   const documents = await captureMany(account, 45);

@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { isoTime } from '../../base/clock.js';
 import { isPostgres } from '../../base/db/engine.js';
+import { CALL_TIMEOUT_MS } from '../sefaz/transport.js';
 
-/** Longer than any job's calls can take. A job whose process died runs again after this. */
-const LEASE_MS = 60_000;
+/** Longer than the three calls that a job may make. One whose process died runs again after this. */
+export const LEASE_MS = 4 * CALL_TIMEOUT_MS;
+
+/** A job that is not due within this is not waited for, and is shown as "waiting until". */
+export const SOON_MS = 10_000;
 
 const CLAIM_LOCK = 7_301_001;
 
@@ -21,7 +25,13 @@ export function enqueue({ db, clock }, { priority = 0, ...job }) {
     .onConflict(conflict =>
       conflict
         .columns(['companyId', 'kind', 'subject'])
-        .doUpdateSet({ ...due, ...(priority && { priority }) }),
+        // Now that two requests share it, neither may withdraw it.
+        .doUpdateSet({
+          ...due,
+          tries: job.tries,
+          operationId: null,
+          priority: priority || undefined,
+        }),
     )
     .execute();
 }
@@ -47,10 +57,14 @@ function dueJobs(db, now) {
     );
 }
 
-/** Leases the next job that is due and whose lane is free, leaving out `skippedLanes`. */
-export async function claimJob({ db, clock }, skippedLanes) {
+/**
+ * Leases the next job that is due and whose lane is free, leaving out `skippedLanes`. The companies
+ * that have been `served` come after all others.
+ */
+export async function claimJob({ db, clock }, { skippedLanes, served }) {
   const next = dueJobs(db, isoTime(clock))
     .where('job.lane', 'not in', ['', ...skippedLanes])
+    .orderBy(eb => eb('job.companyId', 'in', ['', ...served]))
     .orderBy('job.priority', 'desc')
     .orderBy('job.position')
     .limit(1);
@@ -68,6 +82,16 @@ export async function claimJob({ db, clock }, skippedLanes) {
     await sql`select pg_advisory_xact_lock(${CLAIM_LOCK})`.execute(db);
     return claim(db);
   });
+}
+
+/** When the first job after `now` falls due, in milliseconds. */
+export async function nextDueTime(db, now) {
+  const { runAt } = await db
+    .selectFrom('jobs')
+    .select(eb => eb.fn.min('runAt').as('runAt'))
+    .where('runAt', '>', new Date(now).toISOString())
+    .executeTakeFirstOrThrow();
+  return runAt ? Date.parse(runAt) : Infinity;
 }
 
 /** The company's row, with its other writers held off. Taken before any job's row, always. */
@@ -94,12 +118,12 @@ export function underLease(db, { id, companyId, lease }, work) {
   });
 }
 
-/** How many jobs of its kind come before this one in its lane. */
-export async function jobsAhead(db, { lane, kind, priority, position }) {
+/** How many of the company's jobs of its kind come before this one. */
+export async function jobsAhead(db, { companyId, kind, priority, position }) {
   const { count } = await db
     .selectFrom('jobs')
     .select(eb => eb.fn.countAll().as('count'))
-    .where(eb => eb.and({ lane, kind }))
+    .where(eb => eb.and({ companyId, kind }))
     .where(eb =>
       eb('priority', '>', priority).or(
         eb('priority', '=', priority).and('position', '<', position),
@@ -114,11 +138,11 @@ export const finishJob = (db, job) => db.deleteFrom('jobs').where('id', '=', job
 export const changeJob = (db, job, fields) =>
   db.updateTable('jobs').set(fields).where('id', '=', job.id).execute();
 
-/** Gives the job back until `time`. A job `resting` for long is shown as "waiting until". */
+/** Gives the job back until `time`. */
 export function postponeJob({ db, clock }, job, time, fields) {
   return changeJob(db, job, {
     runAt: new Date(time).toISOString(),
-    resting: Number(time - clock.now() > 10_000),
+    resting: Number(time - clock.now() > SOON_MS),
     lease: null,
     leasedUntil: null,
     ...fields,

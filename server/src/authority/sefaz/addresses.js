@@ -73,17 +73,19 @@ const NATIONAL_HOSTS = {
 
 export const NATIONAL = 'AN';
 
-/** The authorizer of the issuer's state. The company's own state never matters. */
-export function usualAuthorizer(accessKey) {
-  const { uf, model } = keyFields(accessKey);
+/** Authorizes the NF-e of issuers with no state registration, and their keys do not show it. */
+export const FALLBACK = 'SVRS';
+
+/** The usual authorizer of a model in the issuer's state. The company's own state never matters. */
+export function authorizerOf({ uf, model }) {
   const { hosts, servedBy } = NETWORKS[model];
   return uf in hosts ? uf : (servedBy[uf] ?? 'SVRS');
 }
 
 /** Whom to ask about a key, in order: a contingency authorizer knows only its own (NT 2013.007). */
 export function authorizersToAsk(accessKey) {
-  const { model, emissionType } = keyFields(accessKey);
-  const usual = usualAuthorizer(accessKey);
+  const { uf, model, emissionType } = keyFields(accessKey);
+  const usual = authorizerOf({ uf, model });
   return [...new Set([NETWORKS[model].contingency[emissionType] ?? usual, usual])];
 }
 

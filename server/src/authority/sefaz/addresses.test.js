@@ -1,6 +1,6 @@
-import { composeKey, STATES } from '#core';
+import { composeKey, keyFields, STATES } from '#core';
 import { describeWithOutsideFiles, readOutside } from '../../../../testing/outsideFiles.js';
-import { authorizersToAsk, NATIONAL, realAddress, usualAuthorizer } from './addresses.js';
+import { authorizerOf, authorizersToAsk, NATIONAL, realAddress } from './addresses.js';
 import { familyOf, SERVICES, soapRequest } from './services.js';
 
 // Addresses are compared as text. Nothing here opens a connection.
@@ -24,7 +24,7 @@ describeWithOutsideFiles('the published list of services', () => {
           const key = composeKey({ uf, model, emissionType, number: 1 });
           const usual = authorizerByUf[network][uf];
           const [authorizer] = authorizersToAsk(key);
-          expect(usualAuthorizer(key)).toBe(usual);
+          expect(authorizerOf(keyFields(key))).toBe(usual);
           expect(authorizer).toBe(consultAuthorizerByTpEmis[network]?.[emissionType] ?? usual);
           for (const mode of MODES) {
             for (const [purpose, url] of Object.entries(urls[network][authorizer][mode])) {

@@ -1,6 +1,6 @@
 import { SignedXml } from 'xml-crypto';
 import { brasiliaTime, EVENT_CODES, STATE_CODES } from '#core';
-import { NAMESPACES } from './services.js';
+import { NAMESPACES, SUFFIX } from './services.js';
 
 const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 const C14N = 'http://www.w3.org/TR/2001/REC-xml-c14n-20010315';
@@ -24,10 +24,26 @@ const fields = values =>
 const versioned = (family, name, version, content) =>
   `<${name} xmlns="${NAMESPACES[family]}" versao="${version}">${content}</${name}>`;
 
+/** Each request's root element and version. */
+const ROOTS = {
+  nfe: {
+    consult: ['consSitNFe', '4.00'],
+    distribution: ['distDFeInt', '1.01'],
+    event: ['envEvento', '1.00'],
+  },
+  cte: {
+    consult: ['consSitCTe', '4.00'],
+    distribution: ['distDFeInt', '1.00'],
+    event: ['eventoCTe', '4.00'],
+  },
+};
+
+const message = (family, purpose, content) => versioned(family, ...ROOTS[family][purpose], content);
+
+export const emptyMessage = (family, purpose) => message(family, purpose, '');
+
 export const consultMessage = (family, tpAmb, key) =>
-  family === 'nfe'
-    ? versioned(family, 'consSitNFe', '4.00', fields({ tpAmb, xServ: 'CONSULTAR', chNFe: key }))
-    : versioned(family, 'consSitCTe', '4.00', fields({ tpAmb, xServ: 'CONSULTAR', chCTe: key }));
+  message(family, 'consult', fields({ tpAmb, xServ: 'CONSULTAR', [`ch${SUFFIX[family]}`]: key }));
 
 function distributionQuery({ accessKey, nsu, afterNsu }) {
   const padded = number => String(number).padStart(15, '0');
@@ -39,8 +55,7 @@ function distributionQuery({ accessKey, nsu, afterNsu }) {
 /** Asks for one `accessKey`, one `nsu`, or the lot `afterNsu` (NT 2014.002, NT 2015.002). */
 export function distributionMessage(family, tpAmb, company, query) {
   const asker = fields({ tpAmb, cUFAutor: STATE_CODES[company.uf], CNPJ: company.cnpj });
-  const version = family === 'nfe' ? '1.01' : '1.00';
-  return versioned(family, 'distDFeInt', version, asker + distributionQuery(query));
+  return message(family, 'distribution', asker + distributionQuery(query));
 }
 
 /** The schemas fix these algorithms, SHA-1 included. */
@@ -97,12 +112,7 @@ function disagreement(tpAmb, event) {
     eventFacts(event),
     `<detEvento versaoEvento="4.00"><evPrestDesacordo>${detail}</evPrestDesacordo></detEvento>`,
   ].join('');
-  return versioned(
-    'cte',
-    'eventoCTe',
-    '4.00',
-    `<infEvento Id="${eventId(event, 3)}">${info}</infEvento>`,
-  );
+  return message('cte', 'event', `<infEvento Id="${eventId(event, 3)}">${info}</infEvento>`);
 }
 
 /** The signed event, the `payload` that carries it, and `withResult` for the file that is kept. */
@@ -111,9 +121,7 @@ export function eventMessage(family, tpAmb, identity, event) {
   const xml = signed(isNfe ? manifestation(tpAmb, event) : disagreement(tpAmb, event), identity);
   const [root, version] = isNfe ? ['procEventoNFe', '1.00'] : ['procEventoCTe', '4.00'];
   return {
-    payload: isNfe
-      ? versioned(family, 'envEvento', version, fields({ idLote: event.now }) + xml)
-      : xml,
+    payload: isNfe ? message(family, 'event', fields({ idLote: event.now }) + xml) : xml,
     withResult: result =>
       `<?xml version="1.0" encoding="UTF-8"?>${versioned(family, root, version, xml + result)}`,
   };

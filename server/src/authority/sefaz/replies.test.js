@@ -5,16 +5,18 @@ import {
   outsidePath,
   readOutside,
 } from '../../../../testing/outsideFiles.js';
-import {
-  readConsultReply,
-  readDistributedItem,
-  readDistributionReply,
-  readEventReply,
-} from './replies.js';
+import { decodeXml } from '../../formats/xml/tree.js';
+import { openItem, readDistributedItem } from './items.js';
+import { readConsultReply, readDistributionReply, readEventReply } from './replies.js';
+
+function readLot(family, xml) {
+  const reply = readDistributionReply(family, xml);
+  return { ...reply, items: reply.items.map(item => openItem(family, item.bytes)) };
+}
 
 const READERS = {
   consult: readConsultReply,
-  dist: readDistributionReply,
+  dist: readLot,
   event: readEventReply,
   doc: (family, xml) => readDistributedItem(family, Buffer.from(xml)),
 };
@@ -74,7 +76,7 @@ const RECORDED = {
   'nfe-event-493-mg': { meaning: 'refused', cStat: 493 },
   'nfe-event-573-duplicate-210210': { meaning: 'duplicate', protocol: null },
   'nfe-event-596-late-210200': {
-    meaning: 'refused',
+    meaning: 'too_late',
     message: expect.stringContaining('apos o prazo'),
   },
 };
@@ -91,6 +93,18 @@ describeWithOutsideFiles('replies recorded from the real services', () => {
   test.each(Object.entries(RECORDED))('%s is read rightly', (name, expected) => {
     const [family, purpose] = name.split('-');
     expect(READERS[purpose](family, recorded(name))).toMatchObject(expected);
+  });
+
+  test.each([
+    ['latin1-declared-utf8', 'not_found'],
+    ['null-entity-in-signature', 'authorized'],
+  ])('one with %s is read as %s', (name, meaning) => {
+    const reply = readConsultReply(
+      'nfe',
+      decodeXml(readOutside(`corpus/untidy/reply-${name}.xml`)),
+    );
+    expect(reply.meaning).toBe(meaning);
+    expect(reply.message).not.toContain('\ufffd');
   });
 
   test.each(['consult', 'dist', 'event'])('a SOAP fault is no answer to %s', purpose => {
@@ -134,8 +148,5 @@ test('a lot that was processed but has no result is not taken for a registration
 test('a damaged item does not cost the rest of its lot', () => {
   const sound = gzipSync('<resNFe><chNFe>1</chNFe></resNFe>').toString('base64');
   const xml = `<retDistDFeInt><cStat>138</cStat><loteDistDFeInt><docZip>AAAA</docZip><docZip>${sound}</docZip></loteDistDFeInt></retDistDFeInt>`;
-  expect(readDistributionReply('nfe', xml).items.map(item => item.kind)).toEqual([
-    'other',
-    'summary',
-  ]);
+  expect(readLot('nfe', xml).items.map(item => item.kind)).toEqual(['unreadable', 'summary']);
 });

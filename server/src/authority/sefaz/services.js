@@ -3,6 +3,11 @@ export const NAMESPACES = {
   cte: 'http://www.portalfiscal.inf.br/cte',
 };
 
+export const FAMILIES = Object.keys(NAMESPACES);
+
+/** How a family's elements end, as in chNFe. */
+export const SUFFIX = { nfe: 'NFe', cte: 'CTe' };
+
 export const familyOf = model => (model === '57' || model === '67' ? 'cte' : 'nfe');
 
 /** Each family's web services, as [name, method]. */

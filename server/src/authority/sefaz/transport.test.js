@@ -18,10 +18,14 @@ beforeAll(async () => {
   identity = { id: 'test', ...openPfx(pfx, password).identity };
 });
 
-async function sendTo(listener, options) {
+async function sendTo(listener, options, connection) {
   const server = https.createServer({ ...host, maxVersion: 'TLSv1.2', ...options }, listener);
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const transport = createTransport({ ca: host.cert, log: pino({ level: 'silent' }) });
+  const transport = createTransport({
+    ca: host.cert,
+    log: pino({ level: 'silent' }),
+    ...connection,
+  });
   const url = `https://127.0.0.1:${server.address().port}/`;
   const result = await transport.send(identity, url, { contentType: 'text/xml', body: '<a/>' });
   transport.close();
@@ -51,12 +55,26 @@ test('a server with only CBC suites is reached, and its Latin-1 is read', async 
   expect(await sendTo(answer, { ciphers: 'ECDHE-RSA-AES256-SHA384' })).toEqual({ xml: reply });
 });
 
-test('HTTP 403 means that the certificate was refused', async () => {
-  const refuse = (_, response) => response.writeHead(403).end();
-  expect(await sendTo(refuse)).toEqual({ failure: 'certificate_refused' });
-});
+const status = code => (_, response) => response.writeHead(code).end();
+const breakOff = (_, response) => response.write('<ret', () => response.destroy());
+const stall = () => {};
 
-test('a reply that breaks off is no answer', async () => {
-  const breakOff = (_, response) => response.write('<ret', () => response.destroy());
-  expect(await sendTo(breakOff)).toEqual({ failure: 'unreachable' });
-});
+test.each([
+  ['HTTP 403', 'certificate', false, () => sendTo(status(403))],
+  ['HTTP 503', 'http', false, () => sendTo(status(503))],
+  ["a gateway's time-out", 'http', true, () => sendTo(status(504))],
+  ['a reply that breaks off', 'dropped', true, () => sendTo(breakOff)],
+  ['a server that stalls', 'timeout', true, () => sendTo(stall, {}, { timeoutMs: 1500 })],
+  ['an unknown root', 'trust', false, () => sendTo(stall, {}, { ca: identity.cert })],
+  [
+    'no TLS version in common',
+    'handshake',
+    false,
+    () => sendTo(stall, { minVersion: 'TLSv1', maxVersion: 'TLSv1.1' }),
+  ],
+])(
+  '%s is named "%s", and whether the request may have been read is %s',
+  async (_, failure, mayHaveArrived, send) => {
+    expect(await send()).toMatchObject({ failure, mayHaveArrived });
+  },
+);

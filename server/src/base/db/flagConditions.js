@@ -5,7 +5,8 @@
 const NOT_VOID = `coalesce("verdict", '') not in ('cancelled', 'denied')`;
 const NOT_PURCHASES = `('adjustment', 'return', 'credit', 'debit', 'entry')`;
 const AWAITS_CONCLUSION = `"model" = '55' and "verdict" = 'authorized'
-  and "manifestation" in ('none', 'aware') and "notAParty" = 0 and "addressedElsewhere" = 0`;
+  and "manifestation" in ('none', 'aware') and "notAParty" = 0 and "addressedElsewhere" = 0
+  and "concludedElsewhere" = 0`;
 
 /** `deadline_near` also needs its window of `authorizedAt`, which moves with the clock. */
 export const FLAG_CONDITIONS = {

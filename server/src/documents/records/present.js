@@ -20,6 +20,7 @@ function presentRow(row, events, now) {
     bookmarked: Boolean(row.bookmarked),
     consulting: Boolean(row.consulting),
     notAParty: Boolean(row.notAParty),
+    concludedElsewhere: Boolean(row.concludedElsewhere),
     cancelledByFile: Boolean(row.cancelledByFile),
     addressedElsewhere: Boolean(row.addressedElsewhere),
     flags: flagsOf(row, now),

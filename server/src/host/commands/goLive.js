@@ -22,6 +22,10 @@ const UNJUDGED = {
   authorityMessage: null,
   authorityDigest: null,
   notAParty: false,
+  notServed: null,
+  summarizedAt: null,
+  cancelledAt: null,
+  concludedElsewhere: false,
   consulting: false,
   waitingUntil: null,
 };
@@ -50,13 +54,29 @@ async function dropTrialRows(db) {
   for (const table of ['documentFiles', 'events']) {
     await db.deleteFrom(table).where('origin', '!=', 'imported').execute();
   }
-  for (const table of ['jobs', 'pacingMarks', 'feedCursors', 'idempotentReplies']) {
+  for (const table of [
+    'jobs',
+    'pacingMarks',
+    'feedCursors',
+    'feeds',
+    'feedGaps',
+    'feedItems',
+    'idempotentReplies',
+  ]) {
     await db.deleteFrom(table).execute();
   }
   await removeCertificates(db, { isTest: 1 });
   await db.updateTable('certificates').set({ acceptedAt: null }).execute();
   // The real feed clashes with other software that reads it, so it must be chosen anew.
-  await db.updateTable('companies').set({ receiveAutomatically: 0, feedNotice: null }).execute();
+  await db
+    .updateTable('companies')
+    .set({
+      receiveAutomatically: 0,
+      feedNotice: null,
+      awareAutomatically: 0,
+      awarenessOrderedBy: null,
+    })
+    .execute();
 }
 
 async function carryOver(db) {

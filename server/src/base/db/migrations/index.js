@@ -4,6 +4,7 @@ import { createDocumentTables } from './firstRelease/documents.js';
 import { createFileTables } from './firstRelease/files.js';
 import { addAccountStates } from './secondRelease/accounts.js';
 import { addDock } from './secondRelease/dock.js';
+import { addAuthorityFacts } from './secondRelease/authority.js';
 import { addRoomProbes } from './secondRelease/host.js';
 import { addListing } from './secondRelease/listing.js';
 import { addRecords } from './secondRelease/records.js';
@@ -25,6 +26,7 @@ export const migrations = {
     async up(db) {
       await addRoomProbes(db);
       await addStanding(db);
+      await addAuthorityFacts(db);
       await addSync(db);
       await addRecords(db);
       await addListing(db);
