@@ -19,17 +19,19 @@ function stamp(pdf, page, marks, fonts) {
   const { banners, footer, watermarks } = pageMarks(marks, {}, canvas.width - 2 * MARGIN);
   const [above, below] = [banners, footer].map(({ height }) => height && height + MARGIN);
   if (above + below === 0) return;
-  if (watermarks.length > 0) canvas.watermark(watermarks);
+  const tinted = new Canvas(canvas.width, canvas.height);
+  tinted.watermark(watermarks);
   banners.draw(canvas, MARGIN, MARGIN, banners.height);
   footer.draw(canvas, MARGIN, canvas.height - below, footer.height);
 
   const { context } = pdf;
-  const overlay = addStream(pdf, Buffer.concat([Buffer.from('/Tint gs\n'), canvas.toBytes()]), {
+  const operators = ['q /Tint gs\n', tinted.toBytes(), 'Q\n', canvas.toBytes()];
+  const overlay = addStream(pdf, Buffer.concat(operators.map(each => Buffer.from(each))), {
     Type: 'XObject',
     Subtype: 'Form',
     BBox: [0, 0, canvas.width, canvas.height],
     Matrix: [zoom, 0, 0, zoom, 0, 0],
-    // Darkening only: the mark shows on a scan's white, and what is black stays black.
+    // Darkening only: the watermark shows on a scan's white, and what is black stays black.
     Resources: { Font: fonts, ExtGState: { Tint: { BM: 'Multiply' } } },
   });
   const scale = Math.max(1 - (above + below) / canvas.height, 0.5);
