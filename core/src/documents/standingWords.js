@@ -41,6 +41,9 @@ function wordsFor(code, document, now) {
   if (code === 'deadline_near' && document && now) {
     return deadlineWords(daysToManifest(document, now));
   }
+  if (code === 'cancelled_after_arrival' && document?.cancelledAt < document?.arrivedAt) {
+    return ['Cancelled before arrival', 'Cancelad@ antes da chegada'];
+  }
   if (code === 'cancelled_after_arrival' && document && !document.arrivedAt) {
     return ['Cancelled after confirmation', 'Cancelad@ após a confirmação'];
   }

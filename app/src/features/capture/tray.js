@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectDocument } from '../../store/slices/documents';
-import { saveCaptures } from '../../sync/actions';
+import { missingNotes } from '@taxdocs/core';
+import { selectAnyDocument } from '../../store/slices/documents';
+import { saveScans } from '../../sync/dockActions';
 import { createKeptList, nextOrder, selectPlace } from '../../sync/keptList';
+import { selectSighting } from './sighting';
 
-/** Reads that are not saved yet: `{ id, order, capture }`, where the id is the access key. */
+/** Reads that are not saved yet: `{ id, order, capture }`. The id is the key, and the order the time. */
 const tray = createKeptList('tray');
 
 export const trayReducer = tray.reducer;
@@ -12,8 +14,18 @@ export const selectRead = tray.selectOne;
 /** Newest first. */
 export const selectTray = createSelector([tray.selectAll], reads => [...reads].reverse());
 
-export const selectUnsavedCount = state =>
-  tray.selectAll(state).filter(read => !selectDocument(state, read.id)).length;
+/** A held document counts too: its arrival is not recorded until it is saved. */
+export const selectUnsavedCount = state => tray.selectAll(state).length;
+
+export const selectProblemCount = state =>
+  tray.selectAll(state).filter(read => selectSighting(state, read.id).objection).length;
+
+/** How many notes the tray's CT-e cite that have not been seen. */
+export const selectMissingCount = state =>
+  missingNotes(
+    tray.selectAll(state).map(read => read.id),
+    accessKey => selectAnyDocument(state, accessKey),
+  ).length;
 
 /** What saveCaptures takes, from one of readScan's results. */
 export const captureOf = ({ key, issueDate, totalCents }, source) => ({
@@ -28,12 +40,13 @@ export const putInTray = (place, { id, order, capture }) => tray.put(place, { id
 /** Adds a read, or adds its date and total to the same key's earlier one. */
 export const addToTray = capture => (dispatch, getState) => {
   const earlier = selectRead(getState(), capture.accessKey);
-  const order = earlier?.order ?? nextOrder();
+  // Paper that follows its pasted key arrives now.
+  const kept = earlier?.capture.pasted && !capture.pasted ? null : earlier;
   return dispatch(
     putInTray(selectPlace(getState()), {
       id: capture.accessKey,
-      order,
-      capture: { ...capture, ...earlier?.capture },
+      order: kept?.order ?? nextOrder(),
+      capture: { ...capture, ...earlier?.capture, pasted: (kept?.capture ?? capture).pasted },
     }),
   );
 };
@@ -41,10 +54,18 @@ export const addToTray = capture => (dispatch, getState) => {
 export const removeFromTray = keys => (dispatch, getState) =>
   dispatch(tray.remove(selectPlace(getState()), keys));
 
-/** `{ saved, alreadyHeld }`. A read leaves the tray only once its document is on disk. */
-export const saveReads = captures => async (dispatch, getState) => {
+/** Paper in front of a camera or a handheld scanner is an arrival. A pasted key is not. */
+export const scannedAt = (capture, time) =>
+  capture.pasted ? capture : { ...capture, arrivedAt: new Date(time).toISOString() };
+
+/** `{ saved, alreadyHeld, arrived }`. A read leaves the tray only once its document is on disk. */
+export const saveReads = (captures, deliveryId) => async (dispatch, getState) => {
   const place = selectPlace(getState());
-  const outcome = await dispatch(saveCaptures(captures));
+  const timed = captures.map(capture => {
+    const read = selectRead(getState(), capture.accessKey);
+    return { ...capture, ...(read && scannedAt(read.capture, read.order)) };
+  });
+  const outcome = await dispatch(saveScans(timed, deliveryId));
   await dispatch(
     tray.remove(
       place,

@@ -111,6 +111,7 @@ addStrings('events', {
   lastVerdict: ['Last answer: {{status}}, on {{time}}', 'Última resposta: {{status}}, em {{time}}'],
   timeline: {
     title: ['Timeline', 'Linha do tempo'],
+    arrived: ['Arrived', 'Chegada'],
     captured: ['Captured', 'Capturado'],
     authorized: ['Use authorized', 'Uso autorizado'],
     denied: ['Use denied', 'Uso denegado'],

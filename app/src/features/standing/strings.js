@@ -1,6 +1,8 @@
 import { addStrings } from '../../i18n';
 
 addStrings('standing', {
+  forBranch: ['For {{name}}', 'Para {{name}}'],
+  since: ['{{label}} on {{day}}', '{{label}} em {{day}}'],
   unknownIssuer: ['Issuer not known yet', 'Emitente ainda não identificado'],
   disputed: ['Disputed', 'Em desacordo'],
   concludedElsewhere: ['Manifested elsewhere', 'Manifestada por outro sistema'],

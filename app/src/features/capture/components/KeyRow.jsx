@@ -11,12 +11,15 @@ import { selectIssuerName } from '../describeKey';
 export function KeyRow({
   capture: { accessKey, totalCents },
   markHeld = true,
+  chip,
   warning,
   children,
   ...props
 }) {
   const { model, number, issuerCnpj } = keyFields(accessKey);
-  const issuerName = useSelector(state => selectIssuerName(state, accessKey));
+  const issuerName = useSelector(
+    state => selectDocument(state, accessKey)?.issuerName ?? selectIssuerName(state, accessKey),
+  );
   const held = useSelector(state => markHeld && Boolean(selectDocument(state, accessKey)));
   const Frame = props.onPress ? Touchable : View;
   return (
@@ -24,9 +27,12 @@ export function KeyRow({
       <Disc text={MODEL_NAMES[model]} />
       <View style={styles.copy}>
         <View style={styles.line}>
-          <Text variant="strong">Nº {number}</Text>
+          <Text variant="strong" style={chip && styles.pushes}>
+            Nº {number}
+          </Text>
           {totalCents !== undefined && <Text variant="caption">{formatMoney(totalCents)}</Text>}
           {held && <Chip label={describeError({ code: 'already_imported' })} />}
+          {chip ? <Chip {...chip} /> : null}
           {warning ? <Chip tone="waiting" label={warning} /> : null}
         </View>
         <Text variant="caption" numberOfLines={1}>
@@ -42,4 +48,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: sizes.gap, padding: 10, paddingLeft: 12 },
   copy: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  pushes: { flexGrow: 1 },
 });

@@ -1,10 +1,11 @@
 import { checkKey, formatDay, formatMoney, formatTaxId, groupKey } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Button, ButtonRow, Card, Icon, SheetPanel, Text } from '../../../components';
+import { shallowEqual, useSelector } from 'react-redux';
+import { Button, ButtonRow, Card, Icon, Notice, SheetPanel, Text } from '../../../components';
 import { useTheme } from '../../../theme';
 import { selectIssuerName, titleOf } from '../describeKey';
+import { useVerdict } from '../useVerdict';
 import { usePanelPlace } from './CameraStage';
 import { Cautions } from './Cautions';
 
@@ -16,6 +17,11 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
   const { accessKey, issueDate, totalCents } = capture;
   const { issuerCnpj, uf, issueMonth, model, series, cautions } = checkKey(accessKey);
   const issuerName = useSelector(state => selectIssuerName(state, accessKey));
+  const verdictOn = useVerdict();
+  const { tone, icon, message } = useSelector(
+    state => ({ ...verdictOn(state, accessKey), chip: null }),
+    shallowEqual,
+  );
   const headline = [issuerName, totalCents !== undefined && formatMoney(totalCents)].filter(
     Boolean,
   );
@@ -24,7 +30,7 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
   return (
     <SheetPanel
       title={titleOf(accessKey)}
-      leading={<Icon name="check-circle" tone="good" size={20} />}
+      leading={<Icon name={icon ?? 'check-circle'} tone={tone} size={20} />}
       floating={beside}
       style={beside ? styles.beside : { minHeight: size - 12 }}
       onClose={onClose}
@@ -40,6 +46,11 @@ export function ReadPanel({ capture, saving, onSave, onNext, onClose }) {
         </ButtonRow>
       }
     >
+      {tone === 'bad' && (
+        <Notice tone="bad" icon={icon}>
+          {message}
+        </Notice>
+      )}
       <Card style={styles.card}>
         {headline.length > 0 && <Text variant="strong">{headline.join(' · ')}</Text>}
         <Text variant="key" selectable>

@@ -3,21 +3,29 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
-import { Button, IconButton, Text } from '../../../components';
+import { shallowEqual, useSelector } from 'react-redux';
+import { Button, Chip, IconButton, Text } from '../../../components';
 import { sizes, useTheme } from '../../../theme';
 import { titleOf } from '../describeKey';
-import { selectTray, selectUnsavedCount } from '../tray';
+import { selectMissingCount, selectProblemCount, selectTray } from '../tray';
 import { useRemoveReads } from '../useRemoveReads';
+import { useVerdict } from '../useVerdict';
 import { usePanelPlace } from './CameraStage';
 import { KeyRow } from './KeyRow';
 
 const TrayRow = memo(function TrayRow({ read }) {
   const { t } = useTranslation();
   const remove = useRemoveReads();
+  const verdictOn = useVerdict();
+  const chip = useSelector(state => verdictOn(state, read.id).chip, shallowEqual);
   const isOdd = checkKey(read.id).cautions.length > 0;
   return (
-    <KeyRow capture={read.capture} warning={isOdd && t('capture.cautions.short')}>
+    <KeyRow
+      capture={read.capture}
+      markHeld={false}
+      chip={chip}
+      warning={isOdd && t('capture.cautions.short')}
+    >
       <IconButton
         icon="close"
         size={15}
@@ -37,10 +45,10 @@ export function TrayPanel({ saving, onSave }) {
   const { bottom } = useSafeAreaInsets();
   const { beside, size } = usePanelPlace();
   const reads = useSelector(selectTray);
-  const unsaved = useSelector(selectUnsavedCount);
+  const problems = useSelector(selectProblemCount);
+  const missing = useSelector(selectMissingCount);
   const remove = useRemoveReads();
   const [expanded, setExpanded] = useState(false);
-  const onlyHeld = reads.length > 0 && unsaved === 0;
 
   const shape = beside ? styles.beside : [styles.sheet, { height: expanded ? '100%' : size }];
   return (
@@ -58,7 +66,8 @@ export function TrayPanel({ saving, onSave }) {
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
-          <Text style={styles.count}>{reads.length}</Text> {t('capture.tray.count')}
+          <Text style={styles.count}>{reads.length}</Text>{' '}
+          {t('verdict.scanned', { count: reads.length })}
         </Text>
         {reads.length > 0 && (
           <IconButton
@@ -78,6 +87,12 @@ export function TrayPanel({ saving, onSave }) {
           />
         )}
       </View>
+      {problems + missing > 0 && (
+        <View style={styles.alerts}>
+          {problems > 0 && <Chip tone="bad" label={t('verdict.problems', { count: problems })} />}
+          {missing > 0 && <Chip tone="waiting" label={t('verdict.missing', { count: missing })} />}
+        </View>
+      )}
       <FlatList
         data={reads}
         renderItem={renderRead}
@@ -87,7 +102,7 @@ export function TrayPanel({ saving, onSave }) {
         ListEmptyComponent={<Text tone="muted">{t('capture.tray.nothing')}</Text>}
       />
       <Button
-        label={onlyHeld ? t('common.done') : t('capture.tray.saveAll', { count: unsaved })}
+        label={t('capture.tray.saveAll', { count: reads.length })}
         busy={saving}
         disabled={!reads.length}
         style={styles.save}
@@ -117,6 +132,14 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, lineHeight: 48 },
   count: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
+  alerts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: -6,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: 8,
+  },
   rows: { gap: 8, paddingHorizontal: sizes.gutter },
   save: { marginHorizontal: sizes.gutter, marginTop: 10, marginBottom: 14 },
 });

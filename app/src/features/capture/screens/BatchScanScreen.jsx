@@ -1,39 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { notify } from '../../../components';
 import { useAction } from '../../../forms';
 import { describeError } from '../../../i18n/describeError';
-import { selectDocument } from '../../../store/slices/documents';
+import { newId } from '../../../platform/ids';
+import { consultUnlessFresh } from '../../../sync/dockActions';
+import { useBranchCopies } from '../../standing';
 import { CameraStage } from '../components/CameraStage';
 import { TrayPanel } from '../components/TrayPanel';
-import { describeCounts, titleOf } from '../describeKey';
+import { describeCounts } from '../describeKey';
 import { addToTray, saveReads, selectRead, selectTray } from '../tray';
 import { useSignal } from '../useSignal';
+import { useVerdict } from '../useVerdict';
 
-/** A whole stack of sheets, with no tap between them. */
-export function BatchScanScreen() {
+/** A whole stack of sheets, with no tap between them. With a `deliveryId`, they join that delivery. */
+export function BatchScanScreen({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
   const [signal, give] = useSignal();
-
-  function verdictOn(accessKey) {
-    if (selectRead(store.getState(), accessKey)) return ['waiting', 'repeatedTitle'];
-    return selectDocument(store.getState(), accessKey)
-      ? ['waiting', 'heldTitle']
-      : ['good', 'addedTitle'];
-  }
+  const verdictOn = useVerdict();
+  useBranchCopies();
 
   async function onCapture(capture, { quiet }) {
     const { accessKey } = capture;
-    if (quiet && !selectRead(store.getState(), accessKey)) return;
-    const [tone, text] = verdictOn(accessKey);
+    const wasInTray = Boolean(selectRead(store.getState(), accessKey));
+    if (quiet && !wasInTray) return;
+    const { tone, message, ...more } = verdictOn(store.getState(), accessKey, wasInTray);
     try {
       // The knock says that the sheet can be put down, so it waits for the disk.
       await dispatch(addToTray(capture));
-      if (!quiet) give(tone, t(`capture.tray.${text}`, { title: titleOf(accessKey) }));
+      if (!quiet) give(tone, message, more);
     } catch (error) {
       give('bad', describeError(error));
     }
@@ -42,9 +41,20 @@ export function BatchScanScreen() {
   const saveAll = useAction(
     async () => {
       const captures = selectTray(store.getState()).map(read => read.capture);
-      const { saved, alreadyHeld } = await dispatch(saveReads(captures.reverse()));
-      notify.success(describeCounts({ saved: saved.length, held: alreadyHeld.length }, t));
-      navigation.navigate('Tabs', { screen: 'Documents' }, { pop: true });
+      const joins = route.params?.deliveryId;
+      const deliveryId = joins ?? newId();
+      const { saved, alreadyHeld, arrived } = await dispatch(
+        saveReads(captures.reverse(), deliveryId),
+      );
+      // Pasted keys are in no delivery, so only this tells what became of them.
+      if (arrived.length < captures.length) {
+        notify.success(describeCounts({ saved: saved.length, held: alreadyHeld.length }, t));
+      }
+      dispatch(consultUnlessFresh(arrived)).catch(notify.error);
+      if (joins) navigation.dispatch(StackActions.popTo('Delivery', { deliveryId }));
+      else if (arrived.length)
+        navigation.dispatch(StackActions.replace('Delivery', { deliveryId }));
+      else navigation.navigate('Tabs', { screen: 'Documents' }, { pop: true });
     },
     { once: true, onFailure: notify.error },
   );

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { describeError } from '../../../i18n/describeError';
 import { selectDocument } from '../../../store/slices/documents';
+import { useBranchCopies } from '../../standing';
 import { CameraStage } from '../components/CameraStage';
 import { ReadPanel } from '../components/ReadPanel';
-import { addToTray, selectRead, selectUnsavedCount } from '../tray';
+import { addToTray, scannedAt, selectRead, selectUnsavedCount } from '../tray';
 import { useRemoveReads } from '../useRemoveReads';
 import { useSaveCapture } from '../useSaveCapture';
 import { useSignal } from '../useSignal';
+import { useVerdict } from '../useVerdict';
 
 /** One document at a time. A read goes to the tray at once, so leaving the screen loses nothing. */
 export function ScannerScreen() {
@@ -22,14 +24,17 @@ export function ScannerScreen() {
   const remove = useRemoveReads();
   const unsaved = useSelector(selectUnsavedCount);
   const [shown, setShown] = useState(null);
+  const verdictOn = useVerdict();
+  useBranchCopies();
 
   function onCapture(capture, { quiet }) {
     const { accessKey } = capture;
     const wasInTray = Boolean(selectRead(store.getState(), accessKey));
     if (saving || (quiet && !wasInTray)) return;
+    const { tone, message, ...more } = verdictOn(store.getState(), accessKey, wasInTray);
     if (selectDocument(store.getState(), accessKey)) {
-      give('waiting', t('capture.camera.opening'));
-      save(capture);
+      give(tone, message, more);
+      save(scannedAt(capture, Date.now()));
       return;
     }
     dispatch(addToTray(capture)).catch(error => give('bad', describeError(error)));
@@ -38,11 +43,8 @@ export function ScannerScreen() {
       if (current?.read.id === accessKey) return { ...current, read };
       return quiet ? current : { read, wasInTray };
     });
-    if (!quiet)
-      give(
-        wasInTray ? 'waiting' : 'good',
-        t(wasInTray ? 'capture.tray.repeated' : 'capture.camera.read'),
-      );
+    // The panel names the document.
+    if (!quiet) give(tone, message, { icon: more.icon });
   }
 
   function close() {

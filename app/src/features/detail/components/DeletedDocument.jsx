@@ -1,6 +1,8 @@
+import { moveOf } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice } from '../../../components';
 import { formatMoment } from '../../../i18n/formatTime';
+import { MovedNotice } from '../../dock';
 import { Timeline } from '../../events';
 import { useMarks } from '../useMarks';
 import { DocumentFacts } from './DocumentFacts';
@@ -14,9 +16,13 @@ export function DeletedDocument({ document, children }) {
   return (
     <Column>
       {children}
-      <Notice tone="waiting" icon="trash-o">
-        {t('detail.deleted.notice', { time: formatMoment(document.deletedAt) })}
-      </Notice>
+      {moveOf(document) ? (
+        <MovedNotice document={document} />
+      ) : (
+        <Notice tone="waiting" icon="trash-o">
+          {t('detail.deleted.notice', { time: formatMoment(document.deletedAt) })}
+        </Notice>
+      )}
       <Button
         icon="undo"
         label={t('detail.deleted.restore')}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { ActionTiles, Button, ButtonRow, Column, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { selectCompany } from '../../../store/slices/session';
+import { DockSections, MoveNotice } from '../../dock';
 import { AuthorityNotice, EventSheet, Timeline, useConsult } from '../../events';
 import { usePdfActions } from '../../sharing';
 import { useSettlingActions } from '../useSettlingActions';
@@ -32,6 +33,7 @@ export function DocumentDetail({ document, onDelete, children }) {
     <Column>
       {children}
       <StandingNotices document={document} actions={settling} />
+      <MoveNotice document={document} />
       <DocumentHero document={document}>
         <ActionTiles
           actions={[
@@ -72,6 +74,7 @@ export function DocumentDetail({ document, onDelete, children }) {
           />
         )}
       </ButtonRow>
+      <DockSections document={document} />
       <DocumentFacts document={document} />
       <DocumentFiles
         document={document}

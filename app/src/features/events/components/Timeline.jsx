@@ -29,12 +29,18 @@ function eventEntry(t, event) {
   };
 }
 
-function entriesOf(t, { createdAt, authorizedAt, verdict, events }) {
+function entriesOf(t, { createdAt, authorizedAt, verdict, events, arrivedAt, arrivedBy }) {
   const issued = verdict === 'denied' ? 'denied' : 'authorized';
   return [
     verdict &&
       authorizedAt && { id: issued, at: authorizedAt, title: t(`events.timeline.${issued}`) },
     { id: 'captured', at: createdAt, title: t('events.timeline.captured') },
+    arrivedAt && {
+      id: 'arrived',
+      at: arrivedAt,
+      title: t('events.timeline.arrived'),
+      by: arrivedBy,
+    },
     ...events.map(event => eventEntry(t, event)),
   ]
     .filter(Boolean)
