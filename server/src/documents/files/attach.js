@@ -1,8 +1,14 @@
-import { Refusal } from '#core';
+import { capturedDocument, Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
 import { readXml } from '../../formats/model/readXml.js';
-import { blanksFilled, captureDocument, lockDocument } from '../records/records.js';
-import { refreshContent } from './content.js';
+import {
+  addDocument,
+  blanksFilled,
+  captureDocument,
+  lockDocument,
+  recaptureDocument,
+} from '../records/records.js';
+import { planContent, refreshContent, saveContent } from './content.js';
 import { storeFile } from './store.js';
 import { addToTimeline, timelineFacts } from './timeline.js';
 
@@ -31,6 +37,24 @@ export const protocolColumns = ({ ownProtocol = null }) => ({
   protocol: ownProtocol,
 });
 
+/** Most XMLs bring a new document, whose row is then written once: its indexes make that the cost. */
+async function addWithFile(call, capture, link, atHand) {
+  const { db } = call;
+  const draft = { ...capturedDocument(capture), companyId: capture.companyId };
+  const { fields, content } = await planContent(db, draft, [link], atHand);
+  const document = await addDocument(call, capture, fields);
+  await linkFile(db, document, link);
+  await saveContent(db, document, content, false);
+  return { document, created: true };
+}
+
+async function documentFor(call, held, capture, origin) {
+  if (!held) return { document: await addDocument(call, capture), created: true };
+  // Only a user brings a deleted document back.
+  if (origin !== 'imported') return { document: held, created: false };
+  return recaptureDocument(call, held, capture);
+}
+
 /**
  * Keeps one part of an XML, a document or its events, capturing its key if need be. It never sets a
  * status: a file may be forged, or cancelled since. `origin` is imported, authority or sandbox.
@@ -38,23 +62,27 @@ export const protocolColumns = ({ ownProtocol = null }) => ({
 export async function attachPart(call, part, { companyId, userId, origin, source = 'xml', name }) {
   const { db, clock, company } = call;
   const capture = { companyId, userId, accessKey: part.accessKey, source };
-  // Only a user brings a deleted document back.
-  const held = origin !== 'imported' && (await lockDocument(db, capture));
-  const { document, created } = held
-    ? { document: held, created: false }
-    : await captureDocument(call, capture);
-
+  const held = await lockDocument(db, capture);
   const fileId = await storeFile(db, companyId, part.bytes);
   const isDocument = part.kind === 'document';
-  const kind = isDocument ? 'xml' : 'event';
-  await linkFile(db, document, { fileId, kind, origin, name, ...protocolColumns(part) });
-  await addToTimeline(db, document, part.events, { origin, now: isoTime(clock) });
-  const changed = await refreshContent(db, document, {
-    read: isDocument ? new Map([[fileId, part]]) : undefined,
+  const link = {
+    fileId,
+    kind: isDocument ? 'xml' : 'event',
+    origin,
+    name,
+    ...protocolColumns(part),
+  };
+  const atHand = {
+    read: new Map(isDocument ? [[fileId, part]] : []),
     cnpj: company?.id === companyId ? company.cnpj : undefined,
-    fields: part.events.length ? await timelineFacts(db, document) : undefined,
-  });
-  return { document: changed, created };
+  };
+  if (!held && !part.events.length) return addWithFile(call, capture, link, atHand);
+
+  const { document, created } = await documentFor(call, held, capture, origin);
+  await linkFile(db, document, link);
+  await addToTimeline(db, document, part.events, { origin, now: isoTime(clock) });
+  const fields = part.events.length ? await timelineFacts(db, document) : {};
+  return { document: await refreshContent(db, document, { ...atHand, fields }), created };
 }
 
 /** The same for all of an XML, whose parts `xml` may be read already. Gives the first one's document. */

@@ -21,7 +21,7 @@ const NO_CONTENT = {
  * Writes all that is kept beside a document from what is inside it. This runs whenever its XML has
  * been chosen or read again. `replaces` says that an earlier content was written.
  */
-async function saveContent(db, document, content, replaces) {
+export async function saveContent(db, document, content, replaces) {
   if (replaces) await dropCitations(db, document);
   await addCitations(db, document, content.citedKeys);
   const lines = linesOf(content);
@@ -62,16 +62,14 @@ function shownByPdfs(forms, document) {
 }
 
 /**
- * Decides which of the document's files is printed, and fills its record from that one. The caller
- * may give what it has at hand: `read`, the parts just read by file id, the company's `cnpj`, and
- * other `fields` to write.
+ * The `fields` that follow from the document's `files`, and its `content` if that has to be written
+ * anew. The caller may give what it has at hand: `read`, the parts just read by file id, and the
+ * company's `cnpj`.
  */
-export async function refreshContent(db, document, { read, cnpj, fields } = {}) {
-  const files = await filesOf(db, document);
+export async function planContent(db, document, files, { read, cnpj }) {
   const forms = formsAmong(files);
   const { copy, check, doubts } = await chooseXml(db, files, document, forms.length > 0);
   const choice = {
-    ...fields,
     xmlFileId: copy?.fileId ?? null,
     xmlCheck: check ?? null,
     ownProtocol: copy?.protocol ?? null,
@@ -79,33 +77,33 @@ export async function refreshContent(db, document, { read, cnpj, fields } = {}) 
     pdfPages: forms[0]?.pages ?? null,
     importedFiles: files.filter(wasImported).length,
   };
-  const replaces = Boolean(document.details);
   if (!copy) {
-    const blank = {
-      details: null,
-      instalments: null,
-      addressedElsewhere: false,
-      ...shownByPdfs(forms, document),
-    };
-    const changed = await changeDocument(db, document, { ...choice, ...blank });
-    if (replaces) await saveContent(db, changed, NO_CONTENT, replaces);
-    return changed;
+    const blank = { details: null, instalments: null, addressedElsewhere: false };
+    const fields = { ...choice, ...blank, ...shownByPdfs(forms, document) };
+    return { fields, content: document.details && NO_CONTENT };
   }
 
   let part = read?.get(copy.fileId);
-  if (!part && (copy.fileId !== document.xmlFileId || !replaces)) {
+  if (!part && (copy.fileId !== document.xmlFileId || !document.details)) {
     part = documentAmong(readXml(await readFile(db, copy.fileId)), document.accessKey);
   }
-  const details = part?.details ?? JSON.parse(document.details);
+  const details = part?.details ?? JSON.parse(document.details ?? null);
   const owner = cnpj ?? (await cnpjOf(db, document));
-  const changed = await changeDocument(db, document, {
+  const fields = {
     ...choice,
     ...(part && { ...fieldsFrom(part, document, check), instalments: instalmentsOf(part) }),
     ...(part && isUndrawable(part) && { undrawableXmlId: copy.fileId }),
     addressedElsewhere: Boolean(details) && isAddressedElsewhere(document.model, details, owner),
     details: details && JSON.stringify({ ...details, ...doubts }),
-  });
-  if (part) await saveContent(db, changed, part.content, replaces);
+  };
+  return { fields, content: part?.content };
+}
+
+/** Decides which of the document's files is printed, and fills its record from that one. */
+export async function refreshContent(db, document, { fields: others, ...atHand } = {}) {
+  const { fields, content } = await planContent(db, document, await filesOf(db, document), atHand);
+  const changed = await changeDocument(db, document, { ...others, ...fields });
+  if (content) await saveContent(db, changed, content, Boolean(document.details));
   return changed;
 }
 

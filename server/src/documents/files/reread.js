@@ -56,21 +56,19 @@ async function readAhead(services, { id, companyId }) {
   for (const { fileId } of files) {
     const bytes = await services.turns.take(companyId, () => readFile(services.db, fileId));
     const [parts] = await readXmls(services, companyId, [bytes]);
-    read.set(
-      fileId,
-      parts.map(part => ({ ...part, bytes: null })),
-    );
+    read.set(fileId, parts);
   }
   return read;
 }
 
 /** Gives whether any document was waiting. Each leaves the list in the transaction that renews it. */
-async function rereadSome(services, onReread) {
+async function rereadSome(services, onReread, skipped) {
   const waiting = await services.db
     .selectFrom('rereads')
     .innerJoin('documents', 'documents.id', 'rereads.documentId')
     .select(['documents.id', 'documents.companyId', 'documents.accessKey'])
     .orderBy('rereads.companyId')
+    .offset(skipped)
     .limit(AT_ONCE)
     .execute();
   const due = waiting.filter(({ companyId }) => companyId === waiting[0].companyId);
@@ -95,11 +93,18 @@ export function startRereading(services, onReread) {
   const stopping = new AbortController();
   const { signal } = stopping;
   async function work() {
-    for (let hasMore = true; hasMore && !signal.aborted;) {
-      hasMore = await rereadSome(services, onReread).catch(async error => {
+    // What fails is passed over, so that it holds up nothing else, and tried again at the end.
+    let skipped = 0;
+    while (!signal.aborted) {
+      try {
+        if (await rereadSome(services, onReread, skipped)) continue;
+        if (!skipped) return;
+        skipped = 0;
+      } catch (error) {
         services.log.warn({ error: loggable(error) }, 'reading stored files again failed');
-        return delay(RETRY_MS, true, { signal }).catch(() => false);
-      });
+        skipped += AT_ONCE;
+      }
+      await delay(RETRY_MS, null, { signal }).catch(() => {});
     }
   }
   const finished = work();

@@ -18,13 +18,14 @@ async function nextSeq(db, companyId) {
   return changeSeq;
 }
 
-const toColumns = fields =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      typeof value === 'boolean' ? Number(value) : value,
-    ]),
-  );
+function toColumns(fields) {
+  const columns = { ...fields };
+  for (const name in columns)
+    if (typeof columns[name] === 'boolean') columns[name] = Number(columns[name]);
+  // Date filters go by the month first, so it follows a day that disagrees with the key.
+  if (fields.issueDate) columns.issueMonth = fields.issueDate.slice(0, 7);
+  return columns;
+}
 
 export const findDocument = (db, companyId, accessKey) =>
   db
@@ -43,11 +44,9 @@ export async function lockDocument(db, { companyId, accessKey }) {
 /** Writes the fields and gives the new row. With no fields, it announces a change to its events. */
 export async function changeDocument(db, document, fields = {}) {
   const seq = await nextSeq(db, document.companyId);
-  // Date filters go by the month first, so it follows a day that disagrees with the key.
-  const month = fields.issueDate && { issueMonth: fields.issueDate.slice(0, 7) };
   return db
     .updateTable('documents')
-    .set({ ...toColumns(fields), ...month, seq })
+    .set({ ...toColumns(fields), seq })
     .where('id', '=', document.id)
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -78,34 +77,42 @@ export const blanksFilled = (document, shown) =>
       .map(name => [name, shown[name]]),
   );
 
-/** Adds the key to the company unless it is there: `{ document, created }`. */
-export async function captureDocument({ db, clock }, { companyId, userId = null, ...capture }) {
-  const seq = await nextSeq(db, companyId);
-  const held = await findDocument(db, companyId, capture.accessKey);
-  const filled = held && blanksFilled(held, capture);
-  if (held && !held.deletedAt) {
-    const hasNews = Object.keys(filled).length > 0;
-    return { document: hasNews ? await changeDocument(db, held, filled) : held, created: false };
-  }
+const originOf = (clock, { source, userId = null }) => ({
+  source,
+  createdAt: isoTime(clock),
+  createdBy: userId,
+});
 
-  const origin = { source: capture.source, createdAt: isoTime(clock), createdBy: userId };
-  if (held)
-    return {
-      document: await changeDocument(db, held, { ...reimported(held), ...filled, ...origin }),
-      created: true,
-    };
-
-  const fields = capturedDocument(capture);
-  const document = await db
+/** Adds a key that `lockDocument` did not find, with any `fields` that are known beside it. */
+export async function addDocument({ db, clock }, capture, fields = {}) {
+  const { companyId } = capture;
+  return db
     .insertInto('documents')
     .values({
-      ...toColumns(fields),
-      ...origin,
+      ...toColumns({ ...capturedDocument(capture), ...fields }),
+      ...originOf(clock, capture),
       id: randomUUID(),
       companyId,
-      seq,
+      // The number that the lock took.
+      seq: db.selectFrom('companies').select('changeSeq').where('id', '=', companyId),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { document, created: true };
+}
+
+/** Captures again a key that `lockDocument` found, which brings it back if it was deleted. */
+export async function recaptureDocument({ db, clock }, held, capture) {
+  const fields = {
+    ...blanksFilled(held, capture),
+    ...(held.deletedAt && { ...reimported(held), ...originOf(clock, capture) }),
+  };
+  const document = Object.keys(fields).length ? await changeDocument(db, held, fields) : held;
+  return { document, created: Boolean(held.deletedAt) };
+}
+
+/** Adds the key to the company unless it is there: `{ document, created }`. */
+export async function captureDocument(call, capture) {
+  const held = await lockDocument(call.db, capture);
+  if (held) return recaptureDocument(call, held, capture);
+  return { document: await addDocument(call, capture), created: true };
 }

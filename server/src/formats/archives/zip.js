@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { crc32 } from 'node:zlib';
+import { crc32, inflateRawSync } from 'node:zlib';
 import yauzl from 'yauzl';
 import { LIMITS, Refusal } from '#core';
 
@@ -10,9 +10,25 @@ const asBrokenZip = error => {
   throw error instanceof Refusal ? error : new Refusal('zip_broken');
 };
 
-async function unpack(zip, entry) {
+const DEFLATE = 8;
+
+/** Setting a stream up costs several times the unpacking of a note. A large file must not block. */
+const SMALL_BYTES = 256 * 1024;
+
+async function inflate(archive, zip, entry) {
+  const { compressionMethod, compressedSize, uncompressedSize } = entry;
+  const isSmall = Math.max(compressedSize, uncompressedSize) <= SMALL_BYTES;
+  if (compressionMethod !== DEFLATE || entry.isEncrypted() || !isSmall) {
+    return buffer(await zip.openReadStreamPromise(entry));
+  }
+  const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
+  const packed = archive.subarray(fileDataStart, fileDataStart + compressedSize);
+  return inflateRawSync(packed, { maxOutputLength: uncompressedSize || 1 });
+}
+
+async function unpack(archive, zip, entry) {
   if (entry.uncompressedSize > LIMITS.fileBytes) throw new Refusal('file_too_large');
-  const bytes = await buffer(await zip.openReadStreamPromise(entry));
+  const bytes = await inflate(archive, zip, entry);
   if (crc32(bytes) !== entry.crc32) throw new Refusal('zip_broken');
   return bytes;
 }
@@ -28,7 +44,10 @@ async function list(bytes, totals) {
   totals.bytes += unpackedSize;
   return entries
     .filter(entry => !CLUTTER.test(entry.fileName))
-    .map(entry => ({ name: entry.fileName, read: () => unpack(zip, entry).catch(asBrokenZip) }));
+    .map(entry => ({
+      name: entry.fileName,
+      read: () => unpack(bytes, zip, entry).catch(asBrokenZip),
+    }));
 }
 
 /**

@@ -90,6 +90,7 @@ function readShipping(node) {
 export function readInvoice(info) {
   const ide = texts(info, 'ide');
   const total = child(info, 'total');
+  const totals = texts(total, 'ICMSTot');
   const extra = child(info, 'infAdic');
   const supplement = texts(info.parent, 'infNFeSupl');
   // Before 4.00 each payment was a "pag" of its own.
@@ -104,8 +105,8 @@ export function readInvoice(info) {
     pickup: readParty(child(info, 'retirada')),
     delivery: readParty(child(info, 'entrega')),
     items: children(info, 'det').map(readItem),
-    totals: texts(total, 'ICMSTot'),
-    total: texts(total, 'ICMSTot').vNF,
+    totals,
+    total: totals.vNF,
     services: texts(total, 'ISSQNtot'),
     withheld: texts(total, 'retTrib'),
     reformTotals: readReformTotals(total),

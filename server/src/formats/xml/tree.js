@@ -6,11 +6,12 @@ import { LIMITS, Refusal } from '#core';
 // Left to choose among all encodings, or from the head of a file alone, the detector is often wrong.
 const DETECTION = { includeEncodings: ['utf-8', 'windows-1252'], maxBytes: LIMITS.xmlBytes };
 
-/** Labels lie, so the bytes decide. */
+/** Labels lie, so the bytes decide, and the sniffer looks only for UTF-16's first few. */
 export const decodeXml = bytes =>
   decodeBuffer(bytes, {
     userEncoding: chardet.detect(bytes, DETECTION).encoding,
     defaultEncoding: 'UTF-8',
+    maxBytes: 8,
   });
 
 /** What fails this, such as an address in angle brackets, is rubbish and no tag. */
@@ -84,8 +85,10 @@ export function parseXml(input) {
 
 /** The node at a path of child names such as "emit/enderEmit", or undefined. */
 export function child(node, path) {
-  for (const name of path.split('/')) node = node?.children.find(each => each.name === name);
-  return node;
+  const slash = path.indexOf('/');
+  if (slash >= 0) return child(child(node, path.slice(0, slash)), path.slice(slash + 1));
+  if (node) for (const each of node.children) if (each.name === path) return each;
+  return undefined;
 }
 
 export const children = (node, name) => node?.children.filter(each => each.name === name) ?? [];
