@@ -105,6 +105,11 @@ function replay({ response }, { status, body }) {
 }
 
 async function keepReply({ db, user, response }, key, reply) {
+  // A refusal does not use up its key, even one that is answered after a commit.
+  if (response.statusCode >= 400) {
+    await db.deleteFrom('idempotentReplies').where(rowOf(user, key)).execute();
+    return reply;
+  }
   await db
     .updateTable('idempotentReplies')
     .set({ status: response.statusCode, body: JSON.stringify(reply ?? null) })

@@ -204,7 +204,8 @@ test('of several PDFs the fullest is printed, then the newest, and each opens as
 test('a later capture fills the blanks and changes nothing that is known', async () => {
   const accessKey = newKey({ model: '59' });
   const document = await account.capture(accessKey);
-  const again = shown => account.api.post(`${base}/documents`, { accessKey, ...shown });
+  const again = shown =>
+    account.api.post(`${base}/documents`, { accessKey, ...shown }, { 'idempotency-key': 'k' });
   expect(await again({ totalCents: 3715 })).toMatchObject({
     status: 409,
     body: { code: 'already_imported', id: document.id, document: { totalCents: 3715 } },
