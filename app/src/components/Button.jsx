@@ -1,12 +1,14 @@
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { sizes, useTheme } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, TextScaleLimit } from './Text';
 import { Touchable } from './Touchable';
 
 /** `kind` is main, second, danger or link. */
 export function Button({ label, icon, kind = 'main', busy = false, disabled, style, ...props }) {
   const colors = useTheme();
+  const isInBar = Boolean(useContext(TextScaleLimit));
   const [backgroundColor, borderColor, color] = {
     main: [colors.button, colors.button, colors.onButton],
     second: [colors.disc, colors.discEdge, colors.text],
@@ -21,6 +23,7 @@ export function Button({ label, icon, kind = 'main', busy = false, disabled, sty
       style={[
         styles.button,
         kind === 'link' && styles.link,
+        isInBar && styles.inBar,
         { backgroundColor, borderColor },
         style,
       ]}
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   link: { minHeight: sizes.touch, paddingHorizontal: 4 },
+  inBar: { maxWidth: '45%' },
   label: { flexShrink: 1, textAlign: 'center' },
 });

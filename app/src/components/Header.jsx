@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, useTheme } from '../theme';
 import { useHeaderLayout } from './headerHeights';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, TextScaleLimit } from './Text';
 
 /** Goes back, or to the first screen when a reload left nothing to go back to. */
 export function useGoBack() {
@@ -44,18 +44,20 @@ export function Header({ title, back = true, onBack, children }) {
           onPress={onBack ?? goBack}
         />
       )}
-      {title ? (
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      ) : null}
-      {children}
+      <TextScaleLimit value={1.4}>
+        {title ? (
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {children}
+      </TextScaleLimit>
     </View>
   );
 }
@@ -69,5 +71,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     zIndex: 1,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, useTheme } from '../theme';
+import { sizes, useLayout, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -10,6 +10,8 @@ export function SheetPanel({ title, leading, onClose, footer, floating, style, c
   const colors = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { t } = useTranslation();
+  // Under large text a fixed footer would leave the content no room.
+  const { largeText } = useLayout();
   return (
     <View
       style={[
@@ -31,12 +33,14 @@ export function SheetPanel({ title, leading, onClose, footer, floating, style, c
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        tabIndex={largeText ? 0 : undefined}
         style={styles.scroller}
         contentContainerStyle={styles.content}
       >
         {children}
+        {largeText && footer}
       </ScrollView>
-      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+      {footer && !largeText ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
     </View>
   );
 }
@@ -63,7 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
     paddingVertical: 6,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   scroller: { flexGrow: 0 },
   content: {
     gap: sizes.gap,

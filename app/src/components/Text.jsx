@@ -1,8 +1,13 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { atTextSize, monospace, useTheme } from '../theme';
 
+/** How far the text inside may grow, for a bar that does not scroll. */
+export const TextScaleLimit = createContext(undefined);
+
 /** `variant` picks from the type scale, and `tone` names a colour of the theme. */
-export function Text({ variant = 'body', tone, style, ...props }) {
+export function Text({ variant = 'body', tone, style, ...own }) {
+  const props = { maxFontSizeMultiplier: useContext(TextScaleLimit), ...own };
   const colors = useTheme();
   const color = colors[tone ?? DEFAULT_TONES[variant] ?? 'text'];
   return <NativeText style={atTextSize([variants[variant], { color }, style], props)} {...props} />;

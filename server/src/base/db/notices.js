@@ -13,7 +13,7 @@ const WATCHED = [
   ['companies', 'update', 'id'],
   ['memberships', 'delete', 'userId'],
   ['sessions', 'delete', 'userId'],
-  ['sessions', 'update of "userId"', 'userId'],
+  ['sessions', 'update of "endReason"', 'userId'],
 ];
 
 /**

@@ -55,6 +55,6 @@ export function PlanCard({ company }) {
 
 const styles = StyleSheet.create({
   measure: { gap: 6, marginTop: 4 },
-  line: { flexDirection: 'row', gap: 12 },
-  label: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  label: { flexGrow: 1, maxWidth: '100%' },
 });

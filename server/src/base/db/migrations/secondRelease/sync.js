@@ -14,7 +14,7 @@ const NOTICES = [
   notifier('notify_user', 'userId'),
   trigger('companies', 'update', 'notify_company'),
   trigger('memberships', 'delete', 'notify_user'),
-  trigger('sessions', 'delete or update of "userId"', 'notify_user'),
+  trigger('sessions', 'delete or update of "endReason"', 'notify_user'),
 ];
 
 export async function addSync(db) {
