@@ -19,3 +19,12 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(async () => {}), play: jest.fn() })),
 }));
+jest.mock('react-native-blob-util/utils/nativeModule', () => {
+  const native = {
+    getConstants: () => ({}),
+    fetchBlob: jest.fn(),
+    fetchBlobForm: jest.fn(),
+    copyToMediaStore: jest.fn(async () => 'content://'),
+  };
+  return { getNativeModule: () => native, requireNativeModule: () => native };
+});

@@ -91,6 +91,8 @@ export async function restore(settings, { file, replace }) {
       // A new epoch tells devices that their cursors belong to a history that is gone.
       const installation = await withDatabase(scratch, async copy => {
         await copy.updateTable('installation').set({ epoch: randomUUID() }).execute();
+        // A link that was revoked after the backup must not open again.
+        await copy.deleteFrom('documentLinks').execute();
         return installationOf(copy);
       });
       await install(scratch, settings);

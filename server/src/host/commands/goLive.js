@@ -62,6 +62,8 @@ async function dropTrialRows(db) {
     'feedGaps',
     'feedItems',
     'idempotentReplies',
+    'documentLinks',
+    'exports',
   ]) {
     await db.deleteFrom(table).execute();
   }

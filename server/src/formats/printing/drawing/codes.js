@@ -1,6 +1,9 @@
 import { toQR } from 'toqr';
 import { STOP, SYMBOL_WIDTHS } from '#core/barcode/code128.js';
 
+// bwip-js has both patterns, but takes about 1 ms for a Code 128 and 15 ms for a QR, when a whole
+// form takes 1 to 2. So the bars are ours, from the scanner's own table, and the QR is toqr's.
+
 const [TO_SET_C, TO_SET_A, START_C] = [99, 101, 105];
 const BAR_MARGIN = 10;
 /** In modules. Ink spreads and screens round outwards, which would close the narrowest spaces. */
