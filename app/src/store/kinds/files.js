@@ -65,12 +65,15 @@ export const fileKinds = {
     async work(file, { payload }, { readPicture, draftCaptures, ...options }) {
       let reading;
       try {
-        reading = payload.captures ? payload : await readPicture(file, options);
+        reading = payload.captures
+          ? payload
+          : await readPicture(file, { ...options, forDigits: payload.forDigits });
       } catch (error) {
         // The server knows formats that the device does not.
         if (error.code === 'image_broken') return () => ({ fields: { kind: 'file' } });
         throw error;
       }
+      if (reading.forDigits) return () => ({ fields: { payload: reading } });
       const { captures, unread = [], ...said } = reading;
       return () => {
         const { drafts, results } = draftCaptures(captures);

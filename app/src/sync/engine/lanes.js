@@ -1,7 +1,7 @@
 import { coalesce } from '@taxdocs/core';
 import { progressed } from '../../store/slices/outbox';
 import { sendWish } from './discard';
-import { dueOperations, laneOf, LANES } from './order';
+import { dueOperations, isOnDevice, laneOf, LANES } from './order';
 import { pullPage } from './pull';
 import { sendOperation, workOnDevice } from './send';
 
@@ -17,7 +17,7 @@ export function openLanes(context, connection) {
     );
 
   function attempt(operation, watch) {
-    if (laneOf(operation) === 'device') return workOnDevice(context, operation, watch);
+    if (isOnDevice(laneOf(operation))) return workOnDevice(context, operation, watch);
     const counts = connection.isInService(operation.companyId);
     return sendOperation(context, operation, { ...watch, counts });
   }
@@ -41,9 +41,9 @@ export function openLanes(context, connection) {
   async function drain(lane) {
     const reached = new Set();
     let worked = false;
-    for (let next; (lane === 'device' || mayUseServer()) && (next = due(lane));) {
+    for (let next; (isOnDevice(lane) || mayUseServer()) && (next = due(lane));) {
       const { companyId } = next;
-      if (lane !== 'device' && !reached.has(companyId)) {
+      if (!isOnDevice(lane) && !reached.has(companyId)) {
         // Asking for changes first shows whether the API can be reached, and still has our history.
         await connection.through(companyId, () => pullPage(context, companyId));
         reached.add(companyId);

@@ -9,11 +9,14 @@ export const MAX_ATTEMPTS = BACKOFF_MS.length + 1;
  * Each lane works on one operation at a time, so a slow upload holds up nothing but other uploads.
  * With the request that waits for changes they stay within a browser's six connections to a host.
  */
-export const LANES = ['request', 'upload', 'upload', 'device'];
+export const LANES = ['request', 'upload', 'upload', 'device', 'digits'];
+
+/** Printed digits are slow to read, so they have a lane where no barcode waits behind them. */
+export const isOnDevice = lane => lane === 'device' || lane === 'digits';
 
 export function laneOf(operation) {
   if (operation.state === 'discarding') return 'request';
-  if (kindOf(operation).work) return 'device';
+  if (kindOf(operation).work) return operation.payload?.forDigits ? 'digits' : 'device';
   return operation.file ? 'upload' : 'request';
 }
 
