@@ -104,9 +104,9 @@ describe('the scanner', () => {
   test('ignores noise, and offers a photo when nothing is read', async () => {
     const { page } = await start(['123456']);
     await button(page, 'Scan').click();
-    await button(page, 'Take a photo').waitFor();
+    await button(page, 'Read the digits').waitFor();
     expect(await buzzesOf(page)).toEqual([]);
-    await button(page, 'Take a photo').click();
+    await button(page, 'Read the digits').click();
     await shown(page, /No access key in the photo/);
   });
 

@@ -9,7 +9,7 @@ import { corpusManifest, describeWithOutsideFiles, outsidePath } from '../testin
 import { sampleXmlBytes } from '../testing/sampleXml.js';
 import { button, shown, tab } from './support/browser.js';
 import { codePicture } from './support/camera.js';
-import { documentsOnServer, openImport, PIX } from './support/capturing.js';
+import { documentsOnServer, pickFiles, PIX } from './support/capturing.js';
 import { setUpPanel } from './support/panel.js';
 
 const panel = setUpPanel();
@@ -21,14 +21,6 @@ async function start() {
   const device = await panel.open({ account });
   await shown(device.page, /No documents yet/);
   return { ...device, account };
-}
-
-async function pick(page, files) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    openImport(page, 'From file'),
-  ]);
-  await chooser.setFiles(files);
 }
 
 async function formsOf(accessKeys) {
@@ -47,7 +39,7 @@ test('a tilted photo is read on the device with no connection, and its document 
   const photo = await sharp(data, { raw: { width, height, channels: 1 } })
     .jpeg()
     .toBuffer();
-  await pick(page, file('dock.jpg', photo));
+  await pickFiles(page, file('dock.jpg', photo));
   await page.waitForURL(`**/document/${keys[0]}`);
   await context.setOffline(false);
   expect(await documentsOnServer(account, 1)).toMatchObject([
@@ -57,7 +49,7 @@ test('a tilted photo is read on the device with no connection, and its document 
 
 test('a file with no key says so, and leads to Manual key', async () => {
   const { page } = await start();
-  await pick(page, file('label.png', await codePicture('BR123456789BR')));
+  await pickFiles(page, file('label.png', await codePicture('BR123456789BR')));
   await shown(page, 'No access key found in this file');
   await button(page, 'Manual key').click();
   await page.getByRole('textbox', { name: 'Access key' }).waitFor();
@@ -67,7 +59,7 @@ test('a PDF with several documents is uploaded once, and kept with each of them'
   const { page, account } = await start();
   const uploads = [];
   page.on('request', request => request.method() === 'POST' && uploads.push(request.url()));
-  await pick(page, file('stack.pdf', await formsOf(keys.slice(0, 3))));
+  await pickFiles(page, file('stack.pdf', await formsOf(keys.slice(0, 3))));
   await shown(page, '3 documents imported');
   const documents = await documentsOnServer(account, 3);
   expect(documents.map(document => document.source)).toEqual(['pdf', 'pdf', 'pdf']);
@@ -77,7 +69,7 @@ test('a PDF with several documents is uploaded once, and kept with each of them'
 test('a PDF picked offline waits on the device, outlives the page, and goes in later', async () => {
   const { page, context, account } = await start();
   await context.setOffline(true);
-  await pick(page, file('danfe.pdf', await formsOf([keys[0]])));
+  await pickFiles(page, file('danfe.pdf', await formsOf([keys[0]])));
   await shown(page, /kept/i);
   await button(page, 'Back').click();
   await shown(page, '1 file is waiting to be imported');
@@ -141,7 +133,7 @@ describeWithOutsideFiles('real pictures', () => {
     const pictures = corpusManifest().filter(entry => entry.file.startsWith('image/'));
     const { page, account } = await start();
     await page.setViewportSize({ width: 700, height: 4000 });
-    await pick(
+    await pickFiles(
       page,
       pictures.map(entry => outsidePath('corpus', entry.file)),
     );

@@ -18,3 +18,11 @@ export async function documentsOnServer({ api, company }, count) {
     await sleep(100);
   }
 }
+
+export async function pickFiles(page, files) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    openImport(page, 'From file'),
+  ]);
+  await chooser.setFiles(files);
+}

@@ -1,11 +1,7 @@
 import { scanFromURLAsync } from 'expo-camera';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import decodeJpeg from 'jpeg-js/lib/decoder';
 import { Image } from 'react-native';
-import { fitWithin, toGrey } from './grey';
-
-const LONGEST_SIDE = 2200;
+import { copiesOf, greyOfJpeg, JPEG_QUALITY } from './jpeg';
+import { render, withJpeg } from './manipulate';
 
 /** Decoding a whole JPEG would freeze the screen for seconds, so it is done this much at a time. */
 const STRIP_ROWS = 96;
@@ -18,42 +14,37 @@ export async function* systemReadings({ uri }) {
   yield codes.map(code => code.raw ?? code.data);
 }
 
-async function render(source, edit = () => {}) {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    edit(context);
-    return await context.renderAsync();
-  } finally {
-    context.release();
+async function greyOf(image, repeats, signal) {
+  const { width, height } = image;
+  const data = new Uint8Array(width * height * repeats);
+  for (let originY = 0; originY < height && !signal?.aborted; originY += STRIP_ROWS) {
+    const area = { originX: 0, originY, width, height: Math.min(STRIP_ROWS, height - originY) };
+    const strip = await render(image, context => context.crop(area));
+    const bytes = await withJpeg(strip, JPEG_QUALITY, file => file.bytes()).finally(() =>
+      strip.release(),
+    );
+    data.set(greyOfJpeg(bytes, repeats).data, originY * repeats * width);
   }
+  return { data, width, height: height * repeats };
 }
 
-async function greyStrip(image, originY) {
-  const height = Math.min(STRIP_ROWS, image.height - originY);
-  const area = { originX: 0, originY, width: image.width, height };
-  const strip = await render(image, context => context.crop(area));
-  const { uri } = await strip.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 });
-  strip.release();
-  const file = new File(uri);
-  const bytes = await file.bytes();
-  file.delete();
-  return toGrey(decodeJpeg(bytes, { useTArray: true }));
-}
-
-/** The picture as one grey byte a pixel. It stops short once `signal` aborts. */
-export async function greyPicture({ uri }, { onProgress, signal }) {
+/**
+ * Copies of the picture for the still reader, the quickest first, as `{ load, isLastResort }`.
+ * `load()` gives one grey byte a pixel, and stops short once `signal` aborts.
+ */
+export async function* greyCopies({ uri }, { signal }) {
   const whole = await render(uri);
-  const image = await render(whole, context => context.resize(fitWithin(whole, LONGEST_SIDE)));
-  whole.release();
   try {
-    const { width, height } = image;
-    const data = new Uint8Array(width * height);
-    for (let row = 0; row < height && !signal?.aborted; row += STRIP_ROWS) {
-      data.set((await greyStrip(image, row)).data, row * width);
-      onProgress(row / height);
+    for (const { size, repeats, turned, isWhole } of copiesOf(whole)) {
+      const load = async () => {
+        const image = await render(whole, context =>
+          (turned ? context.rotate(90) : context).resize(size),
+        );
+        return greyOf(image, repeats, signal).finally(() => image.release());
+      };
+      yield { load, isLastResort: isWhole };
     }
-    return { data, width, height };
   } finally {
-    image.release();
+    whole.release();
   }
 }

@@ -27,9 +27,17 @@ async function pixelsAt(file, scale) {
 export async function* systemReadings(file) {
   const { width, height } = await measurePicture(file);
   for (const scale of Math.max(width, height) > LONGEST_SIDE / 2 ? [1] : [1, 2]) {
-    const codes = await decodePixels(await pixelsAt(file, scale), { tryDenoise: true });
+    const codes = await decodePixels(await pixelsAt(file, scale), {
+      tryDenoise: true,
+      tryInvert: true,
+    });
     yield codes.map(code => code.text);
   }
 }
 
 export const greyPicture = async file => toGrey(await pixelsAt(file, 1));
+
+/** See pictures.js. A browser decodes quickly, so the one copy is the whole picture. */
+export async function* greyCopies(file) {
+  yield { load: () => greyPicture(file) };
+}

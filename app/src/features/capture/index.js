@@ -1,3 +1,4 @@
+import './readingStrings';
 import './strings';
 import { trayReducer } from './tray';
 

@@ -1,4 +1,4 @@
-import { groupKey, readScan } from '@taxdocs/core';
+import { groupKey, readKeyList, readScan } from '@taxdocs/core';
 
 const SEPARATORS = /[\s./-]/g;
 
@@ -10,12 +10,21 @@ export const isKeyLike = characters =>
 
 export const charactersOf = text => text.replace(SEPARATORS, '').toUpperCase();
 
-/** The field that shows a pasted text: its key alone where it holds one. */
+/** readKeyList's account of a text that holds several keys, good or bad; else null. */
+export function listIn(text) {
+  const list = readKeyList(text);
+  return list.scans.length + list.refused.length > 1 && !isKeyLike(charactersOf(text))
+    ? list
+    : null;
+}
+
+/** The field that shows a pasted text: its key alone where it holds one, even with a wrong digit. */
 export function pasteKey(pasted) {
   const scan = readScan(pasted);
-  const characters = scan.ok ? scan.key : charactersOf(pasted);
-  const text = isKeyLike(characters) ? groupKey(characters) : pasted.trim().slice(0, 2000);
-  return { text, caret: text.length, scan: scan.ok ? scan : null };
+  const list = listIn(pasted);
+  const characters = scan.key ?? scan.characters ?? charactersOf(pasted);
+  const text = !list && isKeyLike(characters) ? groupKey(characters) : pasted.trim();
+  return { text, caret: text.length, scan: scan.ok && !list ? scan : null };
 }
 
 /**
@@ -25,9 +34,10 @@ export function pasteKey(pasted) {
  */
 export function editKey(before, after, caret, { forward = false } = {}) {
   const grown = after.length - before.length;
+  if (listIn(after)) return { text: after, caret };
   if (Math.abs(grown) > 1) {
     const pasted = [after.slice(Math.max(0, caret - grown), caret), after].find(
-      text => readScan(text).ok,
+      text => readScan(text).ok || readScan(text).characters,
     );
     if (pasted) return pasteKey(pasted);
   }

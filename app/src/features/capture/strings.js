@@ -15,7 +15,6 @@ addStrings('capture', {
     close: ['Close the camera', 'Fechar a câmera'],
     torch: ['Torch', 'Lanterna'],
     zoom: ['Zoom', 'Zoom'],
-    photo: ['Take a photo', 'Tirar foto'],
     readingPhoto: ['Reading the photo', 'Lendo a foto'],
     emptyPhoto: [
       'No access key in the photo. Flatten the sheet and try again',

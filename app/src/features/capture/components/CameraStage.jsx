@@ -12,13 +12,18 @@ import { useCamera } from '../useCamera';
 import { useReading } from '../useReading';
 import { CameraBar, CameraButton, ZoomChoice } from './CameraControls';
 import { CameraProblem } from './CameraProblem';
+import { QuestionSheet } from './QuestionSheet';
 import { SignalNotice } from './SignalNotice';
+
+/** What the banner, the bar, a whole guide, the hint and the controls take on the smallest phone. */
+const CAMERA_ROOM = 420;
 
 /** The panel lies over the foot of the camera, or beside it when the window is wider than tall. */
 export function usePanelPlace() {
   const { width, height } = useWindowDimensions();
   const beside = width > height && width >= 560;
-  return { beside, size: beside ? Math.min(400, width * 0.45) : Math.min(340, height * 0.44) };
+  const under = Math.max(200, Math.min(340, height * 0.44, height - CAMERA_ROOM));
+  return { beside, size: beside ? Math.min(400, width * 0.45) : under };
 }
 
 function KeepAwake() {
@@ -26,18 +31,18 @@ function KeepAwake() {
   return null;
 }
 
-function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
+function Stage({ title, hint, signal, ways, hasPanel, heldKey, reading }) {
   const colors = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { beside, size } = usePanelPlace();
   const camera = useCamera();
-  const { onCode, onText, readPhoto, stalled, progress } = useReading(readingOptions);
+  const { onCode, onText, readPhoto, stalled, progress } = reading;
   const preview = useRef(null);
 
   const edge = { good: colors.good, waiting: colors.waiting, bad: colors.bad }[signal?.tone];
   const message = signal && <SignalNotice {...signal} />;
-  const offersPhoto = camera.ready && stalled && progress === null && !readingOptions.heldKey;
+  const offersPhoto = camera.ready && stalled && progress === null && !heldKey;
   // The guide keeps its place when a panel comes up over the foot.
   const foot = beside || (camera.problem && !hasPanel) ? insets.bottom : size;
   return (
@@ -105,7 +110,7 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
             {offersPhoto && (
               <CameraButton
                 icon="camera"
-                label={t('capture.camera.photo')}
+                label={t('reading.readDigits')}
                 onPress={() => readPhoto(preview.current.takePhoto)}
               />
             )}
@@ -130,7 +135,8 @@ function Stage({ title, hint, signal, ways, hasPanel, ...readingOptions }) {
 }
 
 /** The camera with its guide and controls, `ways` to other screens, and a `panel` for the reads. */
-export function CameraStage({ panel, ...stage }) {
+export function CameraStage({ panel, onCapture, give, ...stage }) {
+  const reading = useReading({ onCapture, give, heldKey: stage.heldKey });
   const colors = useTheme();
   const { beside, size } = usePanelPlace();
   const { top, right } = useSafeAreaInsets();
@@ -143,9 +149,16 @@ export function CameraStage({ panel, ...stage }) {
   return (
     <View style={[styles.fill, beside && styles.row]}>
       <FixedPalette value="navy">
-        <Stage hasPanel={Boolean(panel)} {...stage} />
+        <Stage hasPanel={Boolean(panel)} reading={reading} {...stage} />
       </FixedPalette>
       {panel && <View style={beside ? side : styles.foot}>{panel}</View>}
+      {reading.question && (
+        <QuestionSheet
+          question={reading.question}
+          onConfirm={reading.confirm}
+          onClose={reading.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -175,7 +188,7 @@ const styles = StyleSheet.create({
     maxWidth: 640,
     aspectRatio: 2,
     flexShrink: 1,
-    minHeight: 60,
+    minHeight: 90,
     borderWidth: 3,
     borderRadius: 20,
   },

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -10,16 +9,18 @@ import { selectOnline, selectProgress } from '../../../store/slices/outbox';
 import { retryOperations } from '../../../sync/actions';
 import { sizes, useTheme } from '../../../theme';
 import { canRetry, isOver, useDiscard } from '../../outbox';
-import { useOpenDocument } from '../../standing';
 import { describeCounts } from '../describeKey';
-import { KeyRow } from './KeyRow';
+import { useReadingProgress } from '../useReadingProgress';
+import { describeRefusal, ImportOutcome, WaysOn } from './ImportOutcome';
 
-const LISTED_KEYS = 5;
+const refusalOf = job => ({ ...job.errorDetails, code: job.errorCode });
 
 /** `[icon, tone, text]` for a file's state. */
 function standingOf(job, share, online, t) {
   const { state, outcome } = job;
   const error = errorOf(job);
+  if (state === 'rejected' && job.errorDetails?.suggestions)
+    return ['question-circle', 'waiting', describeRefusal(refusalOf(job), t)];
   if (state === 'failed' || state === 'rejected')
     return ['exclamation-circle', 'bad', describeError(error)];
   if (state === 'discarding') return ['clock-o', 'waiting', t('outbox.hints.discarding')];
@@ -46,41 +47,23 @@ function standingOf(job, share, online, t) {
     : ['clock-o', 'muted', t('capture.file.queued')];
 }
 
-function Outcome({ outcome }) {
-  const openDocument = useOpenDocument();
-  return (
-    <>
-      {outcome.results
-        .filter(result => !result.ok)
-        .map((failure, index) => (
-          <Text key={index} variant="caption" tone="bad">
-            {`${failure.file}: ${describeError(failure)}`}
-          </Text>
-        ))}
-      {outcome.keys.slice(0, LISTED_KEYS).map(accessKey => (
-        <KeyRow
-          key={accessKey}
-          capture={{ accessKey }}
-          markHeld={false}
-          onPress={() => openDocument(accessKey)}
-        >
-          <Icon name="angle-right" size={18} style={styles.chevron} />
-        </KeyRow>
-      ))}
-    </>
-  );
-}
-
 /** One file: how it stands, and what can be done about it. */
 export const ImportCard = memo(function ImportCard({ job }) {
   const colors = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const online = useSelector(selectOnline);
   const share = useSelector(state => selectProgress(state, job.id));
   const discard = useDiscard();
-  const [icon, tone, text] = standingOf(job, share, online, t);
+  const reading = useReadingProgress(job, job.kind === 'file' && share === 1);
+  const [icon, tone, standing] = standingOf(job, share, online, t);
+  const text = reading
+    ? t('reading.pages.progress', {
+        page: Math.min(reading.pagesRead + 1, reading.pageCount),
+        count: reading.pageCount,
+      })
+    : standing;
+  const done = reading ? reading.pagesRead / reading.pageCount : share;
   const retry = () => dispatch(retryOperations([job.id])).catch(notify.error);
   const { state, file } = job;
 
@@ -110,19 +93,12 @@ export const ImportCard = memo(function ImportCard({ job }) {
           />
         )}
       </View>
-      {share > 0 && share < 1 && <ProgressBar value={share} label={text} />}
+      {done > 0 && done < 1 && <ProgressBar value={done} label={text} />}
       {canRetry(job) && online && share === undefined && (
         <Button kind="second" label={t('common.retry')} onPress={retry} />
       )}
-      {state === 'done' && <Outcome outcome={job.outcome} />}
-      {state === 'rejected' && job.errorCode !== 'unsupported_model' && (
-        <Button
-          kind="second"
-          icon="keyboard-o"
-          label={t('capture.manual.name')}
-          onPress={() => navigation.navigate('ManualKey')}
-        />
-      )}
+      {state === 'done' && <ImportOutcome job={job} />}
+      {state === 'rejected' && <WaysOn refusal={refusalOf(job)} job={job} />}
     </Card>
   );
 });
@@ -132,5 +108,4 @@ const styles = StyleSheet.create({
   head: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
   mark: { width: 24, alignItems: 'center' },
   copy: { flex: 1 },
-  chevron: { width: 14 },
 });

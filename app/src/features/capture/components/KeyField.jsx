@@ -1,17 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { KEY_LENGTH } from '@taxdocs/core';
-import { useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Card, IconButton, Text } from '../../../components';
 import { caretAfter, placeCaret } from '../../../platform/caret';
-import { monospace, useTheme } from '../../../theme';
+import { atTextSize, monospace, useLayout, useTheme } from '../../../theme';
 import { editKey } from '../keyEditing';
+
+/** A sheet that is still closing holds the focus, and takes it from a field that asks at once. */
+const SHEET_GONE_MS = 250;
+
+/** The digits are half as large again as other text already. */
+const MOST_SCALE = 1.4;
+
+const DIGIT_WIDTH = 0.61;
+const TYPE = { fontSize: 21, lineHeight: 36 };
+
+/** The room for eleven groups, four to a line where the width and the text's size allow. */
+function sizeFor(width, scale) {
+  const widthOf = groups => (5 * groups + 0.5) * DIGIT_WIDTH * TYPE.fontSize * scale;
+  const groups = [4, 3].find(count => widthOf(count - 0.25) <= width) ?? 2;
+  return { maxWidth: widthOf(groups), minHeight: Math.ceil(11 / groups) * TYPE.lineHeight * scale };
+}
 
 /** The key in groups of four. `value` is `{ text, caret }`, as keyEditing.js gives it. */
 export function KeyField({ value, count, letters, invalid, onChange, onSubmit, ref }) {
   const colors = useTheme();
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  const [width, setWidth] = useState(Infinity);
+  const size = sizeFor(width, Math.min(useLayout().textScale, MOST_SCALE));
+
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => ref.current?.focus(), SHEET_GONE_MS);
+      return () => clearTimeout(timer);
+    }, [ref]),
+  );
+
+  function clear() {
+    onChange({ text: '', caret: 0 });
+    ref.current.focus();
+  }
 
   useLayoutEffect(() => {
     // At the end the caret needs no help, and moving it could overtake a scanner's next character.
@@ -37,9 +68,9 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
   const edge = (invalid && colors.bad) || (focused ? colors.accent : colors.fieldEdge);
   return (
     <Card style={{ borderColor: edge }}>
-      <View style={styles.head}>
+      <View style={styles.head} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         <Text variant="section">{t('capture.manual.key')}</Text>
-        <Text variant="caption">{`${count} / ${KEY_LENGTH}`}</Text>
+        {count !== null && <Text variant="caption">{`${count} / ${KEY_LENGTH}`}</Text>}
       </View>
       <TextInput
         ref={ref}
@@ -56,7 +87,11 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
         placeholder={t('capture.manual.placeholder')}
         placeholderTextColor={colors.muted}
         value={value.text}
-        style={[styles.input, !value.text && styles.blank, { color: colors.text }]}
+        maxFontSizeMultiplier={MOST_SCALE}
+        style={atTextSize(
+          [styles.input, size, !value.text && styles.blank, { color: colors.text }],
+          { maxFontSizeMultiplier: MOST_SCALE },
+        )}
         onChange={edit}
         onKeyPress={onKeyPress}
         onSubmitEditing={event => onSubmit(event.nativeEvent.text)}
@@ -69,7 +104,7 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
           tone="muted"
           label={t('capture.manual.clear')}
           style={styles.clear}
-          onPress={() => onChange({ text: '', caret: 0 })}
+          onPress={clear}
         />
       ) : null}
     </Card>
@@ -78,14 +113,11 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', justifyContent: 'space-between' },
-  // Four groups to a line, and the card's edge shows the focus.
+  // The card's edge shows the focus.
   input: {
-    maxWidth: 285,
-    minHeight: 108,
+    ...TYPE,
     padding: 0,
     fontFamily: monospace,
-    fontSize: 21,
-    lineHeight: 36,
     textAlignVertical: 'top',
     outlineWidth: 0,
     outlineStyle: 'solid',

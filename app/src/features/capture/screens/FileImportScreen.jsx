@@ -13,6 +13,7 @@ import { sizes } from '../../../theme';
 import { isOver } from '../../outbox';
 import { useOpenDocument } from '../../standing';
 import { ImportCard } from '../components/ImportCard';
+import { describeSkipped } from '../describePages';
 import { isFinished, selectImports } from '../imports';
 import { hasTwoPickers, usePickFile } from '../usePickFile';
 
@@ -38,10 +39,13 @@ function useOpenLoneDocument(jobs) {
   useEffect(() => {
     if (!lone) return;
     dispatch(dismissOperations([lone.id])).catch(notify.error);
+    const { name } = lone.file;
+    const withSkipped = words =>
+      [words, ...describeSkipped(lone.outcome.results, name, t).slice(0, 3)].join('. ');
     if (lone.outcome.added)
-      notify.success(t('capture.file.imported', { count: 1, name: lone.file.name }));
+      notify.success(withSkipped(t('capture.file.imported', { count: 1, name })));
     else if (lone.kind === 'picture') notify.info(describeError({ code: 'already_imported' }));
-    else notify.info(t('capture.file.completed'));
+    else notify.info(withSkipped(t('capture.file.completed')));
     openDocument(lone.outcome.keys[0], { replace: true });
   }, [lone, dispatch, openDocument, t]);
 }

@@ -1,6 +1,6 @@
 import { KEY_LENGTH, readScan } from '@taxdocs/core';
 import { getStringAsync } from 'expo-clipboard';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,15 +19,16 @@ import {
 import { describeError } from '../../../i18n/describeError';
 import { sizes } from '../../../theme';
 import { Cautions } from '../components/Cautions';
+import { KeyCrop } from '../components/KeyCrop';
 import { KeyField } from '../components/KeyField';
+import { KeyListReport } from '../components/KeyListReport';
 import { factsOf, selectIssuerName } from '../describeKey';
 import { selectPlace } from '../../../sync/keptList';
-import { charactersOf, isKeyLike, pasteKey } from '../keyEditing';
+import { drafts } from '../keyDrafts';
+import { charactersOf, isKeyLike, listIn, pasteKey } from '../keyEditing';
 import { captureOf } from '../tray';
 import { useSaveCapture } from '../useSaveCapture';
-
-/** A key left half typed is there again when the user comes back. */
-const drafts = new Map();
+import { useSaveList } from '../useSaveList';
 
 function problemWith(scan, t) {
   const isJustText = scan.code === 'no_key' && !scan.lookalike;
@@ -40,7 +41,10 @@ export function ManualKeyScreen() {
   const { save, saving } = useSaveCapture();
   const place = useSelector(selectPlace);
   const field = useRef(null);
-  const [value, setValue] = useState(() => pasteKey(drafts.get(place) ?? ''));
+  const [value, setValue] = useState(() => pasteKey(drafts.get(place)?.text ?? ''));
+  const [crop, setCrop] = useState(drafts.get(place)?.crop);
+  const list = useMemo(() => listIn(value.text), [value.text]);
+  const saveList = useSaveList(left => change(pasteKey(left)));
   const [letters, setLetters] = useState(false);
 
   const scan = value.scan ?? readScan(value.text);
@@ -48,18 +52,20 @@ export function ManualKeyScreen() {
   const characters = scan.key ?? (isKeyLike(typed) ? typed : '');
   const issuerName = useSelector(state => selectIssuerName(state, characters));
   // A key is not wrong for being unfinished, until the user says that it is finished.
-  const isJudged = value.submitted || typed.length >= KEY_LENGTH || !isKeyLike(typed);
-  const problem = !scan.ok && isJudged && problemWith(scan, t);
+  const isJudged = value.submitted || crop || typed.length >= KEY_LENGTH || !isKeyLike(typed);
+  const problem = !list && !scan.ok && isJudged && problemWith(scan, t);
 
   function change(next) {
     setValue(next);
-    drafts.set(place, charactersOf(next.text).length < KEY_LENGTH ? next.text : '');
+    if (!next.text) setCrop(undefined);
+    drafts.set(place, { text: next.text, crop: next.text && crop });
   }
 
-  function submit(text) {
+  async function submit(text) {
     const final = value.scan ?? readScan(text);
-    if (final.ok) save(captureOf(final, 'manual'));
-    else if (text) setValue({ text, submitted: true });
+    if (list) saveList.run(list);
+    else if (!final.ok) setValue({ text, submitted: Boolean(text) });
+    else if (await save(captureOf(final, 'manual'))) drafts.delete(place);
   }
 
   async function paste() {
@@ -78,16 +84,19 @@ export function ManualKeyScreen() {
       {/* Save follows the form, and stays above the keyboard when the form does not fit. */}
       <View style={styles.form}>
         <Column style={styles.column}>
+          {crop ? <KeyCrop uri={crop} /> : null}
           <KeyField
             ref={field}
             value={value}
-            count={characters.length}
+            count={list ? null : characters.length}
             letters={letters}
             invalid={Boolean(problem)}
             onChange={change}
             onSubmit={submit}
           />
-          {problem || scan.ok ? (
+          {list ? (
+            <KeyListReport list={list} />
+          ) : problem || scan.ok ? (
             <View role={problem ? 'alert' : 'status'} style={styles.verdict}>
               <Icon
                 name={problem ? 'exclamation-circle' : 'check-circle'}
@@ -105,7 +114,7 @@ export function ManualKeyScreen() {
             <Button kind="second" icon="paste" label={t('capture.manual.paste')} onPress={paste} />
             <Button kind="second" label={letters ? '123' : 'ABC'} onPress={switchKeyboard} />
           </ButtonRow>
-          {scan.lookalike ? null : (
+          {scan.lookalike || list ? null : (
             <Card title={t('capture.manual.facts')}>
               <Facts rows={[...factsOf(characters, t), [t('capture.fields.issuer'), issuerName]]} />
             </Card>
@@ -114,9 +123,9 @@ export function ManualKeyScreen() {
       </View>
       <View style={[styles.footer, { paddingBottom: bottom + sizes.gap }]}>
         <Button
-          label={t('common.save')}
-          busy={saving}
-          disabled={!scan.ok}
+          label={list ? t('reading.list.save', { count: list.scans.length }) : t('common.save')}
+          busy={saving || saveList.busy}
+          disabled={list ? !list.scans.length : !scan.ok}
           onPress={() => submit(value.text)}
         />
       </View>
