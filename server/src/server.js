@@ -70,7 +70,7 @@ export async function startServer(settings, options = {}) {
     await notices.start(db, settings);
     const installation = await readInstallation(db, settings);
     const vault = await openVault(db, settings);
-    const reader = createReader();
+    const reader = createReader({ log });
     const workers = createWorkers();
     closers.push(reader.close, workers.close);
     const turns = createTurns(db);

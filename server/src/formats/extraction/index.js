@@ -1,5 +1,6 @@
 import { subtle } from 'node:crypto';
 import { leavesKeyUnknown, Refusal } from '#core';
+import { loggable } from '../../base/loggable.js';
 import { kindOfFile } from './fileKind.js';
 import { gatherDocuments } from './gatherDocuments.js';
 import { createLane } from './lane.js';
@@ -17,7 +18,7 @@ function shared(bytes) {
  * Reads PDFs and images a few pages at a time, in turns between their owners. Printed digits are
  * slow, so they have a thread and a queue of their own, and no barcode waits behind them.
  */
-export function createReader({ turnMs = TURN_MS } = {}) {
+export function createReader({ log, turnMs = TURN_MS } = {}) {
   const codes = createLane(new URL('./readPages.js', import.meta.url), turnMs);
   const digits = createLane(new URL('./readDigits.js', import.meta.url), turnMs);
   const readings = new Map();
@@ -32,8 +33,8 @@ export function createReader({ turnMs = TURN_MS } = {}) {
       return page;
     }
     const { suggestions, error } = await suggesting;
-    // The page is refused anyway, so digits that take too long or too much refuse nothing more.
-    if (error && !(error instanceof Refusal)) throw error;
+    // The page is refused anyway, and a failure here must not cost the file's other pages.
+    if (error) log?.error({ error: loggable(error) }, 'Printed digits could not be read');
     return { ...page, suggestions };
   }
 
