@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import axe from 'axe-core';
 import { apiClient, succeeded } from '../testing/apiClient.js';
 import { cameraVideo } from './support/camera.js';
@@ -7,17 +7,48 @@ import { setUpPanel } from './support/panel.js';
 
 const panel = setUpPanel();
 
-/** Set SCREENSHOTS to a folder to keep a picture of every screen that is checked here. */
+/**
+ * Set SCREENSHOTS to a folder to keep a picture of every screen that is checked here. For those with
+ * 200% text: SCREENSHOTS=/tmp/screens npm run test:browser -- e2e/screens.test.js -t 200%
+ */
 const pictures = process.env.SCREENSHOTS;
 
+const FEATURES = new URL('../app/src/features/', import.meta.url);
 const SIGNED_OUT = ['sign-in', 'sign-up', 'reset', 'sandbox'];
-// prettier-ignore
-const SIGNED_IN = [
-  'documents', 'bookmarks', 'pending', 'settings', 'scan', 'batch', 'key', 'import', 'companies',
-  'members', 'certificate', 'receiving', 'export', 'delete-account',
-];
+/** Every other screen whose address takes no parameter, so that a new one cannot be forgotten. */
+const SIGNED_IN = readdirSync(FEATURES, { recursive: true })
+  .filter(file => file.endsWith('routes.js'))
+  .flatMap(
+    file => readFileSync(new URL(file, FEATURES), 'utf8').match(/(?<=path: ')[\w/-]+(?=')/g) ?? [],
+  )
+  .filter(path => !SIGNED_OUT.includes(path));
 const TEXT_ID =
   /\b(account|capture|common|companies|documents|events|outbox|sandbox|sharing)\.[a-z]\w+|{{|undefined|NaN/;
+
+/** Runs in the page: the first text that passes the window's side, where no scrolling brings it in. */
+function textOffTheSide() {
+  const isContained = node =>
+    node !== document.body &&
+    (/auto|scroll/.test(getComputedStyle(node).overflowX) || isContained(node.parentElement));
+  return [...document.querySelectorAll('#root [dir=auto], [role=dialog] [dir=auto]')].find(text => {
+    const { left, right } = text.getBoundingClientRect();
+    return text.innerText.trim() && (left < -1 || right > innerWidth + 1) && !isContained(text);
+  })?.innerText;
+}
+
+/** A long screen is pictured a windowful at a time. */
+async function keepPictures(page, name) {
+  mkdirSync(pictures, { recursive: true });
+  const scrollOn = () =>
+    [...document.querySelectorAll('div')].some(box => {
+      const before = box.scrollTop;
+      if (getComputedStyle(box).overflowY === 'auto') box.scrollTop += box.clientHeight - 40;
+      return box.scrollTop > before;
+    });
+  await page.screenshot({ path: `${pictures}/${name}.png` });
+  for (let part = 2; part <= 6 && (await page.evaluate(scrollOn)); part++)
+    await page.screenshot({ path: `${pictures}/${name}-${part}.png` });
+}
 
 /** What is wrong with the page as it stands: access faults, sideways overflow, untranslated text. */
 async function faultsOf(page, name) {
@@ -25,21 +56,20 @@ async function faultsOf(page, name) {
     () => document.fonts.status === 'loaded' && /\w/.test(document.body.innerText),
   );
   await page.waitForTimeout(500);
-  if (pictures) {
-    mkdirSync(pictures, { recursive: true });
-    await page.screenshot({ path: `${pictures}/${name}.png` });
-  }
+  const cutText = await page.evaluate(textOffTheSide);
   await page.evaluate(axe.source);
   const { violations, overflows, text } = await page.evaluate(async () => ({
     violations: (await window.axe.run()).violations,
     overflows: document.documentElement.scrollWidth > innerWidth,
     text: document.body.innerText,
   }));
+  if (pictures) await keepPictures(page, name);
   return [
     ...violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`),
     overflows && 'wider than the window',
+    cutText && `text off the side: ${cutText}`,
     TEXT_ID.exec(text)?.[0],
   ]
     .filter(Boolean)
@@ -47,17 +77,25 @@ async function faultsOf(page, name) {
 }
 
 test.each([
-  [375, 'light', 'en-US'],
-  [375, 'dark', 'pt-BR'],
-  [768, 'light', 'pt-BR'],
-  [1280, 'dark', 'en-US'],
+  [375, 'light', 'en-US', '100%'],
+  [340, 'dark', 'pt-BR', '200%'],
+  [768, 'light', 'pt-BR', '100%'],
+  [1280, 'dark', 'en-US', '100%'],
 ])(
-  'at %i wide, %s, in %s, no screen has a serious fault',
-  async (width, colorScheme, locale) => {
-    const options = { viewport: { width, height: 812 }, colorScheme, locale };
+  'at %i wide, %s, in %s, with %s text, no screen has a serious fault',
+  async (width, colorScheme, locale, textSize) => {
+    const textScale = parseInt(textSize, 10) / 100;
+    const options = {
+      viewport: { width, height: width < 375 ? 640 : 812 },
+      colorScheme,
+      locale,
+      textScale,
+    };
     const faults = [];
     const check = async (page, name) =>
-      faults.push(...(await faultsOf(page, `${width}-${colorScheme}-${name}`)));
+      faults.push(
+        ...(await faultsOf(page, `${width}-${colorScheme}-${name.replaceAll('/', '-')}`)),
+      );
     async function visit(page, path, name = path) {
       await page.goto(`/panel/${path}`);
       await check(page, name);

@@ -97,6 +97,8 @@ export function TrayPanel({ saving, onSave }) {
         data={reads}
         renderItem={renderRead}
         windowSize={5}
+        // Under large text the hint scrolls, with no row in it for the keyboard to reach.
+        tabIndex={reads.length ? undefined : 0}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.rows}
         ListEmptyComponent={<Text tone="muted">{t('capture.tray.nothing')}</Text>}

@@ -147,5 +147,12 @@ export function PdfViewerScreen({ route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   notice: { borderRadius: 0, paddingHorizontal: sizes.gutter },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 8 },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 4,
+    paddingTop: 8,
+  },
 });
