@@ -6,6 +6,7 @@ export const fileErrors = {
   ],
   file_not_held: [404, 'This document has no such file', 'Este documento não tem esse arquivo'],
   page_no_key: [422, 'No access key could be read', 'Não foi possível ler a chave de acesso'],
+  file_empty: [422, 'This file is empty', 'Este arquivo está vazio'],
   file_missing: [422, 'Send a file in the field "file"', 'Envie um arquivo no campo "file"'],
   file_unreadable: [
     422,
@@ -56,6 +57,11 @@ export const fileErrors = {
     422,
     'The XML holds more than 5,000 documents or 600,000 elements',
     'O XML tem mais de 5.000 documentos ou 600.000 elementos',
+  ],
+  xml_too_many_events: [
+    422,
+    'The XML holds more than 100 events of one document',
+    'O XML tem mais de 100 eventos de um mesmo documento',
   ],
   mail_empty: [422, 'This email has no attachments', 'Este e-mail não tem anexos'],
   mail_broken: [422, 'This email is damaged', 'Este e-mail está danificado'],

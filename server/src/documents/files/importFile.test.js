@@ -150,6 +150,8 @@ test.each([
     sampleXml(KEY).replaceAll(KEY, KEY.slice(0, 43) + ((Number(KEY[43]) + 1) % 10)),
   ],
   ['unsupported_model', `<MDFe><infMDFe><infNFe><chNFe>${KEY}</chNFe></infNFe></infMDFe></MDFe>`],
+  ['xml_too_many_events', eventXml(KEY).repeat(101)],
+  ['file_empty', ''],
   ['no_key', '<order><number>1</number></order>'],
 ])('an XML is refused with %s, and nothing is imported', async (code, xml) => {
   expect(await importAll(xml)).toMatchObject([{ ok: false, code }]);

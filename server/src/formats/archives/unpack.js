@@ -41,7 +41,7 @@ async function* walk({ name, read }, upload, outer) {
   try {
     const bytes = await read();
     kind = kindOf(bytes);
-    if (!kind) throw new Refusal('unsupported_file');
+    if (!kind) throw new Refusal(bytes.length ? 'unsupported_file' : 'file_empty');
     if (kind !== 'zip' && kind !== 'mail') return yield { name, kind, bytes };
     entries = await entriesOf(kind, bytes, upload, outer);
   } catch (error) {

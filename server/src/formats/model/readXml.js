@@ -46,8 +46,14 @@ function unitOf({ parent: signed }) {
     : signed;
 }
 
-const eventsAbout = (told, accessKey) =>
-  told.filter(({ key }) => keyIn(key) === accessKey).map(({ event }) => event);
+/** A key's events are written in one transaction. A real one has a few, and 20 letters at most. */
+const MOST_EVENTS = 100;
+
+function eventsAbout(told, accessKey) {
+  const own = told.filter(({ key }) => keyIn(key) === accessKey);
+  if (own.length > MOST_EVENTS) throw new Refusal('xml_too_many_events');
+  return own.map(({ event }) => event);
+}
 
 const FREE_TEXT = /^(infCpl|infAdFisco|infAdProd|xObs|X509Certificate)$/;
 
@@ -80,7 +86,7 @@ function cutOutDocuments(contents) {
 const eventPart = (told, bytes) =>
   orRefused(() => {
     const accessKey = validKey(told[0].key);
-    return [{ kind: 'event', accessKey, bytes, events: told.map(({ event }) => event) }];
+    return [{ kind: 'event', accessKey, bytes, events: eventsAbout(told, accessKey) }];
   });
 
 /** A file about one key is kept whole. Of any other, each document and event is cut out. */

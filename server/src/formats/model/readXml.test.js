@@ -1,4 +1,6 @@
+import { DOMParser } from '@xmldom/xmldom';
 import fc from 'fast-check';
+import { C14nCanonicalization } from 'xml-crypto';
 import { composeKey } from '#core';
 import { readerProperties } from '../../../../testing/fuzzReaders.js';
 import { sampleXml } from '../../../../testing/sampleXml.js';
@@ -9,6 +11,8 @@ import {
   lotOf,
   withoutDeclaration,
 } from '../../../../testing/untidyXml.js';
+import { parseXml } from '../xml/tree.js';
+import { sourceOf } from '../xml/write.js';
 import { readXml } from './readXml.js';
 import { examine } from './signature.js';
 
@@ -133,6 +137,15 @@ test.each([
   expect(cancelled(parts)).toEqual([KEY]);
   // What is stored tells the same when it is read again.
   expect(cancelled(parts.flatMap(part => readXml(part.bytes)))).toContain(KEY);
+});
+
+test.each([
+  note,
+  '<a z="1" b="&quot;&#9;&lt;>" xmlns="urn:a"><b xmlns="urn:a"/> &amp;&gt;&#13;<![CDATA[<]]><!-- c --></a>',
+  '<y:a xmlns:z="urn:1" z:b="1" xmlns:y="urn:2" y:a="2" c="3"><y:b xmlns:y="urn:2"/><c xmlns="urn:3"/></y:a>',
+])('what a digest covers is the canonical form that xml-crypto gives (%#)', xml => {
+  const { documentElement } = new DOMParser().parseFromString(xml, 'text/xml');
+  expect(sourceOf(parseXml(xml))).toBe(new C14nCanonicalization().process(documentElement, {}));
 });
 
 test('an element left open is refused by name', () => {

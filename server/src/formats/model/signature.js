@@ -1,18 +1,7 @@
-import { createHash } from 'node:crypto';
-import { DOMParser } from '@xmldom/xmldom';
-import { C14nCanonicalization, SignedXml } from 'xml-crypto';
+import { hash, verify, X509Certificate } from 'node:crypto';
 import { child, parseXml, textAt } from '../xml/tree.js';
 import { isNamespace, sourceOf } from '../xml/write.js';
 import { contentsOf } from './document.js';
-
-// The signature library gets our own tree written out, so that it judges exactly what we read.
-
-function domOf(source) {
-  const errorHandler = () => {
-    throw new SyntaxError('Not well formed');
-  };
-  return new DOMParser({ errorHandler }).parseFromString(source, 'text/xml').documentElement;
-}
 
 /** Undoes what editors, browsers and accounting software do on saving: spacing and prefixes. */
 const tidied = ({ name, attributes, children, text }) => ({
@@ -23,30 +12,22 @@ const tidied = ({ name, attributes, children, text }) => ({
   text: children.length ? '' : text.trim(),
 });
 
-function digestOf(source) {
-  try {
-    const canonical = new C14nCanonicalization().process(domOf(source), {});
-    return createHash('sha1').update(canonical).digest('base64');
-  } catch {
-    // What has no canonical form, such as an undeclared prefix, cannot have been signed.
-    return 'none';
-  }
-}
+const digestOf = source => hash('sha1', source, 'base64');
 
-/** Against the certificate in the file. That the content is true is for the digest to show. */
-function isSigned(content) {
+/**
+ * Every one of these layouts fixes RSA-SHA1 over one reference. The certificate is the file's own:
+ * that the content is true is for the authority's digest to show.
+ */
+function isSigned(content, digest) {
   const signature = child(content.parent, 'Signature');
-  const certificate = textAt(signature, 'KeyInfo/X509Data/X509Certificate');
-  if (!certificate) return false;
+  const info = child(signature, 'SignedInfo');
+  const bytesAt = path => Buffer.from(textAt(signature, path), 'base64');
+  if (textAt(info, 'Reference/DigestValue') !== digest) return false;
   try {
-    const publicCert = `-----BEGIN CERTIFICATE-----\n${certificate}\n-----END CERTIFICATE-----`;
-    const checker = new SignedXml({ publicCert });
-    checker.loadSignature(sourceOf(signature));
-    return (
-      checker.checkSignature(sourceOf(content.parent)) &&
-      checker.getReferences().some(({ uri }) => uri === `#${content.attributes.Id}`)
-    );
+    const { publicKey } = new X509Certificate(bytesAt('KeyInfo/X509Data/X509Certificate'));
+    return verify('sha1', Buffer.from(sourceOf(info)), publicKey, bytesAt('SignatureValue'));
   } catch {
+    // The certificate is missing or damaged.
     return false;
   }
 }
@@ -60,6 +41,6 @@ export function examine(bytes) {
   const [content] = contentsOf(parseXml(bytes));
   if (!content) return { digests: ['none'], isSigned: false };
   const namespace = `http://www.portalfiscal.inf.br/${content.name === 'infCte' ? 'cte' : 'nfe'}`;
-  const sources = new Set([sourceOf(content), sourceOf(tidied(content), namespace)]);
-  return { digests: [...sources].map(digestOf), isSigned: isSigned(content) };
+  const digests = [sourceOf(content), sourceOf(tidied(content), namespace)].map(digestOf);
+  return { digests, isSigned: isSigned(content, digests[0]) };
 }
