@@ -85,6 +85,7 @@ export function reviewDelivery({ id, documents }, { documentOf, branchesFor }) {
     else if (document.totalCents == null) sum.unpriced++;
     else sum.totalCents += document.totalCents;
   }
+  groups.problems.sort((a, b) => isVoid(b.objection.code) - isVoid(a.objection.code));
   const keys = documents.map(document => document.accessKey);
   return { ...groups, ...sum, missing: missingNotes(keys, documentOf) };
 }

@@ -32,7 +32,7 @@ const SESSION = {
   user: { id: 'u' },
   server: { databaseId: 'd' },
   companyId: 'c',
-  companies: [{ id: 'c', name: 'Comércio Demo Ltda' }],
+  companies: [{ id: 'c', name: 'Comércio Demo Ltda', cnpj: '45723174000110' }],
 };
 
 /** Starts the app anew on one screen: only the device's storage carries over. */

@@ -5,6 +5,7 @@ import { selectScope } from '../../store/scope';
 import { selectDocuments, selectDocumentsLoaded } from '../../store/slices/documents';
 import { selectOnline } from '../../store/slices/outbox';
 import { fetchContents } from './api/dock';
+import { shelfOf } from './shelf';
 
 const RECENT = 50;
 const AWAITED = 500;
@@ -13,8 +14,7 @@ const JUST_ARRIVED_MS = 7 * 86_400_000;
 const MOST_KEPT = 1500;
 const SETTLE_MS = 600;
 
-// Beside the company's documents, so that whatever erases those erases these.
-const folderOf = (state, companyId) => `${selectScope(state)}/documents/${companyId}/contents/`;
+const folderOf = (state, companyId) => `${shelfOf(selectScope(state), companyId)}/contents/`;
 
 const nameOf = (state, { companyId, accessKey, xmlVersion }) =>
   `${folderOf(state, companyId)}${accessKey}.${xmlVersion}`;

@@ -1,20 +1,18 @@
-import { eraseKeptFile, eraseKeptFolder, keepFile, openKeptFile } from '../../platform/keptFiles';
+import { eraseKeptFile, keepFile, openKeptFile } from '../../platform/keptFiles';
 import * as storage from '../../platform/storage';
 import { listeners } from '../../store/listeners';
 import { selectScope } from '../../store/scope';
-import { deviceDataErased } from '../../store/slices/documents';
 import { selectOperations } from '../../store/slices/outbox';
 import { changeCheck, sendPhotos } from '../../sync/dockActions';
+import { shelfOf } from './shelf';
 
 // The device keeps its latest photos after sending them: to show offline, and to send again to a
 // server that was restored from an older backup.
 
 const KEPT = 60;
 
-const folderOf = (scope, companyId) => `${scope}/photos${companyId ? `/${companyId}` : ''}`;
-const pathOf = (scope, companyId, id) => `${folderOf(scope, companyId)}/${id}.jpg`;
-// Beside the company's documents, so that whatever erases those erases this.
-const indexOf = (scope, companyId) => `${scope}/documents/${companyId}/photos`;
+const pathOf = (scope, companyId, id) => `${shelfOf(scope, companyId)}/${id}.jpg`;
+const indexOf = (scope, companyId) => `${shelfOf(scope, companyId)}/photos`;
 
 const keptIds = async (scope, companyId) => (await storage.read(indexOf(scope, companyId))) ?? [];
 
@@ -59,9 +57,4 @@ listeners.startListening({
       }
     }
   },
-});
-
-listeners.startListening({
-  actionCreator: deviceDataErased,
-  effect: ({ payload: { scope, companyId } }) => eraseKeptFolder(folderOf(scope, companyId)),
 });

@@ -1,7 +1,7 @@
 import { CHECK_LIMITS, formatQuantity, readQuantity, REMARK_KINDS } from '@taxdocs/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
   Button,
@@ -53,10 +53,10 @@ function SavedRemark({ document, remark, onEdit, onRemove }) {
         <Text variant="caption">{joined(whenOf(t, remark.at), remark.by)}</Text>
       </View>
       <Photos document={document} photos={draftOf(remark).photos} />
-      <ButtonRow>
+      <View style={styles.links}>
         <Button kind="link" label={t('dock.remark.edit')} onPress={onEdit} />
         <Button kind="link" label={t('dock.remark.remove')} onPress={onRemove} />
-      </ButtonRow>
+      </View>
     </Card>
   );
 }
@@ -183,3 +183,7 @@ export function RemarkSheet({ document, item, remarks, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, marginBottom: -8 },
+});
