@@ -98,7 +98,7 @@ test('many files dropped at once each get their own outcome', async () => {
     file('code.png', await codePicture(keys[2])),
     file('pix.png', await codePicture(PIX)),
     file('cut.pdf', '%PDF-1.7\n1 0 obj'),
-    file('cut.jpg', 'not a picture'),
+    file('cut.jpg', [0xff, 0xd8, 0xff, 0xe0, 0]),
     file('poster.png', await sharp(huge).png({ colours: 2, effort: 1 }).toBuffer()),
   ];
   const dataTransfer = await page.evaluateHandle(

@@ -35,6 +35,9 @@ export function openLanes(context, connection) {
     } finally {
       onProgress(null);
       working.delete(id);
+      // A picture may go on to the digits' lane or the server, which passed it over while it was here.
+      const next = outbox.operations().find(each => each.id === id);
+      if (next && laneOf(next) !== laneOf(operation)) lanes[LANES.indexOf(laneOf(next))]();
     }
   }
 

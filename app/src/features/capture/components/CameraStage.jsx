@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, MenuRow, ProgressBar, Text } from '../../../components';
+import { Column, MenuRow, ProgressBar, Text, TextScaleLimit } from '../../../components';
 import { CameraPreview } from '../../../platform/CameraPreview';
 import { HandheldScanner } from '../../../platform/HandheldScanner';
 import { FixedPalette, sizes, useTheme } from '../../../theme';
@@ -17,6 +17,9 @@ import { SignalNotice } from './SignalNotice';
 
 /** What the banner, the bar, a whole guide, the hint and the controls take on the smallest phone. */
 const CAMERA_ROOM = 420;
+
+/** The words over the camera cannot scroll, and must leave room for the guide. */
+const MOST_TEXT_SCALE = 1.3;
 
 /** The panel lies over the foot of the camera, or beside it when the window is wider than tall. */
 export function usePanelPlace() {
@@ -149,7 +152,9 @@ export function CameraStage({ panel, onCapture, give, ...stage }) {
   return (
     <View style={[styles.fill, beside && styles.row]}>
       <FixedPalette value="navy">
-        <Stage hasPanel={Boolean(panel)} reading={reading} {...stage} />
+        <TextScaleLimit value={MOST_TEXT_SCALE}>
+          <Stage hasPanel={Boolean(panel)} reading={reading} {...stage} />
+        </TextScaleLimit>
       </FixedPalette>
       {panel && <View style={beside ? side : styles.foot}>{panel}</View>}
       {reading.question && (
