@@ -108,7 +108,13 @@ test.each([
     const api = apiClient(panel.url, account.token);
     const [company] = (await succeeded(api.get('/companies'))).items;
     const { items } = await succeeded(api.get(`/companies/${company.id}/documents`));
-    const { accessKey } = items.find(document => document.pdfKind === 'full');
+    const { id, accessKey } = items.find(
+      ({ pdfKind, model }) => pdfKind === 'full' && model === '55',
+    );
+    for (const each of items)
+      await api.send('PUT', `/documents/${each.id}/arrival`, { deliveryId: 'load' });
+    const remarks = [{ id: 'r', item: 1, kind: 'short', quantity: 1 }];
+    await succeeded(api.patch(`/documents/${id}/check`, { remarks }));
     const { page, context } = await panel.open({
       ...options,
       account,
@@ -117,6 +123,8 @@ test.each([
     await cards(page).first().waitFor();
     for (const path of SIGNED_IN) await visit(page, path);
     await visit(page, `document/${accessKey}`, 'document');
+    await visit(page, 'delivery/load', 'delivery');
+    await visit(page, `check/${accessKey}`, 'check');
     await page.goto(`/panel/document/${accessKey}/pdf`);
     await page.locator('[role=document] canvas').waitFor();
     await check(page, 'viewer');

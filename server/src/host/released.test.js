@@ -65,6 +65,16 @@ describe.each([
     }
   });
 
+  test('counts what a camera read as arrived when it was captured, and tells devices', () => {
+    for (const { number, source, createdAt, seq } of served.documents) {
+      const isScan = source === 'barcode' || source === 'qrcode';
+      expect(numbered(number).arrivedAt).toBe(isScan ? createdAt : null);
+      if (!isScan) continue;
+      expect(numbered(number).arrivedBy).toMatch(/@/);
+      expect(numbered(number).seq).toBeGreaterThan(seq);
+    }
+  });
+
   test('serves every XML byte for byte, and every PDF', async () => {
     for (const [id, sha256] of Object.entries(served.xmlHashes)) {
       expect(hash('sha256', await succeeded(api.get(`/documents/${id}/xml`)))).toBe(sha256);

@@ -26,9 +26,10 @@ import { factsOf, selectIssuerName } from '../describeKey';
 import { selectPlace } from '../../../sync/keptList';
 import { drafts } from '../keyDrafts';
 import { charactersOf, isKeyLike, listIn, pasteKey } from '../keyEditing';
-import { captureOf } from '../tray';
+import { captureOf, scannedAt } from '../tray';
 import { useSaveCapture } from '../useSaveCapture';
 import { useSaveList } from '../useSaveList';
+import { useScannerBurst } from '../useScannerBurst';
 
 function problemWith(scan, t) {
   const isJustText = scan.code === 'no_key' && !scan.lookalike;
@@ -46,6 +47,7 @@ export function ManualKeyScreen() {
   const list = useMemo(() => listIn(value.text), [value.text]);
   const saveList = useSaveList(left => change(pasteKey(left)));
   const [letters, setLetters] = useState(false);
+  const burst = useScannerBurst();
 
   const scan = value.scan ?? readScan(value.text);
   const typed = charactersOf(value.text);
@@ -56,16 +58,21 @@ export function ManualKeyScreen() {
   const problem = !list && !scan.ok && isJudged && problemWith(scan, t);
 
   function change(next) {
+    burst.note();
     setValue(next);
     if (!next.text) setCrop(undefined);
     drafts.set(place, { text: next.text, crop: next.text && crop });
   }
 
-  async function submit(text) {
+  /** A handheld scanner ends with Enter, and its read is an arrival. */
+  async function submit(text, scanTime) {
     const final = value.scan ?? readScan(text);
     if (list) saveList.run(list);
     else if (!final.ok) setValue({ text, submitted: Boolean(text) });
-    else if (await save(captureOf(final, 'manual'))) drafts.delete(place);
+    else {
+      const capture = captureOf(final, 'manual');
+      if (await save(scanTime ? scannedAt(capture, scanTime) : capture)) drafts.delete(place);
+    }
   }
 
   async function paste() {
@@ -92,7 +99,7 @@ export function ManualKeyScreen() {
             letters={letters}
             invalid={Boolean(problem)}
             onChange={change}
-            onSubmit={submit}
+            onSubmit={text => submit(text, burst.timeOfScan())}
           />
           {list ? (
             <KeyListReport list={list} />
