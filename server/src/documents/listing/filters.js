@@ -4,6 +4,7 @@ import {
   cleanCnpj,
   daysAhead,
   FLAGS,
+  KEY_LENGTH,
   MANIFESTATIONS,
   MODEL_NAMES,
   MODELS,
@@ -14,7 +15,7 @@ import {
 import { isPostgres } from '../../base/db/engine.js';
 import { FLAG_CONDITIONS } from '../../base/db/flagConditions.js';
 import { catchUp } from './indexing.js';
-import { dueTerm, entriesHolding } from './textIndex.js';
+import { dueTerm, entriesHolding, monthTerm, weighed } from './textIndex.js';
 
 const bare = name => name.toLowerCase().replace(/[^a-z]|sat$/g, '');
 const modelOf = type => MODELS.find(model => bare(MODEL_NAMES[model]) === bare(type)) ?? type;
@@ -55,6 +56,16 @@ function hasFlag(flag, now) {
   return sql`${condition} and "authorizedAt" >= ${from} and "authorizedAt" < ${before}`;
 }
 
+const onlyMonthOf = ({ month, from, to }) =>
+  month ?? (from && from.slice(0, 7) === to?.slice(0, 7) ? from.slice(0, 7) : undefined);
+
+/** A flag's index is in the order of capture, and a month's documents lie in one stretch of that. */
+function isCapturedWith(companyId, month) {
+  const end = pick => sql`(select ${sql.raw(pick)}("createdAt") from documents
+    where "companyId" = ${companyId} and "deletedAt" is null and "issueMonth" = ${month})`;
+  return sql`"createdAt" between ${end('min')} and ${end('max')}`;
+}
+
 /** SQLite is quickest given each month that has documents, which one index seek apiece finds. */
 function monthIsWithin(db, companyId, { deleted, from = '0000-00', to = '9999-99' }) {
   const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
@@ -72,14 +83,22 @@ function monthIsWithin(db, companyId, { deleted, from = '0000-00', to = '9999-99
 const dayIs = (operator, day) =>
   sql`("issueDate" is null or "issueDate" ${sql.raw(operator)} ${day})`;
 
+/** A search for one whole key needs no text index, and so never waits for it. */
+function wholeKeyIn(q) {
+  const [term, ...others] = searchTerms(q);
+  return !others.length && term?.keyPiece?.length === KEY_LENGTH ? term.keyPiece : undefined;
+}
+
 const equals = (column, value) => sql`${sql.ref(column)} = ${value}`;
 
 /** The condition on a row of `documents` for every filter that needs no text index. */
 export function rowCondition({ db, clock }, companyId, filters) {
   const { type, status, flag, manifestation, bookmarked, issuer, due, month, from, to } = filters;
+  const key = wholeKeyIn(filters.q);
   const conditions = [
     equals('companyId', companyId),
     filters.deleted ? sql`"deletedAt" is not null` : sql`"deletedAt" is null`,
+    key && equals('accessKey', key),
     type && equals('model', type),
     status && equals('status', status),
     flag && hasFlag(flag, clock.now()),
@@ -88,6 +107,7 @@ export function rowCondition({ db, clock }, companyId, filters) {
     issuer && equals('issuerCnpj', issuer.padStart(14, '0')),
     due && sql`${LEFT_OUT} is null`,
     month && equals('issueMonth', month),
+    flag && month && !filters.deleted && isCapturedWith(companyId, month),
     (from || to) && monthIsWithin(db, companyId, filters),
     from && dayIs('>=', from),
     to && dayIs('<=', to),
@@ -109,16 +129,26 @@ export function documentsFor(db, filters) {
     (manifestation && manifestation !== 'none' && 'manifestation') ||
     (type && 'model') ||
     'capture';
-  return isPostgres(db)
+  return isPostgres(db) || wholeKeyIn(filters.q)
     ? sql`documents`
     : sql`documents indexed by ${sql.id(`documentsBy_${index}`)}`;
 }
 
+/** Ends a subquery that the engine must run as it stands, and not merge into the one around it. */
+export const fence = db => (isPostgres(db) ? sql`offset 0` : sql`limit -1`);
+
 /** What the filters ask of the text index, which is up to date by the time that these are given. */
-export async function termsOf(call, companyId, { q, due }) {
-  const terms = [...searchTerms(q), ...(due ? [dueTerm(daysAhead(due, call.clock.now()))] : [])];
-  if (terms.length) await catchUp(call, companyId);
-  return terms;
+export async function termsOf(call, companyId, filters) {
+  const typed = wholeKeyIn(filters.q) ? [] : searchTerms(filters.q);
+  const due = filters.due ? [dueTerm(daysAhead(filters.due, call.clock.now()))] : [];
+  if (!typed.length && !due.length) return [];
+  await catchUp(call, companyId);
+  const month = onlyMonthOf(filters);
+  return [
+    ...(await weighed(call.db, companyId, typed)),
+    ...due,
+    ...(month ? [monthTerm(month)] : []),
+  ];
 }
 
 /** The whole of the filters, for `db.selectFrom('documents').where(…)`. */

@@ -78,7 +78,7 @@ export async function indexSome(db, companyId, limit = BATCH) {
     .leftJoin('documentLines', 'documentLines.documentId', 'documents.id')
     .leftJoin('searchEntries', 'searchEntries.documentId', 'documents.id')
     .select(['id', 'seq', 'accessKey', 'number', 'issuerName', 'totalCents', 'createdAt'])
-    .select(['details', 'lines', 'words', 'capturedAt', 'tag'])
+    .select(['issueMonth', 'details', 'lines', 'words', 'capturedAt', 'tag'])
     .where('companyId', '=', companyId)
     .where('seq', '>', cursor.seq)
     .orderBy('seq')

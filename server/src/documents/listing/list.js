@@ -1,14 +1,16 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { documentWords, hasTerm, isExactMatch, matchingLine, searchTerms } from '#core';
-import { isPostgres } from '../../base/db/engine.js';
-import { documentsFor, listFilters, rowCondition, termsOf } from './filters.js';
+import { documentsFor, fence, listFilters, rowCondition, termsOf } from './filters.js';
 import { withInstalments } from './indexing.js';
-import { entriesHolding, holdsTerms } from './textIndex.js';
+import { entriesHolding, holdsTerms, NEWEST_FIRST, newestEntries } from './textIndex.js';
 
-/** How many of the newest documents a search tries first, and at most, for each one that it wants. */
-const FIRST_TRIED = 12;
-const MOST_TRIED = 130;
+/**
+ * How many of the newest documents a search tries for each one that it wants: at first, and at
+ * most. Those that a filter picks lie far apart, and are slower to read.
+ */
+const FIRST_TRIED = 20;
+const MOST_TRIED = { unfiltered: 300, filtered: 100 };
 
 const MOST_MATCHES = 20_000;
 const MOST_LINES = 500;
@@ -36,22 +38,27 @@ const idsOf = async (db, query) => (await query.execute(db)).rows.map(row => row
 const newest = ({ source, where }, limit) => sql`select id, "createdAt" from ${source}
   where ${where} order by "createdAt" desc, id desc limit ${limit}`;
 
+/** The ids of the first `entries` whose documents pass. They come in order, so few rows are opened. */
+const firstListed = (db, { where }, entries, limit) => sql`select "documentId" as id
+  from (${entries} ${NEWEST_FIRST} ${fence(db)}) as found
+  where exists (select 1 from documents where id = "documentId" and ${where} ${fence(db)})
+  ${NEWEST_FIRST} limit ${limit}`;
+
 /** The matches among the `tried` newest documents. */
 function tryNewest(db, listing, terms, { tried, limit }) {
-  return sql`select id from (${newest(listing, tried)}) as newest
-    where (select ${holdsTerms(db, terms)} from "searchEntries" where "documentId" = id)
-    order by "createdAt" desc, id desc limit ${limit}`;
+  const holds = holdsTerms(db, terms);
+  if (listing.isFiltered) {
+    return sql`select id from (${newest(listing, tried)}) as newest
+      where (select ${holds} from "searchEntries" where "documentId" = id)
+      order by "createdAt" desc, id desc limit ${limit}`;
+  }
+  const entries = newestEntries(listing.companyId, tried, listing.cursor);
+  const holding = sql`select "documentId", "capturedAt" from (${entries}) as newest where ${holds}`;
+  return firstListed(db, listing, holding, limit);
 }
 
-/** The matches are put in order before any row is opened, so that only a page of rows is. */
-function lookUp(db, { companyId, where }, terms, limit) {
-  const inOrder = sql`order by "capturedAt" desc, "documentId" desc`;
-  const fenced = isPostgres(db) ? sql`offset 0` : sql`limit -1`;
-  return sql`select "documentId" as id
-    from (${entriesHolding(db, companyId, terms)} ${inOrder} ${fenced}) as found
-    where exists (select 1 from documents where id = "documentId" and ${where} ${fenced})
-    ${inOrder} limit ${limit}`;
-}
+const lookUp = (db, listing, terms, limit) =>
+  idsOf(db, firstListed(db, listing, entriesHolding(db, listing.companyId, terms), limit));
 
 /**
  * A text index gives every match, in no order, which is slow for a common word. But a common word
@@ -59,19 +66,25 @@ function lookUp(db, { companyId, where }, terms, limit) {
  */
 async function search(db, listing, terms, limit) {
   const among = share => idsOf(db, tryNewest(db, listing, terms, { tried: share * limit, limit }));
+  const most = MOST_TRIED[listing.isFiltered ? 'filtered' : 'unfiltered'];
   let ids = await among(FIRST_TRIED);
-  const isCommon = ids.length * MOST_TRIED >= limit * FIRST_TRIED;
-  if (isCommon && ids.length < limit) ids = await among(MOST_TRIED);
-  return ids.length === limit ? ids : idsOf(db, lookUp(db, listing, terms, limit));
+  const isCommon = ids.length * most >= limit * FIRST_TRIED;
+  if (isCommon && ids.length < limit) ids = await among(most);
+  return ids.length === limit ? ids : lookUp(db, listing, terms, limit);
 }
 
 async function findIds(call, companyId, { cursor, ...filters }, limit) {
   const { db } = call;
   const terms = await termsOf(call, companyId, filters);
   const rows = rowCondition(call, companyId, filters);
-  const fromTop = { companyId, source: documentsFor(db, filters), where: rows };
+  const isFiltered = Object.keys(filters).some(name => name !== 'q');
+  const fromTop = { companyId, isFiltered, source: documentsFor(db, filters), where: rows };
   const onwards = cursor
-    ? { ...fromTop, where: sql`${rows} and ("createdAt", id) < (${cursor[0]}, ${cursor[1]})` }
+    ? {
+        ...fromTop,
+        cursor,
+        where: sql`${rows} and ("createdAt", id) < (${cursor[0]}, ${cursor[1]})`,
+      }
     : fromTop;
   if (!terms.length) return idsOf(db, newest(onwards, limit));
 
@@ -79,7 +92,8 @@ async function findIds(call, companyId, { cursor, ...filters }, limit) {
   if (!exact.starts.length) return search(db, onwards, terms, limit);
   const inexact = [...terms, { ...exact, not: true }];
   if (cursor && !cursor[2]) return search(db, onwards, inexact, limit);
-  const first = await idsOf(db, lookUp(db, onwards, [{ ...exact, isRare: true }, ...terms], limit));
+  const checked = terms.map(term => ({ ...term, unindexed: true }));
+  const first = await lookUp(db, onwards, [exact, ...checked], limit);
   if (first.length === limit) return first;
   return [...first, ...(await search(db, fromTop, inexact, limit))].slice(0, limit);
 }

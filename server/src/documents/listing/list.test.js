@@ -250,6 +250,7 @@ const facts = fc.record({
   authorizedAt: fc.option(fc.integer({ min: 770, max: 930 }).map(tenths => daysAgo(tenths / 10))),
   manifestation: one(['none', 'none', ...MANIFESTATIONS]),
   notAParty: rarely(1),
+  concludedElsewhere: rarely(1),
   addressedElsewhere: rarely(1),
   cancelledByFile: rarely(1),
   correctedAt: one([null, daysAgo(1)]),

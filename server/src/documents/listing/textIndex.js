@@ -6,23 +6,26 @@ import { isPostgres } from '../../base/db/engine.js';
 // The engine's text index (FTS5, or GIN over a tsvector) only says which entries are worth reading.
 
 const GROUP = 4;
-/** Words that so many documents have that looking them up costs more than it narrows. */
-const COMMON = [' ltda', ' comercio', ' industria', ' dos', ' das', ' para'];
+const SAMPLE = 400;
+/** Reading an entry costs about as much as passing over this many in the index. */
+const ENTRY_COST = 25;
 
 export const tagOf = companyId => companyId.slice(0, 8);
 
+const monthWord = month => ` @${month.replace('-', '')} `;
 const dueWord = day => ` @${day.replaceAll('-', '')}`;
 
 /** The key's whole groups of four that lie in a piece of it, when the first begins at `start`. */
 const groupWords = (piece, start) =>
   (piece.slice(start).toLowerCase().match(/.{4}/g) ?? []).map(group => ` *${group} `);
 
-/** What is stored for a document: core's words, and ours for its key's groups and its due days. */
+/** What is stored for a document: core's words, and ours for its key, month and due days. */
 export function entryWords(document, lines) {
   const words = [
     documentWords(document),
     ...lines.map(lineWords),
     ...groupWords(document.accessKey, 0),
+    monthWord(document.issueMonth),
     ...(document.instalments ?? []).map(({ dueDate }) => (dueDate ? dueWord(dueDate) : '')),
   ];
   return ` ${[...new Set(words.join('').split(' ').filter(Boolean))].join(' ')} `;
@@ -30,6 +33,8 @@ export function entryWords(document, lines) {
 
 /** A term that finds the documents with an instalment on one of the days. */
 export const dueTerm = days => ({ starts: days.map(day => `${dueWord(day)} `) });
+
+export const monthTerm = month => ({ starts: [monthWord(month)] });
 
 const contains = (db, column, text) =>
   sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${text}) > 0`;
@@ -48,22 +53,43 @@ export const holdsTerms = (db, terms) =>
     sql` and `,
   );
 
+export const NEWEST_FIRST = sql`order by "capturedAt" desc, "documentId" desc`;
+
+/** A query for a company's newest entries, or for those that follow a page's `cursor`. */
+export const newestEntries = (companyId, limit, cursor) => sql`select "documentId", "capturedAt",
+    "key", words from "searchEntries" where tag = ${tagOf(companyId)}
+  ${cursor ? sql`and ("capturedAt", "documentId") < (${cursor[0]}, ${cursor[1]})` : sql``}
+  ${NEWEST_FIRST} limit ${limit}`;
+
 /** The ways to find a term in the index, each a list of words that must all be there. */
 function lookupsOf({ starts, keyPiece }) {
   const lookups = starts.map(start => [start]);
   if (!keyPiece) return lookups;
   if (keyPiece.length < KEY_PIECE_ANYWHERE)
     return [...lookups, groupWords(keyPiece.slice(-GROUP), 0)];
-  const shifts = keyPiece.length === 44 ? [0] : [0, 1, 2, 3];
-  return [...lookups, ...shifts.map(start => groupWords(keyPiece, start))];
+  return [...lookups, ...[0, 1, 2, 3].map(start => groupWords(keyPiece, start))];
 }
 
-/** The terms that narrow most for their cost: one known to be rare, or those not short or common. */
-function worthLookingUp(terms) {
-  const present = terms.filter(term => !term.not);
-  const uncommon = present.filter(({ starts }) => !COMMON.some(word => word.startsWith(starts[0])));
-  const long = uncommon.filter(({ starts }) => starts.every(start => start.trim().length > 2));
-  return [present.filter(term => term.isRare), long, uncommon, present].find(some => some.length);
+/**
+ * Marks as `unindexed` the terms that cost more to look up than they narrow, as "ltda" does. The
+ * start of a word costs by how many documents have it, which the newest few tell well enough.
+ */
+export async function weighed(db, companyId, terms) {
+  if (terms.length < 2) return terms;
+  const counts = terms.map(
+    (term, n) => sql`count(*) filter (where ${holdsTerm(db, term)}) as ${sql.id(`n${n}`)}`,
+  );
+  const sample = newestEntries(companyId, SAMPLE);
+  const { rows } = await sql`select ${sql.join(counts)} from (${sample}) as sample`.execute(db);
+  let passing = 1;
+  return terms
+    .map((term, n) => ({ ...term, share: (rows[0][`n${n}`] + 0.5) / SAMPLE }))
+    .sort((a, b) => a.share - b.share)
+    .map(term => {
+      const unindexed = term.share > passing * ENTRY_COST;
+      if (!unindexed) passing *= term.share;
+      return { ...term, unindexed };
+    });
 }
 
 const DIALECTS = {
@@ -76,7 +102,8 @@ function indexQuery(db, companyId, terms) {
   const { and, or, whole, prefix } = DIALECTS[isPostgres(db) ? 'postgres' : 'sqlite'];
   const token = word => (word.endsWith(' ') ? whole : prefix)(tagOf(companyId) + word.trim());
   const all = words => `(${words.map(token).join(and)})`;
-  return worthLookingUp(terms)
+  return terms
+    .filter(term => !term.not && !term.unindexed)
     .map(term => `(${lookupsOf(term).map(all).join(or)})`)
     .join(and);
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { documentsFor, LEFT_OUT, rowCondition, termsOf } from './filters.js';
+import { documentsFor, fence, LEFT_OUT, rowCondition, termsOf } from './filters.js';
 import { entriesHolding } from './textIndex.js';
 
 /** Core's `sumDocuments` for whatever the filters list. */
@@ -11,15 +11,16 @@ export async function totalsOf(call, companyId, filters) {
     ? sql`(${entriesHolding(db, companyId, terms)}) as found cross join documents
         where id = "documentId" and`
     : sql`${documentsFor(db, filters)} where`;
-  const { rows } = await sql`select ${LEFT_OUT} as reason, count(*) as count,
-      count("totalCents") as known, sum("totalCents") as cents
-    from ${source} ${rowCondition(call, companyId, filters)} group by 1`.execute(db);
+  // Few rows are left out, so listing their reasons is quicker than sorting every row into groups.
+  const { rows } = await sql`select count(*) as count,
+      count(*) filter (where reason is null and cents is null) as unknown,
+      sum(cents) filter (where reason is null) as cents,
+      string_agg(reason, ' ') as reasons
+    from (select ${LEFT_OUT} as reason, "totalCents" as cents
+      from ${source} ${rowCondition(call, companyId, filters)} ${fence(db)}) as listed`.execute(db);
 
-  const summed = rows.find(row => !row.reason) ?? { count: 0, known: 0 };
-  return {
-    count: rows.reduce((all, row) => all + row.count, 0),
-    totalCents: Number(summed.cents ?? 0),
-    unknown: summed.count - summed.known,
-    leftOut: Object.fromEntries(rows.filter(row => row.reason).map(row => [row.reason, row.count])),
-  };
+  const [{ count, unknown, cents, reasons }] = rows;
+  const leftOut = {};
+  for (const reason of reasons?.split(' ') ?? []) leftOut[reason] = (leftOut[reason] ?? 0) + 1;
+  return { count, totalCents: Number(cents ?? 0), unknown, leftOut };
 }

@@ -88,6 +88,11 @@ async function createSearchTables(db) {
     .addColumn('tag', 'text', required)
     .addColumn('words', 'text', required)
     .execute();
+  await db.schema
+    .createIndex('searchEntriesInOrder')
+    .on('searchEntries')
+    .columns(['tag', 'capturedAt', 'documentId'])
+    .execute();
   for (const step of isPostgres(db) ? POSTGRES_INDEX : SQLITE_INDEX) await step.execute(db);
 }
 
