@@ -1,65 +1,84 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { ActionTiles, notify } from '../../../components';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActionTiles, Button } from '../../../components';
+import { deleteDocuments, queueConsults, setBookmarked, undoDelete } from '../../../sync/actions';
+import { markArrived } from '../../../sync/dockActions';
 import { sizes, useTheme } from '../../../theme';
+import { usePickFile } from '../../capture';
 import { EventSheet } from '../../events';
-import { queueConsults } from '../../../sync/actions';
 import { ShareSeveralSheet } from '../../sharing';
-import { useBatchReport } from '../useBatchReport';
-import { useMarks } from '../../detail';
+import { useBatch } from '../hooks/useBatch';
 import { BatchReport } from './BatchReport';
 
-/** What can be done to the selected documents, and the report on it, which outlives the selection. */
-export function BatchActions({ selection: { selected, active, clear } }) {
-  const colors = useTheme();
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const marks = useMarks();
-  const { report, follow, close } = useBatchReport();
-  const [sheet, setSheet] = useState(null);
-  const keys = selected.map(document => document.accessKey);
-  const allDone = t('common.outcome', { succeeded: keys.length, failed: 0 });
+/** By flag, the action that clears it or, where none can, that deals with it. */
+const SETTLED_BY = {
+  cancelled_by_file: 'consult',
+  cancelled_after_arrival: 'share',
+  differs: 'importXml',
+  other_recipient: 'delete',
+  deadline_near: 'manifest',
+  not_arrived: 'arrive',
+  no_xml: 'manifest',
+  corrected: 'share',
+};
 
-  function track(kind, queued) {
-    setSheet(null);
+const ALWAYS = ['consult', 'manifest', 'share', 'bookmark', 'unbookmark', 'delete'];
+
+function useActions({ selected, clear }, batch, openSheet) {
+  const pickFile = usePickFile();
+  const mark = (action, undo) => () => {
+    batch.mark(selected, action, undo);
     clear();
-    follow(kind, queued);
-  }
-
-  const consult = () =>
-    dispatch(queueConsults(keys)).then(queued => track('consult', queued), notify.error);
-
-  async function bookmark(bookmarked) {
-    if (!(await marks.bookmark(keys, bookmarked))) return;
-    notify.success(allDone);
+  };
+  function consult() {
+    batch.ask('consult', selected, queueConsults);
     clear();
   }
-
-  const actions = [
-    { icon: 'refresh', label: t('documents.consult'), onPress: consult },
-    {
+  return {
+    consult: { icon: 'refresh', onPress: consult },
+    manifest: {
       icon: 'check-square-o',
-      label: t('documents.manifest'),
-      onPress: () => setSheet('event'),
+      onPress: () => openSheet('event'),
       disabled: !selected.some(document => document.model === '55'),
     },
-    { icon: 'share-alt', label: t('documents.share'), onPress: () => setSheet('share') },
-    { icon: 'star', label: t('documents.bookmark'), onPress: () => bookmark(true) },
-    { icon: 'star-o', label: t('documents.unbookmark'), onPress: () => bookmark(false) },
-    {
-      icon: 'trash-o',
-      tone: 'bad',
-      label: t('documents.delete'),
-      onPress: async () => (await marks.remove(keys, allDone)) && clear(),
-    },
-  ];
+    share: { icon: 'share-alt', onPress: () => openSheet('share') },
+    bookmark: { icon: 'star', onPress: mark(lot => setBookmarked(lot, true)) },
+    unbookmark: { icon: 'star-o', onPress: mark(lot => setBookmarked(lot, false)) },
+    delete: { icon: 'trash-o', tone: 'bad', onPress: mark(deleteDocuments, undoDelete) },
+    restore: { icon: 'undo', onPress: mark(undoDelete, deleteDocuments) },
+    arrive: { icon: 'truck', onPress: mark(markArrived) },
+    importXml: { icon: 'file-code-o', onPress: () => pickFile() },
+  };
+}
+
+/** What can be done to the selected documents, and the report on it, which outlives the selection. */
+export function BatchActions({ selection, filters, branchNames, inOneRow }) {
+  const colors = useTheme();
+  const { t } = useTranslation();
+  const batch = useBatch();
+  const [sheet, setSheet] = useState(null);
+  const actions = useActions(selection, batch, setSheet);
+  const { selected, active, clear } = selection;
   const dismiss = () => setSheet(null);
+
+  function track(queued) {
+    dismiss();
+    clear();
+    batch.track('event', queued);
+  }
+
+  const settling = filters.deleted ? 'restore' : SETTLED_BY[filters.flag];
+  // Only an NF-e's XML can be had from the authority by a manifestation.
+  const main = filters.flag === 'no_xml' && actions[settling].disabled ? 'importXml' : settling;
+  const labelled = name => ({ ...actions[name], label: t(`documents.${name}`) });
+  const tiles = filters.deleted ? [] : ALWAYS.filter(name => name !== main).map(labelled);
+  const { tone, ...mainAction } = main ? labelled(main) : {};
+
   return (
     <>
       {active && (
-        <View
+        <ScrollView
           style={[
             styles.bar,
             {
@@ -68,32 +87,40 @@ export function BatchActions({ selection: { selected, active, clear } }) {
               boxShadow: colors.shadow,
             },
           ]}
+          contentContainerStyle={[styles.content, inOneRow && styles.row]}
         >
-          <ActionTiles actions={actions} basis="30%" />
-        </View>
+          {main && <Button {...mainAction} kind={tone === 'bad' ? 'danger' : 'main'} />}
+          {tiles.length > 0 && (
+            <View style={inOneRow && styles.fill}>
+              <ActionTiles actions={tiles} basis={inOneRow ? 64 : '30%'} />
+            </View>
+          )}
+        </ScrollView>
       )}
       {active && sheet === 'event' && (
-        <EventSheet
-          visible
-          documents={selected}
-          onClose={dismiss}
-          onQueued={queued => track('event', queued)}
-        />
+        <EventSheet visible documents={selected} onClose={dismiss} onQueued={track} />
       )}
       {active && sheet === 'share' && (
         <ShareSeveralSheet visible documents={selected} onClose={dismiss} />
       )}
-      {report && <BatchReport {...report} onClose={close} />}
+      {batch.report && (
+        <BatchReport {...batch.report} branchNames={branchNames} onClose={batch.close} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '40%',
     margin: 10,
     marginTop: 0,
-    padding: 10,
     borderRadius: sizes.sheetRadius - 4,
     borderWidth: 1,
   },
+  content: { padding: 10, gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
 });

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Header, Icon, IconButton, Text, Touchable } from '../../../components';
-import { selectCompany } from '../../../store/slices/session';
+import { selectBranches, selectCompany } from '../../../store/slices/session';
 import { sizes, useTheme } from '../../../theme';
+import { ToolButton } from './ToolButton';
 
 const initialsOf = name =>
   name
@@ -14,12 +15,17 @@ const initialsOf = name =>
     .join('')
     .toUpperCase();
 
-export function CompanyHeader() {
+/** The open company, which leads to the picker, and the ways to `capture`. */
+export function CompanyHeader({ capture, withImport, withLabels }) {
   const { avatar } = useTheme().chips;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const company = useSelector(selectCompany);
+  const branches = useSelector(selectBranches);
   if (!company) return null;
+  const hasBranches = branches.length > 1;
+  // The head office has the lowest CNPJ, and stays put while the open branch changes.
+  const { name, cnpj, uf } = branches.reduce((a, b) => (a.cnpj <= b.cnpj ? a : b));
   return (
     <Header back={false}>
       <Touchable
@@ -30,25 +36,37 @@ export function CompanyHeader() {
       >
         <View style={[styles.avatar, { backgroundColor: avatar.fill }]}>
           <Text variant="strong" allowFontScaling={false} style={{ color: avatar.text }}>
-            {initialsOf(company.name)}
+            {initialsOf(name)}
           </Text>
         </View>
         <View style={styles.copy}>
           <View style={styles.name}>
-            <Text variant="title" numberOfLines={1} style={styles.copy}>
-              {company.name}
+            <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.copy}>
+              {hasBranches ? t('documents.allBranches') : name}
             </Text>
             <Icon name="angle-down" size={18} />
           </View>
-          <Text variant="caption">{`${formatTaxId(company.cnpj)} · ${company.uf}`}</Text>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {hasBranches ? name : `${formatTaxId(cnpj)} · ${uf}`}
+          </Text>
         </View>
       </Touchable>
-      <IconButton
-        icon="barcode"
-        size={22}
-        label={t('documents.scan')}
-        onPress={() => navigation.navigate('Scanner')}
-      />
+      {withImport ? (
+        <View style={styles.actions}>
+          {withLabels && (
+            <ToolButton icon="truck" label={t('dock.delivery.list')} onPress={capture.deliveries} />
+          )}
+          <ToolButton
+            icon="barcode"
+            label={t('documents.scan')}
+            text={withLabels ? undefined : ''}
+            onPress={capture.scan}
+          />
+          <ToolButton on icon="plus" label={t('documents.import')} onPress={capture.import} />
+        </View>
+      ) : (
+        <IconButton icon="barcode" size={22} label={t('documents.scan')} onPress={capture.scan} />
+      )}
     </Header>
   );
 }
@@ -68,6 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  actions: { flexDirection: 'row', gap: 8, marginHorizontal: 8 },
   copy: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -2,14 +2,20 @@ import { formatTaxId, MODEL_NAMES } from '@taxdocs/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Disc, Icon, IconButton, Text, Touchable, useCardStyle } from '../../../components';
-import { sizes, useTheme } from '../../../theme';
+import { Disc, Icon, Text, Touchable, useCardStyle } from '../../../components';
+import { sizes, useLayout, useTheme } from '../../../theme';
 import { DeclarationChip, issuedOn, nameOfKey, StandingChips, totalOf } from '../../standing';
 import { BookmarkStar } from '../../detail';
+import { ArrivalLine } from '../../dock';
+import { lineText } from '../labels';
+import { Checkbox } from './Checkbox';
+import { SyncMark } from './SyncMark';
 
 /** The checkbox and the star lie over the card and not inside it, since controls must not nest. */
 export const DocumentCard = memo(function DocumentCard({
   document,
+  line,
+  branch,
   open,
   selected,
   selecting,
@@ -19,15 +25,15 @@ export const DocumentCard = memo(function DocumentCard({
 }) {
   const colors = useTheme();
   const { t } = useTranslation();
-  const { accessKey, syncState } = document;
-  const toggle = () => onToggle(accessKey);
+  const { largeText } = useLayout();
+  const toggle = () => onToggle([document]);
   return (
     <View testID="document-card" style={styles.slot}>
       <Touchable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selecting ? selected : undefined}
         accessibilityHint={t('documents.selection.hint')}
-        onPress={selecting ? toggle : () => onOpen(accessKey)}
+        onPress={selecting ? toggle : () => onOpen(document)}
         onLongPress={toggle}
         style={[
           useCardStyle(),
@@ -44,8 +50,12 @@ export const DocumentCard = memo(function DocumentCard({
             <Disc text={MODEL_NAMES[document.model]} />
           )}
           <View style={styles.copy}>
-            <View style={styles.line}>
-              <Text variant="strong" numberOfLines={1} style={styles.copy}>
+            <View style={!largeText && styles.line}>
+              <Text
+                variant="strong"
+                numberOfLines={largeText ? 2 : 1}
+                style={!largeText && styles.copy}
+              >
                 {document.issuerName ?? t('standing.unknownIssuer')}
               </Text>
               <Text variant="strong">{totalOf(document)}</Text>
@@ -54,37 +64,37 @@ export const DocumentCard = memo(function DocumentCard({
               <Text variant="caption">{formatTaxId(document.issuerCnpj)}</Text>
               <Text variant="caption">{`Nº ${document.number} / ${document.series}`}</Text>
             </View>
+            <ArrivalLine document={document} />
+            {branch ? <Text variant="caption">{t('documents.branch', { branch })}</Text> : null}
+            {line && (
+              <Text variant="caption" tone="accent" numberOfLines={2}>
+                {lineText(t, line)}
+              </Text>
+            )}
           </View>
         </View>
         <View
           style={[
             styles.bottom,
             checkbox && styles.afterCheckbox,
+            largeText && styles.wraps,
             { borderColor: colors.hairline },
           ]}
         >
-          <View style={styles.chips}>
+          <View style={[styles.chips, largeText && styles.ownLine]}>
             <StandingChips document={document} />
             <DeclarationChip document={document} />
           </View>
-          <Text variant="caption">{issuedOn(document)}</Text>
-          <View role="img" aria-label={t(`documents.sync.${syncState}`)}>
-            <Icon
-              name={syncState === 'local' ? 'cloud-upload' : 'cloud'}
-              tone={syncState === 'local' ? 'waiting' : 'fieldEdge'}
-              size={14}
-            />
+          <View style={styles.when}>
+            <Text variant="caption">{issuedOn(document)}</Text>
+            <SyncMark document={document} />
           </View>
         </View>
       </Touchable>
       {checkbox && (
-        <IconButton
-          role="checkbox"
-          aria-checked={selected}
-          label={t('documents.selection.select', { name: nameOfKey(accessKey) })}
-          icon={selected ? 'check-square' : 'square-o'}
-          tone={selected ? 'accent' : 'muted'}
-          size={21}
+        <Checkbox
+          checked={selected}
+          label={t('documents.selection.select', { name: nameOfKey(document.accessKey) })}
           onPress={toggle}
           style={[styles.corner, styles.left]}
         />
@@ -110,7 +120,7 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   bottom: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: 8,
     paddingTop: 9,
     paddingRight: 30,
@@ -118,6 +128,8 @@ const styles = StyleSheet.create({
   },
   afterCheckbox: { paddingLeft: 54 },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  when: { minHeight: 25, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  ownLine: { flexBasis: '100%' },
   corner: { position: 'absolute', bottom: 2 },
   left: { left: 13 },
   right: { right: 1 },

@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
-import { sizes, useLayout } from '../../../theme';
+import { useLayout } from '../../../theme';
 import { syncNow } from '../../../store/slices/documents';
+import { idOf } from '../identity';
 import { DocumentCard } from './DocumentCard';
 
 // FlashList lays out every row that it is given, so it gets more only as the user scrolls.
@@ -14,14 +14,14 @@ const PAGE = 100;
 /** About two cards. Each one that is drawn ahead is drawn again at every keystroke. */
 const DRAW_AHEAD = 200;
 
-const keyOf = document => document.accessKey;
 const STAY_PUT = { disabled: true };
 
 /** `search` identifies the query: a new one starts again from the top. */
-export function DocumentList({ documents, search, openKey, selection, onOpen, empty }) {
+export function DocumentList({ listing, search, openId, selection, hidden, frame, onOpen }) {
+  const { matches: documents, branchNames, now } = listing;
+  const { lineOf } = listing.items;
   const dispatch = useDispatch();
   const { wide } = useLayout();
-  const focused = useIsFocused();
   const list = useRef(null);
   const offset = useRef(0);
   const [refreshing, setRefreshing] = useState(false);
@@ -34,20 +34,23 @@ export function DocumentList({ documents, search, openKey, selection, onOpen, em
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
 
-  const { keys, active, toggle } = selection;
+  const { ids, active, toggle } = selection;
   const renderItem = useCallback(
     ({ item }) => (
       <DocumentCard
         document={item}
-        open={item.accessKey === openKey}
-        selected={keys.has(item.accessKey)}
+        now={now}
+        line={lineOf(item)}
+        branch={branchNames?.get(item.companyId)}
+        open={idOf(item) === openId}
+        selected={ids.has(idOf(item))}
         selecting={active}
         checkbox={wide}
         onOpen={onOpen}
         onToggle={toggle}
       />
     ),
-    [openKey, keys, active, wide, onOpen, toggle],
+    [now, lineOf, branchNames, openId, ids, active, wide, onOpen, toggle],
   );
 
   async function refresh() {
@@ -56,18 +59,15 @@ export function DocumentList({ documents, search, openKey, selection, onOpen, em
     setRefreshing(false);
   }
 
-  // A browser gives hidden rows no height, and FlashList would then mount them all.
-  const hidden = !focused && Platform.OS === 'web';
   return (
     <Animated.View entering={FadeIn.duration(180)} style={styles.fill}>
       {!hidden && (
         <FlashList
           ref={list}
           data={data}
-          keyExtractor={keyOf}
+          keyExtractor={idOf}
           renderItem={renderItem}
-          ListEmptyComponent={empty}
-          contentContainerStyle={styles.content}
+          {...frame}
           drawDistance={DRAW_AHEAD}
           maintainVisibleContentPosition={STAY_PUT}
           keyboardShouldPersistTaps="handled"
@@ -86,6 +86,4 @@ export function DocumentList({ documents, search, openKey, selection, onOpen, em
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // The last card can scroll clear of the + button.
-  content: { paddingHorizontal: sizes.gutter, paddingBottom: 84 },
 });

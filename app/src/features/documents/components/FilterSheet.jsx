@@ -1,79 +1,117 @@
-import { MANIFESTATIONS, MODEL_NAMES, MODELS, STATUSES } from '@taxdocs/core';
+import { FLAGS, formatDay, MANIFESTATIONS, MODEL_NAMES, MODELS, STATUSES } from '@taxdocs/core';
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Choice, Pills, Sheet } from '../../../components';
-import { DayField } from './DayField';
+import { Button, ButtonRow, Choice, Notice, notify, Pills, Sheet } from '../../../components';
+import { useStandingLabel } from '../../standing';
+import { NO_FILTERS } from '../listAddress';
+import { DayField, dayOf } from './DayField';
 
-function monthRange(monthsAgo) {
-  const month = dayjs().subtract(monthsAgo, 'month');
-  return [month.startOf('month'), month.endOf('month')]
-    .map(day => day.format('YYYY-MM-DD'))
-    .join(' ');
-}
+const ENDS = ['from', 'to'];
+const BLANK = { from: '', to: '' };
+
+const monthsAgo = count => dayjs().subtract(count, 'month').format('YYYY-MM');
 
 /** Each choice applies at once, and the main button counts what is left. */
-export function FilterSheet({ filters, count, bookmarkedOnly, onChange, onClose }) {
+export function FilterSheet({ view: { filters, bookmarkedOnly, change }, count, onClose }) {
   const { t } = useTranslation();
-  const { from = null, to = null } = filters;
-  const set = changes => onChange({ ...filters, ...changes });
+  const labelOf = useStandingLabel();
+  const [texts, setTexts] = useState({
+    from: formatDay(filters.from ?? ''),
+    to: formatDay(filters.to ?? ''),
+  });
+  const [typingIn, setTypingIn] = useState(null);
+  const [blocked, setBlocked] = useState(false);
+  const invalid = ENDS.filter(end => texts[end] && !dayOf(texts[end]));
+  const notApplied = t('documents.filters.notApplied', { text: texts[invalid[0]] });
   const all = { value: '', label: t('documents.filters.all') };
 
-  const pills = (name, values, labelOf = value => t(`documents.${name}.${value}`)) => (
+  function replaceDays(changes) {
+    setTexts(BLANK);
+    change({ from: undefined, to: undefined, ...changes });
+  }
+
+  function typeDay(end, text) {
+    setTexts({ ...texts, [end]: text });
+    setTypingIn(end);
+    setBlocked(false);
+    change({ [end]: dayOf(text), month: undefined });
+  }
+
+  function errorIn(end) {
+    const isUnfinished = typingIn === end && texts[end].length < 10 && !blocked;
+    if (invalid.includes(end)) return !isUnfinished && t('documents.filters.invalidDay');
+    return end === 'to' && filters.to < filters.from && t('documents.filters.reversed');
+  }
+
+  function dismiss() {
+    if (invalid.length) notify.problem(notApplied);
+    onClose();
+  }
+
+  const pills = (name, values, nameOf) => (
     <Pills
       label={t(`documents.filters.${name}`)}
-      options={[all, ...values.map(value => ({ value, label: labelOf(value) }))]}
+      options={[all, ...values.map(value => ({ value, label: nameOf(value) }))]}
       value={filters[name] ?? ''}
-      onChange={value => set({ [name]: value })}
+      onChange={value => change({ [name]: value || undefined })}
+    />
+  );
+  const onlyThose = name => (
+    <Choice
+      role="switch"
+      title={t(`documents.filters.${name}`)}
+      checked={Boolean(filters[name])}
+      onPress={() => change({ [name]: filters[name] ? undefined : 'true' })}
     />
   );
 
-  function setRange(range) {
-    const [first, last] = range.split(' ');
-    set({ from: first || null, to: last ?? null });
-  }
-
   const footer = (
-    <ButtonRow>
-      <Button kind="second" label={t('documents.filters.clear')} onPress={() => onChange({})} />
-      <Button label={t('documents.filters.show', { count: count ?? 0 })} onPress={onClose} />
-    </ButtonRow>
+    <>
+      {blocked && invalid.length > 0 && <Notice tone="bad">{notApplied}</Notice>}
+      <ButtonRow>
+        <Button
+          kind="second"
+          label={t('documents.filters.clear')}
+          onPress={() => replaceDays(NO_FILTERS)}
+        />
+        <Button
+          label={t('documents.filters.show', { count })}
+          onPress={invalid.length ? () => setBlocked(true) : onClose}
+        />
+      </ButtonRow>
+    </>
   );
   return (
-    <Sheet visible title={t('documents.filters.title')} footer={footer} onClose={onClose}>
+    <Sheet visible title={t('documents.filters.title')} footer={footer} onClose={dismiss}>
       {pills('type', MODELS, model => MODEL_NAMES[model])}
-      {pills('status', STATUSES)}
-      {pills('manifestation', MANIFESTATIONS)}
+      {pills('status', STATUSES, labelOf)}
+      {pills('manifestation', MANIFESTATIONS, value => t(`standing.manifestation.${value}`))}
       <Pills
         label={t('documents.filters.issued')}
         options={[
           all,
-          { value: monthRange(0), label: t('documents.filters.thisMonth') },
-          { value: monthRange(1), label: t('documents.filters.lastMonth') },
+          { value: monthsAgo(0), label: t('documents.filters.thisMonth') },
+          { value: monthsAgo(1), label: t('documents.filters.lastMonth') },
         ]}
-        value={from || to ? `${from} ${to}` : ''}
-        onChange={setRange}
+        value={filters.month ?? texts.from + texts.to}
+        onChange={month => replaceDays({ month: month || undefined })}
       />
       <ButtonRow>
-        <DayField
-          label={t('documents.filters.from')}
-          value={from}
-          onChange={day => set({ from: day })}
-        />
-        <DayField
-          label={t('documents.filters.to')}
-          value={to}
-          error={from && to && to < from && t('documents.filters.reversed')}
-          onChange={day => set({ to: day })}
-        />
+        {ENDS.map(end => (
+          <DayField
+            key={end}
+            label={t(`documents.filters.${end}`)}
+            value={texts[end]}
+            error={errorIn(end)}
+            onChangeText={text => typeDay(end, text)}
+            onBlur={() => setTypingIn(null)}
+          />
+        ))}
       </ButtonRow>
-      {!bookmarkedOnly && (
-        <Choice
-          role="switch"
-          title={t('documents.filters.bookmarked')}
-          checked={Boolean(filters.bookmarked)}
-          onPress={() => set({ bookmarked: !filters.bookmarked })}
-        />
-      )}
+      {pills('flag', FLAGS, labelOf)}
+      {!bookmarkedOnly && onlyThose('bookmarked')}
+      {onlyThose('deleted')}
     </Sheet>
   );
 }

@@ -1,26 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components';
 import { sizes, useTheme } from '../../../theme';
-import { ImportSheet } from '../../capture';
 
-export function ImportButton() {
+export function ImportButton({ onPress }) {
   const colors = useTheme();
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <IconButton
-        icon="plus"
-        tone="onButton"
-        size={24}
-        label={t('documents.import')}
-        onPress={() => setOpen(true)}
-        style={[styles.button, { backgroundColor: colors.button, boxShadow: colors.shadow }]}
-      />
-      <ImportSheet visible={open} onClose={() => setOpen(false)} />
-    </>
+    <IconButton
+      icon="plus"
+      tone="onButton"
+      size={24}
+      label={t('documents.import')}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors.button, boxShadow: colors.shadow }]}
+    />
   );
 }
 

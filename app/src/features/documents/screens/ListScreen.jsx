@@ -1,114 +1,142 @@
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Button, EmptyState, Header, ListSkeleton } from '../../../components';
-import { selectDocumentsLoaded } from '../../../store/slices/documents';
-import { sizes, useLayout, useTheme } from '../../../theme';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayout, useTheme } from '../../../theme';
 import { TrayReminder } from '../../capture';
-import { ConnectionBanner } from '../../outbox';
-import { BatchActions } from '../components/BatchActions';
-import { CompanyHeader } from '../components/CompanyHeader';
-import { DocumentList } from '../components/DocumentList';
 import { DocumentPane } from '../../detail';
+import { ConnectionBanner } from '../../outbox';
+import { AttentionCounts } from '../components/AttentionCounts';
+import { BatchActions } from '../components/BatchActions';
+import { CardsView } from '../components/CardsView';
+import { Checklist } from '../components/Checklist';
+import { CompanyHeader } from '../components/CompanyHeader';
+import { EmptyList } from '../components/EmptyList';
 import { ImportButton } from '../components/ImportButton';
+import { ListNotices } from '../components/ListNotices';
+import { ListSheets } from '../components/ListSheets';
 import { ListToolbar } from '../components/ListToolbar';
-import { useListing } from '../useListing';
-import { useSelection } from '../useSelection';
+import { SelectionHeader } from '../components/SelectionHeader';
+import { TableView } from '../components/TableView';
+import { useCapture } from '../hooks/useCapture';
+import { useChecklist } from '../hooks/useChecklist';
+import { useListing } from '../hooks/useListing';
+import { useListTools } from '../hooks/useListTools';
+import { useListView } from '../hooks/useListView';
+import { useOpenRow } from '../hooks/useOpenRow';
+import { useSelection } from '../hooks/useSelection';
 
-const UNFILTERED = { q: '', filters: {} };
+/** From this width the toolbar shows every tool, and the counts are tiles. */
+const ROOMY = 900;
 
 /** The Documents and Bookmarks tabs, with the open document beside the list where there is room. */
-export function ListScreen({ route, navigation }) {
+export function ListScreen() {
   const colors = useTheme();
-  const { t } = useTranslation();
-  const { sideBySide } = useLayout();
-  const loaded = useSelector(selectDocumentsLoaded);
-  const [view, setView] = useState({ ...UNFILTERED, order: 'newest' });
-  const changeView = changes => setView(current => ({ ...current, ...changes }));
-  const bookmarkedOnly = route.name === 'Bookmarks';
-  const { matches, hasAny } = useListing({ ...view, bookmarkedOnly });
-  const selection = useSelection(matches);
+  const { wide, sideBySide, largeText, textScale } = useLayout();
+  const window = useWindowDimensions();
+  const [tabWidth, setTabWidth] = useState(window.width - 200);
+  const [sheet, setSheet] = useState(null);
+  const asTable = wide && !largeText && window.height >= 560;
 
-  const openKey = sideBySide ? route.params?.accessKey : undefined;
-  const open = useCallback(
-    accessKey =>
-      sideBySide
-        ? navigation.setParams({ accessKey })
-        : navigation.navigate('Document', { accessKey }),
-    [navigation, sideBySide],
+  const view = useListView();
+  const listing = useListing(view, view.sort ?? (asTable ? '-issued' : '-captured'));
+  const selection = useSelection(listing);
+  const { openId, open, close } = useOpenRow(view);
+  const capture = useCapture(listing.branchNames, () => setSheet(null));
+  const tools = useListTools(view, listing, setSheet);
+  const search = useMemo(
+    () => [view.q, view.filters, listing.sort],
+    [view.q, view.filters, listing.sort],
   );
 
-  const empty = hasAny ? (
-    <EmptyState
-      icon="search"
-      title={t('documents.empty.search')}
-      hint={t('documents.empty.searchHint')}
-    >
-      <Button
-        kind="second"
-        label={t('documents.empty.showAll')}
-        onPress={() => changeView(UNFILTERED)}
+  const paneWidth = Math.min(560, Math.max(380, tabWidth * 0.42));
+  const width = tabWidth - (openId && sideBySide ? paneWidth : 0);
+  const roomy = asTable && width >= ROOMY * textScale;
+  const isWhole = listing.loaded && !view.bookmarkedOnly && !view.filters.deleted;
+  const checklist = useChecklist(listing.live, isWhole && !listing.branchNames);
+  const isCovered = Boolean(openId) && !sideBySide;
+  // A browser gives hidden rows no height, and FlashList would then mount them all.
+  const hidden = (!useIsFocused() && Platform.OS === 'web') || isCovered;
+
+  const parts = {
+    banners: (
+      <>
+        <ConnectionBanner />
+        <TrayReminder />
+        <Checklist {...checklist} />
+      </>
+    ),
+    counts: isWhole && (
+      <AttentionCounts
+        documents={listing.live}
+        now={listing.now}
+        filters={view.filters}
+        asTiles={roomy}
+        onChoose={view.showOnly}
       />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon={bookmarkedOnly ? 'star-o' : 'folder-open-o'}
-      title={t(`documents.empty.${route.name}`)}
-    />
-  );
+    ),
+    toolbar: <ListToolbar view={view} tools={tools} roomy={roomy} onSheet={setSheet} />,
+    notices: <ListNotices view={view} listing={listing} showsMonth={!roomy} />,
+    empty: <EmptyList view={view} listing={listing} />,
+  };
+  const bySupplier = view.view === 'suppliers' && !hidden;
+  const list = {
+    parts,
+    listing,
+    search,
+    openId,
+    selection,
+    onOpen: open,
+    onSupplier: bySupplier && (issuer => view.visit({ issuer, view: undefined })),
+  };
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.page }]}>
-      <View
-        style={sideBySide ? [styles.listColumn, { borderColor: colors.hairline }] : styles.fill}
-      >
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.width && setTabWidth(layout.width)}
+      style={[styles.screen, { backgroundColor: colors.page }]}
+    >
+      <View style={[styles.fill, isCovered && styles.covered]}>
         {selection.active ? (
-          <Header
-            title={t('documents.selection.title', { count: selection.selected.length })}
-            onBack={selection.clear}
-          >
-            <Button
-              kind="link"
-              label={t('documents.selection.all')}
-              onPress={selection.selectAll}
-            />
-          </Header>
+          <SelectionHeader selection={selection} listed={listing.matches} canAdd={!asTable} />
         ) : (
-          <CompanyHeader />
+          <CompanyHeader capture={capture} withImport={asTable} withLabels={roomy} />
         )}
-        <ConnectionBanner style={styles.notice} />
-        <TrayReminder style={styles.notice} />
-        <ListToolbar
-          view={view}
-          count={loaded ? matches.length : null}
-          bookmarkedOnly={bookmarkedOnly}
-          onChange={changeView}
+        {asTable ? (
+          <TableView {...list} roomy={roomy} width={width} onClose={close} onSort={view.sortBy} />
+        ) : (
+          <CardsView {...list} hidden={hidden} onSortSheet={() => setSheet('sort')} />
+        )}
+        {!selection.active && !asTable && <ImportButton onPress={capture.import} />}
+        <BatchActions
+          selection={selection}
+          filters={view.filters}
+          branchNames={listing.branchNames}
+          inOneRow={width >= 560}
         />
-        {loaded ? (
-          <DocumentList
-            documents={matches}
-            search={view}
-            openKey={openKey}
-            selection={selection}
-            onOpen={open}
-            empty={empty}
-          />
-        ) : (
-          <ListSkeleton />
-        )}
-        {!selection.active && <ImportButton />}
-        <BatchActions selection={selection} />
+        <ListSheets
+          sheet={sheet}
+          view={view}
+          listing={listing}
+          tools={tools}
+          onDeliveries={capture.deliveries}
+          onClose={() => setSheet(null)}
+        />
+        {capture.sheets}
       </View>
-      {sideBySide && (
-        <View style={[styles.fill, !openKey && styles.centred]}>
-          {openKey ? (
-            <DocumentPane accessKey={openKey} back={false} onDeleted={() => open(undefined)} />
-          ) : (
-            matches.length > 0 && (
-              <EmptyState icon="file-text-o" title={t('documents.empty.pane')} />
-            )
-          )}
+      {/* On a narrow window it covers the list, so an address or a resize keeps it as it is. */}
+      {openId && (
+        <View
+          style={
+            sideBySide
+              ? [styles.pane, { width: paneWidth, borderColor: colors.hairline }]
+              : styles.fill
+          }
+        >
+          <DocumentPane
+            accessKey={view.accessKey}
+            back={!sideBySide}
+            onClose={close}
+            onDeleted={close}
+          />
         </View>
       )}
     </View>
@@ -118,7 +146,6 @@ export function ListScreen({ route, navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  notice: { marginHorizontal: sizes.gutter, marginTop: sizes.gap },
-  centred: { justifyContent: 'center' },
-  listColumn: { width: 420, borderRightWidth: 1 },
+  covered: { display: 'none' },
+  pane: { borderLeftWidth: 1 },
 });
