@@ -1,11 +1,11 @@
 import { generateCnpj } from '@brazilian-utils/brazilian-utils/generate-cnpj';
-import { composeKey, formatDay, formatTaxId, groupKey } from '#core';
+import { brasiliaDay, composeKey, formatDay, formatTaxId, groupKey } from '#core';
 import { makeTestCertificate } from '../sandbox/src/index.js';
 import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { giveCertificate } from '../testing/authority.js';
 import { scanPdf } from '../testing/readPdf.js';
 import { sampleXml } from '../testing/sampleXml.js';
-import { button, sharedFile, shown } from './support/browser.js';
+import { button, DESKTOP, sharedFile, shown } from './support/browser.js';
 import { cameraVideo } from './support/camera.js';
 import { setUpPanel } from './support/panel.js';
 
@@ -13,7 +13,8 @@ const panel = setUpPanel();
 const DAY_MS = 86_400_000;
 
 let lastNumber = 0;
-const nextKey = model => composeKey({ model, number: ++lastNumber });
+const nextKey = model =>
+  composeKey({ model, number: ++lastNumber, issueMonth: brasiliaDay(Date.now()).slice(0, 7) });
 const sandbox = () => panel.server.services.sandbox;
 const choice = (page, name) => page.getByRole('radio', { name: new RegExp(`^\\W*${name}`) });
 const eventsSentBy = ({ company }) =>
@@ -61,6 +62,11 @@ test('Acceptance check 7: "Operation not performed" is blocked with a 10-charact
 
   await button(page, 'Close').click();
   await button(page, 'Keep writing').click();
+  await page.goBack();
+  await button(page, 'Keep writing').click();
+  await page.setViewportSize(DESKTOP);
+  await shown(page, 'Documents');
+  expect(await page.getByLabel('Justification').inputValue()).toBe('Não chegou');
   await page.getByLabel('Justification').fill('Não chegou à nossa doca');
   await button(page, 'Submit').click();
   await shown(page, 'Not performed');
@@ -103,6 +109,7 @@ test('Acceptance check 11: Consult with no certificate prompts to upload one, an
   await button(page, 'Upload certificate').click();
   await shown(page, 'Wrong password for this certificate');
   await page.getByLabel('Certificate password').fill(password);
+  expect(await page.getByText('Wrong password for this certificate').count()).toBe(0);
   await button(page, 'Upload certificate').click();
   await shown(page, /expires in 20 days/);
   await shown(page, formatTaxId(cnpj));
@@ -147,6 +154,7 @@ test('an event made offline shows as queued, not as registered, until the author
   await choice(page, 'Confirm operation').click();
   await button(page, 'Submit').click();
   await shown(page, 'Queued');
+  await shown(page, 'Queued: confirmation');
   expect(await page.getByText(/^(Confirmed|Accepted)$/).count()).toBe(0);
   await context.setOffline(false);
   await shown(page, 'Confirmed');
@@ -166,21 +174,45 @@ test('a block shows until when the document waits, and an outage keeps the last 
   expect(await notice.textContent()).toContain((await stored()).waitingUntil.slice(11, 16));
 });
 
-test('with a test certificate and automatic receiving on, a CT-e that nobody scanned appears', async () => {
+test("the accountant's manifestation is not shown as ours, and nothing more is offered", async () => {
+  const { page, account, stored } = await openDetail({ authorized: true });
+  sandbox().declare(account.company.cnpj, (await stored()).accessKey, '210200');
+  await button(page, 'Manifest').click();
+  await choice(page, 'Confirm operation').click();
+  await button(page, 'Submit').click();
+  await shown(page, 'Already registered elsewhere');
+  await shown(page, 'Manifested elsewhere');
+  expect(await page.getByText(/^(Confirmed|Accepted)$/).count()).toBe(0);
+  expect(await button(page, 'Manifest').count()).toBe(0);
+});
+
+test('a trial tests its connection, and its feed brings notes, freight, their XML and their events', async () => {
   const account = await newAccount({ certificate: false });
-  const xml = sampleXml(nextKey('57'), {
-    recipientCnpj: account.company.cnpj,
-    issuerName: 'Transportes Rio Doce',
-  });
-  sandbox().load(xml, { authorizedAt: Date.now() });
   const { page } = await panel.open({ account, path: '/panel/receiving' });
+  const toggle = (name, checked) => page.getByRole('switch', { name: new RegExp(name), checked });
+  await toggle('Receive documents automatically', false).click();
   await button(page, 'Open certificate settings').click();
   await button(page, 'Use a test certificate').click();
-  await shown(page, 'Valid until');
+  sandbox().fault({ service: 'NFeRecepcaoEvento4', kind: 'http', status: 403 });
+  await button(page, 'Test the connection').click();
+  await shown(page, '1 of 8 services failed.');
+  await shown(page, /^Certificate refused/);
   await button(page, 'Back').click();
-  const name = /Receive documents automatically/;
-  await page.getByRole('switch', { name, checked: false }).click();
-  await page.getByRole('switch', { name, checked: true }).waitFor();
+  expect(await page.getByText('Upload a digital certificate in Settings').count()).toBe(0);
+
+  await toggle('Receive documents automatically', false).click();
+  await shown(page, 'Last good read');
+  await toggle('Register awareness automatically', false).click();
+  await shown(page, /Awareness is a legal act/);
+  expect(eventsSentBy(account)).toEqual([]);
+  await button(page, 'Turn on').click();
+  await toggle('Register awareness automatically', true).waitFor();
   await button(page, 'Back').click();
-  await shown(page, 'Transportes Rio Doce');
+  for (const chip of ['Aware', 'Corrected', 'Cancelled']) await shown(page, chip);
+
+  const { items } = await succeeded(account.api.get(`/companies/${account.company.id}/documents`));
+  const keysOf = model => items.filter(each => each.model === model).map(each => each.accessKey);
+  const cited = items.flatMap(each => each.details?.citedKeys ?? []);
+  expect([keysOf('55').length, keysOf('57').length, cited.length]).toEqual([5, 2, 3]);
+  expect(keysOf('55')).toEqual(expect.arrayContaining(cited));
 });

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { checkCertificate } from '@taxdocs/core';
+import { useTranslation } from 'react-i18next';
 import { selectOnline } from '../../store/slices/documents';
 import { selectCompany } from '../../store/slices/session';
 import { freshenCompanies } from './useCompanySetting';
@@ -12,3 +14,10 @@ export const recheckCertificate = () => async (dispatch, getState) => {
     await dispatch(freshenCompanies());
   }
 };
+
+/** A notice's action that leads to the certificate. */
+export function useCertificateAction() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return { label: t('events.prompt.open'), onPress: () => navigate('Certificate') };
+}

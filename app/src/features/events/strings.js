@@ -50,6 +50,10 @@ addStrings('events', {
     sending: ['Sending', 'Enviando'],
     accepted: ['Accepted', 'Aceito'],
     rejected: ['Rejected', 'Rejeitado'],
+    unknown: ['Outcome unknown', 'Resultado desconhecido'],
+    unlinked: ['Not linked', 'Não vinculado'],
+    elsewhere: ['Already registered elsewhere', 'Já registrado por outro sistema'],
+    unsent: ['Not sent', 'Não enviado'],
     imported: ['From a file', 'De um arquivo'],
   },
   sheet: {
@@ -72,6 +76,10 @@ addStrings('events', {
       'Applies to {{eligible}} of the {{total}} selected documents.',
       'Vale para {{eligible}} dos {{total}} documentos selecionados.',
     ],
+    sentAs: [
+      'Sefaz takes plain text only. It is sent as: {{sent}}',
+      'A Sefaz só aceita texto simples. Será enviado: {{sent}}',
+    ],
     submit: ['Submit', 'Enviar à Sefaz'],
     discardText: ['Discard the justification?', 'Descartar a justificativa?'],
     keep: ['Keep writing', 'Continuar'],
@@ -83,29 +91,45 @@ addStrings('events', {
     registered: ['Registered: {{name}}', 'Registrado: {{name}}'],
   },
   answered: {
-    authorized: ['No. {{number}} is authorized', 'Nº {{number}} está autorizado'],
+    authorized: ['No. {{number}} is authorized', 'Nº {{number}}: {{status}}'],
     cancelled: [
       'No. {{number}} was cancelled by its issuer',
-      'Nº {{number}} foi cancelado pelo emitente',
+      'Nº {{number}}: {{status}} pelo emitente',
     ],
-    denied: ['No. {{number}} was denied by the authority', 'Nº {{number}} foi denegado pela Sefaz'],
+    denied: ['No. {{number}} was denied by the authority', 'Nº {{number}}: {{status}} pela Sefaz'],
   },
   waiting: {
     connection: [
       'The consultation is queued until the connection returns.',
       'A consulta está na fila até a conexão voltar.',
     ],
+    at: ['{{time}}', 'às {{time}}'],
+    on: ['{{time}}', 'em {{time}}'],
     consult: [
-      'The consultation is waiting until {{time}}, to stay within the authority’s limits.',
-      'A consulta aguarda até {{time}}, para respeitar os limites da Sefaz.',
+      'The consultation is waiting until {{when}}, to stay within the authority’s limits.',
+      'Limite da Sefaz: nova consulta {{when}}.',
     ],
     event: [
-      'The event has no answer yet. The next try is waiting until {{time}}.',
-      'O evento ainda não teve resposta. A próxima tentativa aguarda até {{time}}.',
+      'The event has no answer yet. The next try is waiting until {{when}}.',
+      'O evento ainda não teve resposta. Nova tentativa {{when}}.',
     ],
-    content: [
-      'The download of this NF-e’s content is waiting until {{time}}. It needs nothing from you.',
-      'O download do conteúdo desta NF-e aguarda até {{time}}. Você não precisa fazer nada.',
+    summary: [
+      'The download of this NF-e’s content is waiting until {{when}}. It needs nothing from you.',
+      'Limite da Sefaz: nova tentativa {{when}}.',
+    ],
+    xml: [
+      'The XML has not come yet. The next try is waiting until {{when}}, and needs nothing from you.',
+      'O XML ainda não chegou. Nova tentativa {{when}}; você não precisa fazer nada.',
+    ],
+  },
+  notServed: {
+    too_old: [
+      'Sefaz serves an NF-e’s XML for 90 days, and this one is older. Ask its issuer for the file, and import it.',
+      'A Sefaz fornece o XML por 90 dias, e esta NF-e é mais antiga. Peça o arquivo ao emitente e importe-o.',
+    ],
+    own_issue: [
+      'The company issued this NF-e, and Sefaz serves no XML to its issuer. Import it from your invoicing system.',
+      'Esta NF-e foi emitida pela própria empresa, e a Sefaz não fornece o XML ao emitente. Importe-o do seu sistema emissor.',
     ],
   },
   lastVerdict: ['Last answer: {{status}}, on {{time}}', 'Última resposta: {{status}}, em {{time}}'],
@@ -116,15 +140,17 @@ addStrings('events', {
     authorized: ['Use authorized', 'Uso autorizado'],
     denied: ['Use denied', 'Uso denegado'],
     fromAuthority: ['reported by the authority', 'informado pela Sefaz'],
+    order: ['by the standing order', 'por ciência automática'],
+    orderOf: ['by the standing order of {{email}}', 'por ciência automática, ligada por {{email}}'],
     protocol: ['Protocol {{protocol}}', 'Protocolo {{protocol}}'],
   },
   prompt: {
     title: ['Certificate needed', 'Certificado necessário'],
     why: [
       'The authority answers only to a company’s A1 certificate (e-CNPJ). You upload it once, for all members.',
-      'A Sefaz só responde ao certificado A1 (e-CNPJ) da empresa. Você o envia uma vez, para todos os membros.',
+      'A Sefaz só responde ao certificado A1 (e-CNPJ) da empresa. Você o envia uma vez, para todos os usuários.',
     ],
-    open: ['Open certificate settings', 'Abrir ajustes do certificado'],
+    open: ['Open certificate settings', 'Abrir configurações do certificado'],
   },
   certificate: {
     title: ['Digital certificate', 'Certificado digital'],
@@ -166,24 +192,166 @@ addStrings('events', {
     saved: ['Certificate saved', 'Certificado salvo'],
   },
   receiving: {
-    title: ['Receiving', 'Recebimento'],
+    title: ['Receiving', 'Busca automática na Sefaz'],
     consultAfterCapture: ['Consult after capture', 'Consultar após a captura'],
     consultAfterCaptureHint: [
       'Asks the authority about each new document. No manifestation is sent.',
       'Consulta cada novo documento na Sefaz. Nenhuma manifestação é enviada.',
     ],
-    receiveAutomatically: ['Receive documents automatically', 'Receber documentos automaticamente'],
+    receiveAutomatically: ['Receive documents automatically', 'Busca automática na Sefaz'],
     receiveAutomaticallyHint: [
       'Every hour, brings the NF-e, CT-e and CT-e OS issued to the company, and their cancellations, even if nobody scanned them.',
-      'A cada hora, traz as NF-e, CT-e e CT-e OS emitidos para a empresa e seus cancelamentos, mesmo que ninguém os tenha escaneado.',
+      'A cada hora, traz as NF-e, CT-e e CT-e OS emitidos para a empresa e seus cancelamentos, mesmo que ninguém os tenha lido.',
     ],
     clash: [
       'Only one system can receive a CNPJ’s documents automatically. If your accountant’s software does, leave this off: the authority would block both, and each would miss documents.',
-      'Só um sistema pode receber automaticamente os documentos de um CNPJ. Se o do seu contador já recebe, deixe desligado: a Sefaz bloquearia os dois, e ambos perderiam documentos.',
+      'Só um sistema pode buscar automaticamente os documentos de um CNPJ. Se o do seu contador já busca, deixe desligado: a Sefaz bloquearia os dois, e ambos perderiam documentos.',
     ],
-    stopped: [
+    awareAutomatically: ['Register awareness automatically', 'Ciência da Operação automática'],
+    awareAutomaticallyHint: [
+      'Declares “Aware of operation” on each NF-e that is received, so that its XML comes by itself. Each then needs a final manifestation.',
+      'Registra a ciência de cada NF-e encontrada, para que o XML chegue sozinho. Cada uma passa a exigir manifestação conclusiva.',
+    ],
+    order: [
+      '“Aware of operation” will be registered for {{company}} on every NF-e that automatic receiving brings, including those it has brought that are still within their 10 days. Each event names this order, and you, as its author.',
+      'A Ciência da Operação será registrada em nome de {{company}} em toda NF-e que a busca automática trouxer, inclusive nas já trazidas que ainda estão no prazo de 10 dias. Cada evento indica esta ordem, e você, como autor.',
+    ],
+    duty: [
+      'Awareness is a legal act and cannot be undone. It commits the company to confirm, disown or declare not performed each of those notes within 90 days of its authorization.',
+      'A ciência é um ato legal e não pode ser desfeita. Ela obriga a empresa a confirmar, desconhecer ou declarar não realizada cada uma dessas notas em até 90 dias da autorização.',
+    ],
+    giveOrder: ['Turn on', 'Ligar'],
+    mail: ['Notices by email', 'Avisos por e-mail'],
+    mailHint: [
+      'Each is sent once, to the administrators who have confirmed their address.',
+      'Cada aviso é enviado uma vez, aos administradores que confirmaram o e-mail.',
+    ],
+    mailCancellations: ['Cancellations', 'Cancelamentos'],
+    mailCancellationsHint: [
+      'When a document that arrived or was confirmed is cancelled.',
+      'Quando um documento que já chegou ou foi confirmado é cancelado.',
+    ],
+    mailFeedDown: ['Automatic receiving is down', 'Falha na busca automática'],
+    mailFeedDownHint: [
+      'When it has failed for a day, or had to stop.',
+      'Quando ela falha por um dia ou precisa ser interrompida.',
+    ],
+    mailCertificateExpiry: ['Certificate expiry', 'Vencimento do certificado'],
+    mailCertificateExpiryHint: ['30 and 7 days before.', '30 e 7 dias antes.'],
+  },
+  feed: {
+    turnedOff: [
       'Automatic receiving was turned off. {{reason}}.',
-      'O recebimento automático foi desligado. {{reason}}.',
+      'A busca automática foi desligada. {{reason}}.',
     ],
+    partlyStopped: [
+      'Part of automatic receiving has stopped, so documents since {{time}} may be missing. {{reason}}.',
+      'Parte da busca automática foi interrompida: podem faltar documentos desde {{time}}. {{reason}}.',
+    ],
+    down: [
+      'Automatic receiving has been failing since {{time}}, so documents and cancellations may be missing. {{reason}}.',
+      'A busca automática falha desde {{time}}: podem faltar documentos e cancelamentos. {{reason}}.',
+    ],
+    shortfall_one: [
+      '1 item from Sefaz is missing or unreadable',
+      '1 item da Sefaz em falta ou ilegível',
+    ],
+    shortfall_other: [
+      '{{count}} items from Sefaz are missing or unreadable',
+      '{{count}} itens da Sefaz em falta ou ilegíveis',
+    ],
+    open: ['See what happened', 'Ver o que houve'],
+    resume: ['Resume', 'Retomar'],
+    leaveOff: ['Leave it off', 'Deixar desligada'],
+    readAt: ['Sefaz last read {{time}}', 'Última busca na Sefaz: {{time}}'],
+    family: ['Receiving {{name}}', 'Busca de {{name}}'],
+    lastRead: ['Last good read', 'Última busca concluída'],
+    never: ['None yet', 'Nenhuma ainda'],
+    nextRead: ['Next read', 'Próxima busca'],
+    stoppedAt: ['Stopped', 'Interrompida em'],
+    failures: ['Failures in a row', 'Falhas seguidas'],
+    gaps: ['Gaps', 'Lacunas'],
+    gapsHint: [
+      'Sefaz gave these items to another reader, or its reply was lost. Each is a document or an event.',
+      'A Sefaz entregou estes itens a outro sistema, ou a resposta se perdeu. Cada um é um documento ou evento.',
+    ],
+    gap_one: ['{{name}} · 1 item, NSU {{fromNsu}}', '{{name}} · 1 item, NSU {{fromNsu}}'],
+    gap_other: [
+      '{{name}} · {{count}} items, NSU {{fromNsu}} to {{toNsu}}',
+      '{{name}} · {{count}} itens, NSU {{fromNsu}} a {{toNsu}}',
+    ],
+    fetching: [
+      'Found {{time}}. Being fetched, up to 12 an hour.',
+      'Detectada em {{time}}. Em recuperação, até 12 por hora.',
+    ],
+    refused: [
+      'Sefaz answered: {{message}}. We will ask again.',
+      'A Sefaz respondeu: {{message}}. Haverá nova tentativa.',
+    ],
+    expired: [
+      'Found {{time}}. Sefaz no longer serves these. Ask whoever else reads this CNPJ for their XML.',
+      'Detectada em {{time}}. A Sefaz não fornece mais estes itens. Peça os XML a quem também busca este CNPJ.',
+    ],
+    unreadable: ['Items that could not be read', 'Itens que não puderam ser lidos'],
+    unreadableHint: [
+      'Sefaz sent these, but they are damaged or of a kind that is not handled here. They are kept as they came.',
+      'A Sefaz enviou estes itens, mas estão danificados ou são de um tipo não tratado aqui. Ficam guardados como vieram.',
+    ],
+    saved: ['File saved', 'Arquivo salvo'],
+  },
+  connection: {
+    test: ['Test the connection', 'Testar a conexão'],
+    hint: [
+      'Tries each Sefaz service that the company needs. Nothing is consulted, declared or received.',
+      'Testa cada serviço da Sefaz de que a empresa precisa. Nada é consultado, manifestado nem baixado.',
+    ],
+    passed: ['All {{total}} services answered.', 'Os {{total}} serviços responderam.'],
+    failed: [
+      '{{failed}} of {{total}} services failed.',
+      'Falha em {{failed}} de {{total}} serviços.',
+    ],
+    answered: ['Answered', 'Respondeu'],
+    consult: ['{{name}} consultation · {{authorizer}}', 'Consulta de {{name}} · {{authorizer}}'],
+    event: ['{{name}} events · {{authorizer}}', 'Eventos de {{name}} · {{authorizer}}'],
+    distribution: [
+      '{{name}} distribution · {{authorizer}}',
+      'Distribuição de {{name}} · {{authorizer}}',
+    ],
+    problems: {
+      network: [
+        'No route: the server cannot reach this address. Check its DNS and firewall.',
+        'Sem rota: o servidor não alcança este endereço. Verifique o DNS e o firewall.',
+      ],
+      trust: [
+        'Trust: the server does not trust this site’s certificate. Check AUTHORITY_CA_FILE.',
+        'Confiança: o servidor não reconhece o certificado deste site. Verifique AUTHORITY_CA_FILE.',
+      ],
+      handshake: [
+        'Handshake: the secure connection could not be set up.',
+        'Handshake: não foi possível estabelecer a conexão segura.',
+      ],
+      certificate: [
+        'Certificate refused. If every service says so, replace it.',
+        'Certificado recusado. Se todos os serviços disserem isso, troque-o.',
+      ],
+      timeout: [
+        'Time-out: no answer in 10 seconds.',
+        'Tempo esgotado: sem resposta em 10 segundos.',
+      ],
+      dropped: [
+        'The connection was cut before an answer. Some services refuse a certificate this way.',
+        'A conexão caiu antes da resposta. Alguns serviços recusam o certificado assim.',
+      ],
+      http: ['The site answered with an error.', 'O site respondeu com um erro.'],
+      reply: ['The answer is not one of Sefaz’s.', 'A resposta não é da Sefaz.'],
+      outage: [
+        'Sefaz reports that the service is down.',
+        'A Sefaz informa que o serviço está fora do ar.',
+      ],
+      blocked: [
+        'Sefaz has blocked this CNPJ here for up to an hour.',
+        'A Sefaz bloqueou este CNPJ neste serviço por até uma hora.',
+      ],
+    },
   },
 });

@@ -16,12 +16,19 @@ export const freshenCompanies = () => async dispatch => {
 export function useCompanySetting() {
   const dispatch = useDispatch();
   const company = useSelector(selectCompany);
-  const { run, args, failure } = useAction(async (name, request) => {
+  const { run, args, failure, clear } = useAction(async (name, request) => {
     await request(company.id);
     await dispatch(freshenCompanies());
   });
 
   useEffect(() => void dispatch(freshenCompanies()), [dispatch]);
 
-  return { company, isAdmin: company.role === 'admin', save: run, saving: args[0], error: failure };
+  return {
+    company,
+    isAdmin: company.role === 'admin',
+    save: run,
+    saving: args[0],
+    error: failure,
+    clearError: clear,
+  };
 }

@@ -3,6 +3,7 @@ import { checkCertificate, formatDay, formatTaxId } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, Notice } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
+import { feedShortfall, feedTrouble } from '../../events';
 
 function CertificateWarning({ company }) {
   const { t } = useTranslation();
@@ -18,7 +19,8 @@ function CertificateWarning({ company }) {
 export function CompanyRows({ company }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { certificate, deletionRequests, feedNotice } = company;
+  const { certificate, deletionRequests } = company;
+  const feedProblem = feedTrouble(t, company) ?? feedShortfall(t, company);
   const row = (screen, icon, props) => (
     <MenuRow
       icon={icon}
@@ -47,11 +49,7 @@ export function CompanyRows({ company }) {
               hint: t('account.settings.validUntil', { date: formatDay(certificate.validUntil) }),
             },
           )}
-          {row(
-            'Receiving',
-            'inbox',
-            feedNotice && { hint: describeError({ code: feedNotice }), hintTone: 'bad' },
-          )}
+          {row('Receiving', 'inbox', feedProblem && { hint: feedProblem, hintTone: 'bad' })}
           {row(
             'Members',
             'users',

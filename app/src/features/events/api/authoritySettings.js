@@ -1,4 +1,5 @@
 import { api } from '../../../api/client';
+import { remote } from '../../../api/remote';
 
 // None of these goes through the outbox: a certificate and its password are never kept on a device.
 
@@ -16,3 +17,19 @@ export const issueTestCertificate = companyId =>
 
 export const saveReceiving = (companyId, changes) =>
   api.patch(`/companies/${companyId}/receiving`, changes);
+
+export const testConnection = companyId => api.post(`/companies/${companyId}/connection-test`);
+
+export const { useFeedQuery } = remote.injectEndpoints({
+  endpoints: build => ({
+    feed: build.query({ query: companyId => ({ url: `/companies/${companyId}/feed` }) }),
+  }),
+});
+
+export async function downloadFeedItem(companyId, itemId) {
+  const { data, headers } = await api.get(`/companies/${companyId}/feed/items/${itemId}`, {
+    responseType: 'arraybuffer',
+  });
+  const [, name] = /filename="(.+?)"/.exec(headers['content-disposition']);
+  return { name, type: headers['content-type'].split(';')[0], bytes: new Uint8Array(data) };
+}

@@ -5,7 +5,7 @@ import { describeError } from '../../../i18n/describeError';
 import { pickSecretFile } from '../../../platform/secretFile';
 import { uploadCertificate } from '../api/authoritySettings';
 
-export function CertificateForm({ save, saving, error }) {
+export function CertificateForm({ save, saving, error, clearError }) {
   const { t } = useTranslation();
   const [file, setFile] = useState(null);
   const [password, setPassword] = useState('');
@@ -15,7 +15,14 @@ export function CertificateForm({ save, saving, error }) {
 
   async function pick() {
     const picked = await pickSecretFile().catch(notify.error);
-    if (picked) setFile(picked);
+    if (!picked) return;
+    setFile(picked);
+    if (error) clearError();
+  }
+
+  function type(text) {
+    setPassword(text);
+    if (isWrongPassword) clearError();
   }
 
   async function upload() {
@@ -41,7 +48,7 @@ export function CertificateForm({ save, saving, error }) {
         autoCorrect={false}
         label={t('events.certificate.password')}
         value={password}
-        onChangeText={setPassword}
+        onChangeText={type}
         onSubmitEditing={upload}
         error={isWrongPassword && describeError(error)}
       />

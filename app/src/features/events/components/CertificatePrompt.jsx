@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { checkCertificate } from '@taxdocs/core';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Notice, Sheet, Text } from '../../../components';
@@ -12,6 +13,9 @@ export function CertificatePrompt({ onClose }) {
   const navigation = useNavigation();
   const company = useSelector(selectCompany);
   const problem = checkCertificate(company);
+  // Left open, it would come back on the day that the new certificate expires.
+  const close = useEffectEvent(onClose);
+  useEffect(() => void (problem.ok && close()), [problem.ok]);
   if (problem.ok) return null;
 
   function openSettings() {

@@ -1,27 +1,23 @@
 import {
   brasiliaDay,
   checkCertificate,
-  checkJustification,
   cleanJustification,
-  EVENT_CODES,
   EVENT_KINDS,
   eventDeadline,
   formatDay,
   JUSTIFICATION_LENGTH,
-  offeredEvents,
+  whyNotOffered,
 } from '@taxdocs/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, ButtonRow, Choice, Field, Notice, notify, Sheet, Text } from '../../../components';
-import { useAction } from '../../../forms';
+import { Button, ButtonRow, Choice, Field, Notice, Sheet, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
-import { selectOnline } from '../../../store/slices/documents';
-import { selectCompany } from '../../../store/slices/session';
 import { sizes } from '../../../theme';
-import { awaitOutcomes, queueEvents } from '../../../sync/actions';
+import { nameOfKey } from '../../standing';
 import { recheckCertificate } from '../certificate';
+import { useDeclaration } from '../useDeclaration';
 import { CertificatePrompt } from './CertificatePrompt';
 
 /** The event's consequence, then its deadline: a date for one consulted document, else the rule. */
@@ -35,50 +31,80 @@ function explanation(t, code, documents) {
   return `${t(`events.consequences.${code}`)} ${deadline}`;
 }
 
-/** Asks for a manifestation or a disagreement. It is a legal act, so no choice is made beforehand. */
-export function EventSheet({ documents, visible, onClose, onQueued }) {
+function Justification({ declaration: { text, type, check }, wasBlocked }) {
+  const { t } = useTranslation();
+  const sent = cleanJustification(text);
+  const isAltered = sent !== text.normalize().trim().replace(/\s+/g, ' ');
+  const showsError = !check.ok && (wasBlocked || check.code === 'justification_too_long');
+  return (
+    <>
+      <Field
+        multiline
+        autoFocus
+        label={t('events.sheet.justification')}
+        value={text}
+        onChangeText={type}
+        error={showsError && describeError(check)}
+        hint={t('events.sheet.count', { length: sent.length, ...JUSTIFICATION_LENGTH })}
+      />
+      {isAltered && sent ? (
+        <Text variant="caption">{t('events.sheet.sentAs', { sent })}</Text>
+      ) : null}
+    </>
+  );
+}
+
+function Choices({ declaration: { documents, codes, code, choose, justified } }) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('events.sheet.manifest')} style={{ gap: sizes.gap }}>
+      {codes.map(each => (
+        <Choice
+          key={each}
+          title={t(`events.names.${each}`)}
+          // With a field to fill, the other explanations make room for it.
+          hint={(!justified || each === code) && explanation(t, each, documents)}
+          checked={each === code}
+          onPress={() => choose(each)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** How many of several documents take the event, or why the only one has stopped taking it. */
+function Eligibility({ declaration: { documents, code, eligible, submit } }) {
+  const { t } = useTranslation();
+  const total = documents.length;
+  if (!code || submit.busy || (total === 1 && eligible)) return null;
+  return (
+    <Notice tone={eligible < total ? 'waiting' : 'info'}>
+      {total === 1
+        ? describeError({ code: whyNotOffered(documents[0], code) })
+        : t('events.sheet.eligible', { eligible, total })}
+    </Notice>
+  );
+}
+
+function OpenSheet(props) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const online = useSelector(selectOnline);
-  const hasCertificate = useSelector(state => checkCertificate(selectCompany(state)).ok);
-  const [chosen, choose] = useState(null);
-  const [text, setText] = useState('');
+  const declaration = useDeclaration(props);
+  const { documents, codes, isDispute, code, eligible, text, check, close, submit } = declaration;
+  const hasCertificate = useSelector(({ session }) =>
+    session.companies.some(
+      company =>
+        props.documents.some(({ companyId }) => companyId === company.id) &&
+        checkCertificate(company).ok,
+    ),
+  );
   // One of: checked (a submission was blocked), leaving (asked to close over typed text).
   const [stage, setStage] = useState(null);
 
-  useEffect(() => {
-    if (visible) dispatch(recheckCertificate());
-  }, [dispatch, visible]);
+  useEffect(() => void dispatch(recheckCertificate()), [dispatch]);
 
-  const offers = documents.map(document => offeredEvents(document));
-  const codes = [...EVENT_KINDS.keys()].filter(code => offers.some(offer => offer.includes(code)));
-  const isDispute = codes.length === 1 && codes[0] === EVENT_CODES.disagreement;
-  const code = isDispute ? codes[0] : codes.find(each => each === chosen);
-  const justified = Boolean(code && EVENT_KINDS.get(code).justified);
-  const check = justified ? checkJustification(text) : { ok: true };
-  const eligible = offers.filter(offer => offer.includes(code)).length;
-
-  async function report(queued) {
-    if (!online) notify.info(t('events.sheet.queued'));
-    const [outcome] = await dispatch(awaitOutcomes(queued));
-    if (outcome.ok)
-      notify.success(t('events.sheet.registered', { name: t(`events.names.${code}`) }));
-    else if (outcome.code !== 'operation_discarded') notify.error(outcome);
-  }
-
-  const { run, busy, failure } = useAction(
-    async () => {
-      const keys = documents.map(document => document.accessKey);
-      const queued = await dispatch(queueEvents(keys, { code, justification: text }));
-      if (!queued.some(item => item.operationId)) throw queued[0];
-      onClose();
-      (onQueued ?? report)(queued);
-    },
-    { once: true },
-  );
-
-  if (!visible) return null;
-  if (!hasCertificate) return <CertificatePrompt onClose={onClose} />;
+  if (!hasCertificate && props.documents.length)
+    return <CertificatePrompt onClose={props.onClose} />;
 
   const footer =
     stage === 'leaving' ? (
@@ -88,15 +114,15 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
         </Text>
         <ButtonRow>
           <Button kind="second" label={t('events.sheet.keep')} onPress={() => setStage(null)} />
-          <Button kind="danger" label={t('events.sheet.discard')} onPress={onClose} />
+          <Button kind="danger" label={t('events.sheet.discard')} onPress={close} />
         </ButtonRow>
       </>
     ) : (
       <Button
         label={t('events.sheet.submit')}
-        disabled={!code}
-        busy={busy}
-        onPress={check.ok ? run : () => setStage('checked')}
+        disabled={!eligible}
+        busy={submit.busy}
+        onPress={check.ok ? submit.run : () => setStage('checked')}
       />
     );
 
@@ -104,52 +130,31 @@ export function EventSheet({ documents, visible, onClose, onQueued }) {
     <Sheet
       visible
       title={t(isDispute ? 'events.sheet.disagree' : 'events.sheet.manifest')}
-      onClose={justified && text.trim() ? () => setStage('leaving') : onClose}
+      onClose={text.trim() ? () => setStage('leaving') : close}
       footer={footer}
     >
-      <Text tone="muted">
-        {t(codes.length || busy ? 'events.sheet.legalAct' : 'events.sheet.nothing')}
-      </Text>
+      {documents.length === 1 && (
+        <Text variant="strong">
+          {[nameOfKey(documents[0].accessKey), documents[0].issuerName].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+      <Text tone="muted">{t(codes.length ? 'events.sheet.legalAct' : 'events.sheet.nothing')}</Text>
       {isDispute ? (
         <Text>{explanation(t, code, documents)}</Text>
       ) : (
-        <View role="radiogroup" aria-label={t('events.sheet.manifest')} style={{ gap: sizes.gap }}>
-          {codes.map(each => (
-            <Choice
-              key={each}
-              title={t(`events.names.${each}`)}
-              // With a field to fill, the other explanations make room for it.
-              hint={(!justified || each === code) && explanation(t, each, documents)}
-              checked={each === code}
-              onPress={() => choose(each)}
-            />
-          ))}
-        </View>
+        <Choices declaration={declaration} />
       )}
-      {justified && (
-        <Field
-          multiline
-          autoFocus
-          label={t('events.sheet.justification')}
-          value={text}
-          onChangeText={setText}
-          error={
-            !check.ok &&
-            (stage === 'checked' || check.code === 'justification_too_long') &&
-            describeError(check)
-          }
-          hint={t('events.sheet.count', {
-            length: cleanJustification(text).length,
-            ...JUSTIFICATION_LENGTH,
-          })}
-        />
+      {declaration.justified && (
+        <Justification declaration={declaration} wasBlocked={stage === 'checked'} />
       )}
-      {code && documents.length > 1 ? (
-        <Notice tone={eligible < documents.length ? 'waiting' : 'info'}>
-          {t('events.sheet.eligible', { eligible, total: documents.length })}
-        </Notice>
-      ) : null}
-      {failure ? <Notice tone="bad">{describeError(failure)}</Notice> : null}
+      <Eligibility declaration={declaration} />
+      {submit.failure ? <Notice tone="bad">{describeError(submit.failure)}</Notice> : null}
     </Sheet>
   );
 }
+
+/**
+ * Asks for a manifestation or a disagreement on `documents`, among the codes in `only` if given. It
+ * is a legal act, so no conclusive one is chosen beforehand.
+ */
+export const EventSheet = ({ visible, ...props }) => (visible ? <OpenSheet {...props} /> : null);

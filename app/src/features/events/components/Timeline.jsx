@@ -1,37 +1,69 @@
+import { CANCELLATION_CODES, isEventInDoubt, isEventUnlinked } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { formatMoment } from '../../../i18n/formatTime';
 import { useTheme } from '../../../theme';
+import { isCertificateProblem } from '../certificate';
 
-const TONES = { queued: 'waiting', sending: 'waiting', accepted: 'good', rejected: 'bad' };
+const TONES = { accepted: 'good', rejected: 'bad', unsent: 'bad', imported: 'info' };
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** How the event stands, which its state alone would sometimes overstate. */
+function outcomeOf(event) {
+  const { state, origin, authorityCode, inDoubt } = event;
+  // A file can claim anything, so only the authority's own word earns "Accepted".
+  if (origin === 'imported' && state === 'accepted') return 'imported';
+  if (isEventUnlinked(event)) return 'unlinked';
+  if (isEventInDoubt(event) || (state === 'rejected' && inDoubt)) return 'unknown';
+  if (authorityCode === 'event_registered_elsewhere') return 'elsewhere';
+  return authorityCode === 'authority_unreachable' || isCertificateProblem(authorityCode)
+    ? 'unsent'
+    : state;
+}
+
+function authorOf(t, { origin, createdByEmail: email }) {
+  if (origin === 'authority') return t('events.timeline.fromAuthority');
+  if (origin !== 'standing_order') return email;
+  return t(email ? 'events.timeline.orderOf' : 'events.timeline.order', { email });
+}
+
 function eventEntry(t, event) {
-  const { code, state, origin, authorityCode, authorityMessage, protocol } = event;
-  const isOurs = authorityCode && authorityCode !== 'authority_refused';
-  const reason = isOurs ? describeError({ code: authorityCode }) : authorityMessage;
-  // A file can claim anything, so only the authority's own word earns "Registered".
-  const isClaim = origin === 'imported' && state === 'accepted';
+  const { code, state, authorityCode, authorityMessage, protocol } = event;
+  const outcome = outcomeOf(event);
+  const tone = TONES[outcome] ?? 'waiting';
+  const isExplained = authorityCode && authorityCode !== 'authority_refused';
+  const reason = isExplained
+    ? describeError({ code: authorityCode })
+    : state === 'rejected' && authorityMessage;
   return {
     id: event.id,
     at: event.createdAt,
     title: t([`events.names.${code}`, 'events.names.other'], { code }),
-    chip: isClaim
-      ? { tone: 'info', label: t('events.states.imported') }
-      : { tone: TONES[state], label: t(`events.states.${state}`) },
-    by: origin === 'authority' ? t('events.timeline.fromAuthority') : event.createdByEmail,
+    chip: { tone, label: t(`events.states.${outcome}`) },
+    by: authorOf(t, event),
     quote: event.justification,
     protocol,
-    problem: state === 'rejected' && reason,
+    problem: reason,
+    // The authority's own words end in its code.
+    answer: isExplained && /\(\d+\)$/.test(authorityMessage) && authorityMessage,
   };
 }
 
-function entriesOf(t, { createdAt, authorizedAt, verdict, events, arrivedAt, arrivedBy }) {
+function entriesOf(t, document) {
+  const { createdAt, authorizedAt, cancelledAt, verdict, events, arrivedAt, arrivedBy } = document;
   const issued = verdict === 'denied' ? 'denied' : 'authorized';
+  const hasCancellation = events.some(event => CANCELLATION_CODES.includes(event.code));
   return [
+    cancelledAt &&
+      !hasCancellation && {
+        id: 'cancelled',
+        at: cancelledAt,
+        title: t('events.names.110111'),
+        by: t('events.timeline.fromAuthority'),
+      },
     verdict &&
       authorizedAt && { id: issued, at: authorizedAt, title: t(`events.timeline.${issued}`) },
     { id: 'captured', at: createdAt, title: t('events.timeline.captured') },
@@ -56,7 +88,7 @@ export function Timeline({ document }) {
   return (
     <Card title={t('events.timeline.title')}>
       <View role="list">
-        {entries.map(({ id, at, title, chip, by, quote, protocol, problem }, index) => (
+        {entries.map(({ id, at, title, chip, by, quote, protocol, problem, answer }, index) => (
           <View key={id} role="listitem" style={styles.entry}>
             <View style={styles.track}>
               <View
@@ -80,7 +112,8 @@ export function Timeline({ document }) {
                 </Text>
               ) : null}
               {quote ? <Text selectable>{quote}</Text> : null}
-              {problem ? <Text tone="bad">{problem}</Text> : null}
+              {problem ? <Text tone={chip.tone}>{problem}</Text> : null}
+              {answer ? <Text variant="caption">{answer}</Text> : null}
             </View>
           </View>
         ))}
@@ -96,6 +129,12 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2, marginTop: 4, marginBottom: -4 },
   body: { flex: 1, gap: 2 },
   spaced: { paddingBottom: 14 },
-  head: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
+  head: {
+    minHeight: 26,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

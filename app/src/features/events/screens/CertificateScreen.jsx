@@ -5,6 +5,7 @@ import { Button, Card, Facts, Notice, notify, Screen } from '../../../components
 import { describeError } from '../../../i18n/describeError';
 import { issueTestCertificate } from '../api/authoritySettings';
 import { CertificateForm } from '../components/CertificateForm';
+import { ConnectionTest } from '../components/ConnectionTest';
 import { useCompanySetting } from '../useCompanySetting';
 
 export function CertificateScreen() {
@@ -38,6 +39,9 @@ export function CertificateScreen() {
         <Notice tone="waiting">
           {t('events.certificate.expiresSoon', { count: check.daysLeft })}
         </Notice>
+      ) : null}
+      {isAdmin && check.ok ? (
+        <ConnectionTest key={company.certificateId} companyId={company.id} />
       ) : null}
       {isAdmin ? (
         <CertificateForm {...form} />
