@@ -155,6 +155,12 @@ export const authorityErrors = {
     'The authority has blocked this CNPJ’s searches for a while',
     'A Sefaz bloqueou temporariamente as buscas deste CNPJ',
   ],
+  feed_unanswered: [409, 'The authority is not answering', 'A Sefaz não está respondendo'],
+  feed_certificate_expired: [
+    409,
+    'The certificate has expired. An administrator must replace it',
+    'O certificado venceu. Um administrador precisa trocá-lo',
+  ],
   feed_refused: [
     409,
     'The authority refused to list this CNPJ’s documents',

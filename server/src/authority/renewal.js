@@ -4,8 +4,14 @@ import { findDocument } from '../documents/records/records.js';
 import { clearFailure } from './consultation/verdicts.js';
 import { requestCatchUp } from './events/standingOrder.js';
 import { HEALTHY } from './feed/health.js';
+import { isHeldElsewhere, startFeed } from './feed/subscription.js';
 
-const CERTIFICATE_PROBLEMS = ['certificate_missing', 'certificate_lapsed', 'certificate_refused'];
+const CERTIFICATE_PROBLEMS = [
+  'certificate_missing',
+  'certificate_lapsed',
+  'certificate_refused',
+  'feed_certificate_expired',
+];
 
 const isCertificateProblem = column => eb => eb(column, 'in', CERTIFICATE_PROBLEMS);
 
@@ -25,6 +31,9 @@ async function resumeJobs(call, company) {
     .where('companyId', '=', company.id)
     .where(isCertificateProblem('problem'))
     .execute();
+  // Release 1.0.0 turned a feed off when its certificate failed.
+  const wasTurnedOff = CERTIFICATE_PROBLEMS.includes(company.feedNotice);
+  if (wasTurnedOff && !(await isHeldElsewhere(db, company))) await startFeed(call, company);
   if (company.awareAutomatically) await requestCatchUp(call, company);
 }
 

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { composeKey } from '#core';
 import { succeeded } from '../../../../testing/apiClient.js';
 import { giveCertificate, passTime, useAuthority } from '../../../../testing/authority.js';
@@ -252,6 +253,26 @@ test.each([589, 593, 286])('%i stops neither family, and nothing is fetched twic
   expect(account.calls(NFE_FEED).filter(call => call.body.includes('consNSU'))).toEqual([]);
 });
 
+test('a lot in hand outlasts a database that drops as it comes', async () => {
+  const account = await receiving();
+  const key = issue(account);
+  const { db, sefaz } = world.server.services;
+  const { distribute } = sefaz;
+  const dropped = Object.assign(new Error('terminating connection'), { code: '57P01' });
+  sefaz.distribute = async (...question) => {
+    const answer = await distribute(...question);
+    if (answer.items.length) {
+      jest.spyOn(db, 'transaction').mockReturnValueOnce({ execute: () => Promise.reject(dropped) });
+    }
+    return answer;
+  };
+  await passTime(world.server, A_REST);
+  sefaz.distribute = distribute;
+  jest.restoreAllMocks();
+  expect(await keysOf(account)).toEqual([key]);
+  expect(account.calls(NFE_FEED).map(call => call.cStat)).toEqual([137, 138]);
+});
+
 test('a day of failed reads is shown and mailed once, and ends by itself', async () => {
   const account = await receiving();
   const { lastReadAt } = (await companyOf(account)).feed;
@@ -262,7 +283,7 @@ test('a day of failed reads is shown and mailed once, and ends by itself', async
   lift();
   expect((await companyOf(account)).feed).toMatchObject({
     lastReadAt,
-    down: { since: lastReadAt, problem: 'authority_unreachable', stopped: false },
+    down: { since: lastReadAt, problem: 'feed_unanswered', stopped: false },
   });
   expect(await noticesTo(account)).toEqual([
     expect.stringContaining('NF-e / CT-e has been down for a day'),
@@ -287,7 +308,7 @@ test('a certificate is mailed about 30 and 7 days ahead, and its renewal resumes
   world.clock.advance(7 * DAY);
   const key = issue(account);
   await passTime(world.server, 2 * HOUR);
-  expect((await companyOf(account)).feed.down.problem).toBe('certificate_lapsed');
+  expect((await companyOf(account)).feed.down.problem).toBe('feed_certificate_expired');
   await giveCertificate(account, { validUntil: world.clock.now() + 365 * DAY });
   await world.server.services.jobs.idle();
   expect(await keysOf(account)).toEqual([key]);

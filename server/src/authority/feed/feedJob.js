@@ -97,7 +97,8 @@ export const feedJob = {
     return { at: anHourOn(clock) + ((RESTS[blocks - 1] ?? 1) - 1) * HOUR, tries: 0 };
   },
 
-  unanswered: (step, { message }) => fail(step, 'authority_unreachable', message),
+  unanswered: (step, { message }) => fail(step, 'feed_unanswered', message),
 
-  uncertified: fail,
+  uncertified: (step, code, message) =>
+    fail(step, code === 'certificate_lapsed' ? 'feed_certificate_expired' : code, message),
 };

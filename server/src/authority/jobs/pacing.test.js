@@ -97,6 +97,18 @@ test('two accounts with one CNPJ share the allowance and nothing else', async ()
   expect(body.items).toHaveLength(1);
 });
 
+test("companies take turns, so one's backlog does not come before another's work", async () => {
+  const busy = await world.open();
+  const other = await world.open({ cnpj: busy.company.cnpj });
+  const [backlog, [theirs]] = [await captureMany(busy, 8), await captureMany(other, 1)];
+  world.sandbox.fault({ service: CONSULT, kind: 'reply', cStat: 656 });
+  await consultAll(busy, backlog);
+  await consultAll(other, [theirs]);
+  await passTime(world.server, HOUR + 2 * MINUTE);
+  const firstTwo = busy.calls(CONSULT).slice(1, 3);
+  expect(firstTwo.some(call => call.body.includes(theirs.accessKey))).toBe(true);
+});
+
 test("calls whose certificate was refused do not use up the owner's allowance", async () => {
   const owner = await world.open();
   const stranger = await world.open({ cnpj: owner.company.cnpj });

@@ -30,6 +30,6 @@ export async function downloadFeedItem(companyId, itemId) {
   const { data, headers } = await api.get(`/companies/${companyId}/feed/items/${itemId}`, {
     responseType: 'arraybuffer',
   });
-  const [, name] = /filename="(.+?)"/.exec(headers['content-disposition']);
+  const [, name] = /filename="?([^";]+)/.exec(headers['content-disposition']);
   return { name, type: headers['content-type'].split(';')[0], bytes: new Uint8Array(data) };
 }
