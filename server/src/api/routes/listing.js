@@ -1,7 +1,22 @@
 import { listFilters } from '../../documents/listing/filters.js';
 import { findInside, listDocuments, listQuery } from '../../documents/listing/list.js';
 import { totalsOf } from '../../documents/listing/totals.js';
-import { presentDocuments } from '../../documents/records/present.js';
+
+const COMMA = Buffer.from(',');
+
+const withLine = (json, matchedLine) =>
+  Buffer.from(JSON.stringify({ ...JSON.parse(json), matchedLine }));
+
+async function sendPage(call) {
+  const { rows, lines, nextCursor } = await listDocuments(call, call.company.id, call.query);
+  const items = (await call.presentAsJson(call, rows)).flatMap((json, index) => {
+    const line = lines.get(rows[index].id);
+    return json ? [COMMA, line ? withLine(json, line) : json] : [];
+  });
+  const [start, end] = ['{"items":[', `],"nextCursor":${JSON.stringify(nextCursor)}}`];
+  const page = Buffer.concat([Buffer.from(start), ...items.slice(1), Buffer.from(end)]);
+  call.response.type('json').send(page);
+}
 
 export const listingRoutes = [
   {
@@ -10,12 +25,7 @@ export const listingRoutes = [
     access: 'member',
     summary: 'List and search documents: exact matches first, then newest capture first',
     query: listQuery,
-    async handle(call) {
-      const { rows, lines, nextCursor } = await listDocuments(call, call.company.id, call.query);
-      const items = await presentDocuments(call, rows);
-      for (const item of items) item.matchedLine = lines.get(item.id);
-      return { items, nextCursor };
-    },
+    handle: sendPage,
   },
   {
     method: 'get',

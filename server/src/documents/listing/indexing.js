@@ -25,7 +25,7 @@ export async function saveLines(db, document, lines) {
 /** A row with its instalments as core takes them. */
 export const withInstalments = row => ({
   ...row,
-  instalments: JSON.parse(row.details ?? null)?.instalments,
+  instalments: JSON.parse(row.instalments ?? null) ?? [],
 });
 
 const companiesBehind = db =>
@@ -78,7 +78,7 @@ export async function indexSome(db, companyId, limit = BATCH) {
     .leftJoin('documentLines', 'documentLines.documentId', 'documents.id')
     .leftJoin('searchEntries', 'searchEntries.documentId', 'documents.id')
     .select(['id', 'seq', 'accessKey', 'number', 'issuerName', 'totalCents', 'createdAt'])
-    .select(['issueMonth', 'details', 'lines', 'words', 'capturedAt', 'tag'])
+    .select(['issueMonth', 'instalments', 'lines', 'words', 'capturedAt', 'tag'])
     .where('companyId', '=', companyId)
     .where('seq', '>', cursor.seq)
     .orderBy('seq')

@@ -15,6 +15,8 @@ const MOST_TRIED = { unfiltered: 300, filtered: 100 };
 const MOST_MATCHES = 20_000;
 const MOST_LINES = 500;
 
+const SEARCHED = ['accessKey', 'number', 'issuerName', 'totalCents', 'instalments'];
+
 const encodeCursor = (...parts) => Buffer.from(parts.join(' ')).toString('base64url');
 const decodeCursor = cursor => Buffer.from(cursor, 'base64url').toString().split(' ');
 
@@ -128,12 +130,14 @@ async function matchingLines(db, rows, terms) {
 
 /**
  * One page of a company's documents, exact matches first and then newest capture first:
- * `{ rows, lines, nextCursor }`. `lines` has the matching item of each that was found by one.
+ * `{ rows, lines, nextCursor }`. A row has its id and seq, and `lines` the item that it was found by.
  */
 export async function listDocuments(call, companyId, { limit = 50, ...query }) {
   const ids = await findIds(call, companyId, query, limit + 1);
-  const rows = await rowsInOrder(call.db.selectFrom('documents').selectAll(), ids.slice(0, limit));
   const terms = searchTerms(query.q);
+  const columns = ['id', 'seq', 'createdAt', ...(terms.length ? SEARCHED : [])];
+  const heads = call.db.selectFrom('documents').select(columns);
+  const rows = await rowsInOrder(heads, ids.slice(0, limit));
   const lines = await matchingLines(
     call.db,
     terms.length ? rows.filter(needsItsLines(terms)) : [],
@@ -141,7 +145,8 @@ export async function listDocuments(call, companyId, { limit = 50, ...query }) {
   );
   if (ids.length <= limit || !rows.length) return { rows, lines, nextCursor: null };
   const last = rows.at(-1);
-  const tier = isExactMatch(documentWords(withInstalments(last)), terms) ? ['exact'] : [];
+  const isExact = terms.length && isExactMatch(documentWords(withInstalments(last)), terms);
+  const tier = isExact ? ['exact'] : [];
   return { rows, lines, nextCursor: encodeCursor(last.createdAt, last.id, ...tier) };
 }
 
@@ -160,7 +165,7 @@ export async function findInside(call, companyId, query) {
     // The instalments matter only to a term that may be an amount.
     .$if(
       terms.some(term => term.exact),
-      some => some.select('details'),
+      some => some.select('instalments'),
     );
   const rows = (await rowsInOrder(heads, ids)).filter(needsItsLines(terms));
   const lines = await matchingLines(db, rows.slice(0, MOST_LINES), terms);

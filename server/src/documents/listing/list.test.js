@@ -196,9 +196,9 @@ test('an instalment is found by its amount, and is due only on a document that a
   const { add, numbers, get } = await openCompany();
   const owing = (days, fields) => ({
     totalCents: 100_000,
-    details: JSON.stringify({
-      instalments: [{ dueDate: brasiliaDay(Date.now() + days * DAY_MS), cents: 33_334 }],
-    }),
+    instalments: JSON.stringify([
+      { dueDate: brasiliaDay(Date.now() + days * DAY_MS), cents: 33_334 },
+    ]),
     ...fields,
   });
   for (const days of [-1, 0, 7, 8]) await add({ number: 100 + days }, owing(days));
