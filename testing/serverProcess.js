@@ -13,13 +13,15 @@ export const runTaxdocs = (env, ...args) =>
     );
   });
 
-/**
- * The server in a process of its own, once it listens. `stop(signal)` gives its exit code, and
- * `prefix` is a command to run it under, such as taskset.
- */
-export async function spawnServer(env, { args = [], prefix = [] } = {}) {
+/** Starts a `taxdocs` process. `prefix` is a command to run it under, such as taskset. */
+export function spawnTaxdocs(env, { args = [], prefix = [] } = {}) {
   const [program, ...rest] = [...prefix, process.execPath, BIN, ...args];
-  const child = spawn(program, rest, { env: { PATH: process.env.PATH, ...env } });
+  return spawn(program, rest, { env: { PATH: process.env.PATH, ...env } });
+}
+
+/** The server in a process of its own, once it listens. `stop(signal)` gives its exit code. */
+export async function spawnServer(env, options) {
+  const child = spawnTaxdocs(env, options);
   const closed = once(child, 'close');
   let output = '';
   const url = await new Promise((resolve, reject) => {
