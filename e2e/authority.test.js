@@ -5,8 +5,9 @@ import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { giveCertificate } from '../testing/authority.js';
 import { scanPdf } from '../testing/readPdf.js';
 import { sampleXml } from '../testing/sampleXml.js';
-import { button, DESKTOP, sharedFile, shown } from './support/browser.js';
+import { button, DESKTOP, PHONE, sharedFile, shown } from './support/browser.js';
 import { cameraVideo } from './support/camera.js';
+import { cards } from './support/list.js';
 import { setUpPanel } from './support/panel.js';
 
 const panel = setUpPanel();
@@ -64,9 +65,6 @@ test('Acceptance check 7: "Operation not performed" is blocked with a 10-charact
   await button(page, 'Keep writing').click();
   await page.goBack();
   await button(page, 'Keep writing').click();
-  await page.setViewportSize(DESKTOP);
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  expect(await page.getByLabel('Justification').inputValue()).toBe('Não chegou');
   await page.getByLabel('Justification').fill('Não chegou à nossa doca');
   await button(page, 'Submit').click();
   await shown(page, 'Not performed');
@@ -172,6 +170,18 @@ test('a block shows until when the document waits, and an outage keeps the last 
   await button(page, 'Consult').click();
   const notice = await shown(page, /waiting until/);
   expect(await notice.textContent()).toContain((await stored()).waitingUntil.slice(11, 16));
+});
+
+test('a justification outlives the pane that a narrower window takes away', async () => {
+  const account = await newAccount();
+  await account.capture(nextKey('57'));
+  const { page } = await panel.open({ account, viewport: DESKTOP });
+  await cards(page).click();
+  await button(page, 'Disagreement').click();
+  await page.getByLabel('Justification').fill('Frete não contratado');
+  await page.setViewportSize(PHONE);
+  await page.getByTestId('document-row').waitFor({ state: 'detached' });
+  expect(await page.getByLabel('Justification').inputValue()).toBe('Frete não contratado');
 });
 
 test("the accountant's manifestation is not shown as ours, and nothing more is offered", async () => {

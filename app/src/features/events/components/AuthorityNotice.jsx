@@ -70,7 +70,7 @@ export function AuthorityNotice({ document }) {
   const queuedOffline = useSelector(
     state => !selectOnline(state) && Boolean(selectQueuedConsult(state, document)),
   );
-  const unsettled = events.find(event => isEventInDoubt(event) || isEventUnlinked(event));
+  const unsettled = events.find(isEventInDoubt) ?? events.find(isEventUnlinked);
 
   return (
     <>
