@@ -46,9 +46,9 @@ export function createArchive({ authority, date, byCompany = false, byMonth = fa
   /**
    * Adds a plan's entry, with its files as `packFile` gives them. `others` are further XMLs of the
    * key. `originals` are imported files, `{ id, extension, file, isShared }`; one that holds several
-   * documents goes in once, and needs its `file` only the first time.
+   * documents goes in once, and needs its `file` only the first time. `report` is the goods' check.
    */
-  function add(entry, company, { pdf, xml, events = [], others = [], originals = [] }) {
+  function add(entry, company, { pdf, xml, events = [], others = [], originals = [], report }) {
     const { document, marks, leftOut } = entry;
     const root = rootOf(document, company);
     const apart = APART[leftOut] ?? '';
@@ -77,6 +77,7 @@ export function createArchive({ authority, date, byCompany = false, byMonth = fa
     };
     events.forEach((file, i) => put('Eventos/', `${accessKey}-evento-${i + 1}`, 'xml', file, []));
     others.forEach((file, i) => put('Outras copias/', `${accessKey}-copia-${i + 1}`, 'xml', file));
+    if (report) put('Conferencias/', `Conferencia ${title}`, 'pdf', report);
     index.push(strToU8(indexLine({ ...entry, ...paths, company, authority })));
     return chunks;
   }

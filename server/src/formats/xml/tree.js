@@ -22,12 +22,28 @@ const HTML_SPACING = new Set(['html', 'body', 'meta', 'pre', 'p', 'br', 'BR', 'h
 
 const broken = reason => new Refusal('xml_broken', { reason });
 
-const element = (tag, attributes, parent) => ({
-  name: tag.slice(tag.indexOf(':') + 1),
+// Most elements have neither, and a long note has 50,000 elements for the collector to move about.
+const NO_ATTRIBUTES = {};
+const NO_CHILDREN = [];
+
+function ownOrShared(attributes) {
+  for (const _ in attributes) return attributes;
+  return NO_ATTRIBUTES;
+}
+
+const kindOf = tag => ({
   tag,
-  attributes,
+  name: tag.slice(tag.indexOf(':') + 1),
+  isSpacing: HTML_SPACING.has(tag),
+  isName: XML_NAME.test(tag),
+});
+
+const element = ({ name, tag }, attributes, parent) => ({
+  name,
+  tag,
+  attributes: ownOrShared(attributes),
   parent,
-  children: [],
+  children: NO_CHILDREN,
   // The text between the previous sibling and this element, and the text after its own last child.
   before: parent?.text ?? '',
   text: '',
@@ -40,7 +56,9 @@ const element = (tag, attributes, parent) => ({
  */
 export function parseXml(input) {
   if (input.length > LIMITS.xmlBytes) throw new Refusal('xml_too_large');
-  const top = element('', {}, null);
+  const top = element(kindOf(''), {}, null);
+  // A file repeats a few tags, so each is looked into once and its text is shared.
+  const kinds = new Map();
   const outer = [];
   let current = top;
   let count = 0;
@@ -54,11 +72,13 @@ export function parseXml(input) {
     onopentag(tag, attributes) {
       if (outer.push(current) > LIMITS.xmlDepth) throw new Refusal('xml_too_deep');
       if (++count > LIMITS.xmlElements) throw new Refusal('xml_too_many');
-      if (HTML_SPACING.has(tag)) current.text += '\n';
-      if (HTML_SPACING.has(tag) || !XML_NAME.test(tag)) return;
-      const node = element(tag, attributes, current);
+      const kind = kinds.get(tag) ?? kinds.set(tag, kindOf(tag)).get(tag);
+      if (kind.isSpacing) current.text += '\n';
+      if (kind.isSpacing || !kind.isName) return;
+      const node = element(kind, attributes, current);
       current.text = '';
-      current.children.push(node);
+      if (current.children === NO_CHILDREN) current.children = [node];
+      else current.children.push(node);
       current = node;
       lastOpenedAt = parser.endIndex;
     },

@@ -208,6 +208,15 @@ test('an imported PDF is exported as it came, once, though nobody consulted it',
   expect(filesIn(await exportOf(account))).toEqual([alone, scan, scan]);
 });
 
+test('the check of the goods goes with everything, and not to the accountant', async () => {
+  const account = await world.open({ certificate: false });
+  const { id } = await importFile(account, xmlFor(account, newKey()));
+  await succeeded(account.api.patch(`/documents/${id}/check`, { right: [1] }));
+  const reportsIn = zip => Object.keys(zip).filter(path => path.includes('Conferencias/'));
+  expect(reportsIn(await exportOf(account))).toHaveLength(1);
+  expect(reportsIn(await exportOf(account, '?month=2027-01'))).toEqual([]);
+});
+
 test('the export of changes has what no finished export has sent as it stands', async () => {
   const account = await world.open();
   const exports = `/companies/${account.company.id}/exports`;

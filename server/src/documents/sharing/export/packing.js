@@ -1,5 +1,6 @@
 import { packFile } from '#core/bundles/archive.js';
 import { loggable } from '../../../base/loggable.js';
+import { goodsReportOf } from '../../dock/report.js';
 import { correctionsOf, drawPdf, printJobOf, sourceOf } from '../pdf.js';
 import { entryOf, fingerprintOf, isEverything } from './selection.js';
 
@@ -59,6 +60,13 @@ async function redrawn(call, item, { contents }, now) {
   }
 }
 
+/** A check of the goods and its photos are the company's own record, and go with the rest of it. */
+async function reportOf(call, selection, { row, entry }) {
+  if (!entry.pdf || !isEverything(selection) || !JSON.parse(row.dock)?.check) return undefined;
+  const company = selection.companies.find(({ id }) => id === row.companyId);
+  return packFile(await goodsReportOf(call, company, row), false);
+}
+
 /** Gives `pack(batch)`, which reads, draws and compresses a batch: its items, each with `content`. */
 export function createPacker(call, selection, now) {
   const sharedOriginals = new Set();
@@ -110,7 +118,9 @@ export function createPacker(call, selection, now) {
         stored[i][place].map(file => packed.get(file)),
       );
       const originals = stored[i].originals.map(original);
-      items.push({ ...item, ...revised, content: { pdf, xml, events, others, originals } });
+      const report = await reportOf(call, selection, item);
+      const content = { pdf, xml, events, others, originals, report };
+      items.push({ ...item, ...revised, content });
     }
     return items;
   };

@@ -5,9 +5,12 @@ import { STOP, SYMBOL_WIDTHS } from '#core/barcode/code128.js';
 // form takes 1 to 2. So the bars are ours, from the scanner's own table, and the QR is toqr's.
 
 const [TO_SET_C, TO_SET_A, START_C] = [99, 101, 105];
+const LAST_DIGIT = '9'.charCodeAt(0);
 const BAR_MARGIN = 10;
 /** In modules. Ink spreads and screens round outwards, which would close the narrowest spaces. */
 const BAR_SHAVE = 0.1875;
+/** The rest of a bar's rectangle, by its width. */
+const BARS = [0, 1, 2, 3, 4].map(width => ` 0 ${width - BAR_SHAVE} 1 re\n`);
 const QR_MARGIN = 4;
 
 /** Pairs of digits in set C, and the rest in set A, as NT Conjunta 2025.001 lays down for keys. */
@@ -15,7 +18,8 @@ export function code128Symbols(text) {
   const symbols = [START_C];
   let paired = true;
   for (let i = 0; i < text.length; i += paired ? 2 : 1) {
-    const digits = /^\d*/.exec(text.slice(i))[0].length;
+    let digits = 0;
+    while (text.charCodeAt(i + digits) <= LAST_DIGIT) digits++;
     // Going back to set C pays only for an even run that is long or ends the text.
     const worthIt = digits % 2 === 0 && (digits >= 4 || i + digits === text.length);
     const pair = paired ? digits >= 2 : worthIt;
@@ -30,11 +34,11 @@ export function code128Symbols(text) {
 /** A Code 128 of digits and capitals, as rectangles on a grid of modules, quiet zones included. */
 export function barPattern(text) {
   // The stop symbol ends in one more bar.
-  const widths = [...code128Symbols(text).flatMap(each => SYMBOL_WIDTHS[each]), 2];
+  const widths = [].concat(...code128Symbols(text).map(each => SYMBOL_WIDTHS[each]), 2);
   let x = BAR_MARGIN;
   let shapes = '';
   widths.forEach((width, i) => {
-    if (i % 2 === 0) shapes += `${x} 0 ${width - BAR_SHAVE} 1 re\n`;
+    if (i % 2 === 0) shapes += x + BARS[width];
     x += width;
   });
   return { columns: x + BAR_MARGIN, rows: 1, shapes };

@@ -1,7 +1,17 @@
 import { StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
 
-export const REGULAR = StandardFontEmbedder.for(StandardFonts.TimesRoman);
-export const BOLD = StandardFontEmbedder.for(StandardFonts.TimesRomanBold);
+const REGULAR = StandardFontEmbedder.for(StandardFonts.TimesRoman);
+const BOLD = StandardFontEmbedder.for(StandardFonts.TimesRomanBold);
+
+const fontOf = ({ fontName }) => ({
+  Type: 'Font',
+  Subtype: 'Type1',
+  BaseFont: fontName,
+  Encoding: 'WinAnsiEncoding',
+});
+
+/** The fonts' dictionaries, by the names that a Canvas gives them. */
+export const FONTS = { Tax: fontOf(REGULAR), TaxBold: fontOf(BOLD) };
 
 const { encoding } = REGULAR;
 
@@ -89,6 +99,8 @@ export function wrap(anyText, width, size, bold) {
 export function fit(anyText, width, { size, smallest = size, bold }) {
   const text = printable(anyText);
   const natural = widthOf(text, size, bold);
+  if (natural <= width && !text.includes('\n'))
+    return { size, lines: text.trim() ? [text.trim()] : [] };
   const fitting = natural <= width ? size : Math.floor((size * width * 10) / natural) / 10;
   const chosen = Math.max(fitting, smallest);
   return { size: chosen, lines: wrap(text, width, chosen, bold) };

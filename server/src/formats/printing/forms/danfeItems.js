@@ -32,12 +32,10 @@ const pair = (name, ...values) =>
 const taxPair = (name, { rate, value }) => pair(name, rate && `${decimal(rate)}%`, decimal(value));
 
 const particularsLine = group =>
-  joined(
-    '  ',
-    ...Object.entries(PARTICULARS).map(
-      ([name, [title, write]]) => group[name] && `${title}: ${write(group[name])}`,
-    ),
-  );
+  Object.keys(group)
+    .filter(name => group[name] && Object.hasOwn(PARTICULARS, name))
+    .map(name => `${PARTICULARS[name][0]}: ${PARTICULARS[name][1](group[name])}`)
+    .join('  ');
 
 const reformLine = ({ situation, classification, base, state, city, federal }) =>
   joined(

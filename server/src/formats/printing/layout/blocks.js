@@ -12,9 +12,12 @@ export const lineHeight = size => size * LEADING;
 
 export const gap = (height, width = 0) => ({ width, height, draw() {} });
 
-export const growing = block => ({ ...block, grows: true });
+// Spreading blocks of so many shapes is several times slower than naming their parts.
+const changed = ({ width, draw }, height, grows, split) => ({ width, height, grows, draw, split });
 
-export const unbroken = block => ({ ...block, split: undefined });
+export const growing = block => changed(block, block.height, true, block.split);
+
+export const unbroken = block => changed(block, block.height, block.grows, undefined);
 
 const tallest = blocks => blocks.reduce((most, block) => Math.max(most, block.height), 0);
 
@@ -85,22 +88,19 @@ export function framed(block, options = {}) {
 
 /** A block under its heading, which is never left alone and is repeated where the block goes on. */
 export function headed(heading, block, laterHeading = () => heading) {
-  return {
-    ...stack([heading, block]),
-    split(room) {
-      const parts = block.split?.(room - heading.height);
-      const later = parts && laterHeading();
-      return parts && [headed(heading, parts[0]), headed(later, parts[1], () => later)];
-    },
-  };
+  const whole = stack([heading, block]);
+  return changed(whole, whole.height, whole.grows, room => {
+    const parts = block.split?.(room - heading.height);
+    const later = parts && laterHeading();
+    return parts && [headed(heading, parts[0]), headed(later, parts[1], () => later)];
+  });
 }
 
 /** A block of some least height, which each of its parts keeps. */
-export const atLeast = (height, block) => ({
-  ...block,
-  height: Math.max(height, block.height),
-  split: room => (room < height ? null : block.split?.(room)?.map(part => atLeast(height, part))),
-});
+export const atLeast = (height, block) =>
+  changed(block, Math.max(height, block.height), block.grows, room =>
+    room < height ? null : block.split?.(room)?.map(part => atLeast(height, part)),
+  );
 
 export const INSET = 2;
 

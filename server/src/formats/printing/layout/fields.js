@@ -2,13 +2,25 @@ import { widthOf } from '../drawing/text.js';
 import { atLeast, beside, framed, gap, headed, INSET, prose, stack, unbroken } from './blocks.js';
 
 const LABEL = { size: 6, smallest: 4.5 };
+const OVER_LABEL = gap(0.8);
 
-export const label = (text, width) => prose(text, width, LABEL);
+/** Every form repeats the same few hundred labels. The limit is for those that an XML names. */
+const MOST_KEPT = 1000;
+const labels = new Map();
+
+export function label(text, width) {
+  const kept = labels.get(text);
+  if (kept?.width === width) return kept;
+  if (labels.size === MOST_KEPT) labels.clear();
+  const block = prose(text, width, LABEL);
+  if (text.length < 100) labels.set(text, block);
+  return block;
+}
 
 /** A box with a small label over its value. The value shrinks a little, then wraps. */
 export function field(name, value, width, { size = 10, bold, align } = {}) {
   const text = atLeast(size * 1.15, prose(value, width, { size, smallest: 7, bold, align }));
-  return framed(stack([gap(0.8), label(name, width), text]));
+  return framed(stack([OVER_LABEL, label(name, width), text]));
 }
 
 function widthsOf(cells, width) {
@@ -21,7 +33,12 @@ export function fieldRow(list, width, rowStyle) {
   const cells = list.filter(Boolean);
   const widths = widthsOf(cells, width);
   const boxes = cells.map(([name, value, , style], i) =>
-    field(name, value ?? '', widths[i], { ...rowStyle, ...style }),
+    field(
+      name,
+      value ?? '',
+      widths[i],
+      style && rowStyle ? { ...rowStyle, ...style } : (style ?? rowStyle),
+    ),
   );
   return unbroken(beside(boxes));
 }
