@@ -1,8 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { composeKey } from '#core';
 import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { giveCertificate } from '../testing/authority.js';
 import { createFaults } from '../testing/faults.js';
+import { joinCompany } from '../testing/members.js';
+import { readZip } from '../testing/readZip.js';
+import { sampleXmlBytes } from '../testing/sampleXml.js';
 import { button, shown, signIn, tab } from './support/browser.js';
+import { openImport } from './support/capturing.js';
 import { card, cards, longPress } from './support/list.js';
 import { setUpPanel } from './support/panel.js';
 
@@ -163,6 +168,72 @@ test('a rejected capture shows the server’s message, and Discard asks before i
   await tab(page, 'Documents').click();
   await shown(page, /No documents yet/);
   expect(await listed()).toEqual([]);
+});
+
+test('an event that is discarded while the server fails is never registered', async () => {
+  await giveCertificate(account);
+  const { id, accessKey } = await account.capture(keyOf(75));
+  await succeeded(account.api.post(`/documents/${id}/consult`));
+  const { page } = await panel.open({ account, path: `/panel/document/${accessKey}` });
+  await button(page, 'Manifest').click();
+  await page.getByRole('radio', { name: /Unknown operation/ }).click();
+  const lift = faults.inject({ status: 500, times: Infinity });
+  await button(page, 'Submit').click();
+  await shown(page, /“Unknown operation” has not gone through/);
+  await button(page, 'Back').click();
+  await pendingTab(page, 1).click();
+  await shown(page, /The server is failing \(error 500\)/);
+  await button(page, 'Discard').click();
+  await shown(page, /The server may have it already/);
+  await button(page, 'Discard').last().click();
+  await shown(page, /The server has yet to confirm/);
+  await operation(page, 'Unknown operation').getByText('Cancelling').waitFor();
+
+  lift();
+  await shown(page, NOTHING_WAITS);
+  expect(await listed()).toMatchObject([{ manifestation: 'none', events: [] }]);
+});
+
+test('a removed operator is shown the captures that were not sent, and can save them', async () => {
+  const operator = await joinCompany(panel.url, account);
+  const { page, context } = await panel.open({ account: operator });
+  await shown(page, /No documents yet/);
+  await context.setOffline(true);
+  await importKey(page, 77);
+  const chooser = page.waitForEvent('filechooser');
+  await openImport(page, 'From file');
+  const buffer = sampleXmlBytes(keyOf(78));
+  await (await chooser).setFiles({ name: 'nota.xml', mimeType: 'text/xml', buffer });
+  await shown(page, /Kept on this device/);
+  await succeeded(
+    account.api.delete(`/companies/${account.company.id}/members/${operator.user.id}`),
+  );
+  await context.setOffline(false);
+  await page.getByLabel('Email').fill(operator.email);
+  await page.getByLabel('Password', { exact: true }).fill(operator.password);
+  await button(page, 'Sign in').click();
+
+  await shown(page, /2 captures are for a company that you no longer belong to/);
+  const download = page.waitForEvent('download');
+  await button(page, 'Save keys and files').click();
+  const files = readZip(readFileSync(await (await download).path()));
+  expect(Object.values(files).map(each => Buffer.from(each).toString())).toEqual([
+    `${keyOf(77)}\r\n`,
+    String(buffer),
+  ]);
+});
+
+test('seven tabs leave connections for work, and all hear of it and of each other’s tray', async () => {
+  const { page, context } = await openPanel();
+  const others = await Promise.all(Array.from({ length: 6 }, () => context.newPage()));
+  await Promise.all(others.map(each => each.goto('/').then(() => shown(each, /No documents yet/))));
+  await importKey(page, 79);
+  for (const each of others) await card(each, 79).getByRole('img', { name: 'Synced' }).waitFor();
+
+  await openImport(page, 'Batch scan');
+  await shown(page, /No camera found|Camera access is off/);
+  await page.keyboard.type(`${keyOf(80)}\n`);
+  await shown(others[0], /^1 .* not saved/);
 });
 
 test('an expired sign-in keeps the queue, lets the user go on, and sends after signing in', async () => {

@@ -17,11 +17,15 @@ function refuse(request, response, fault) {
 
 /**
  * Cuts the reply short after the server has done the work. It starts well, because a browser
- * silently repeats a request whose connection closes before the first byte.
+ * silently repeats a request whose connection closes before the first byte. With a `status`, a
+ * gateway's error takes its place.
  */
-function loseReply(response) {
+function loseReply(response, { status }) {
+  const reply = status
+    ? `HTTP/1.1 ${status} Error\r\nconnection: close\r\ncontent-length: 0\r\n\r\n`
+    : 'HTTP/1.1 200 OK\r\ncontent-length: 99\r\n\r\n{';
   response.write = () => true;
-  response.end = () => response.socket.end('HTTP/1.1 200 OK\r\ncontent-length: 99\r\n\r\n{');
+  response.end = () => response.socket?.end(reply);
 }
 
 /**
@@ -56,8 +60,8 @@ export function createFaults() {
       requests.push({ method, url, key: headers['idempotency-key'], fault });
       if (fault.delayMs) await sleep(fault.delayMs);
       if (fault.until) await fault.until;
-      if (fault.status) return refuse(request, response, fault);
-      if (fault.loseReply) loseReply(response);
+      if (fault.loseReply) loseReply(response, fault);
+      else if (fault.status) return refuse(request, response, fault);
       app(request, response);
     },
   };

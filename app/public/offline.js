@@ -15,11 +15,31 @@ async function dropOlderCopies() {
 
 self.addEventListener('activate', event => event.waitUntil(dropOlderCopies()));
 
+const PATIENCE_MS = 3000;
+/** After one file has waited in vain, the rest of the page does not wait again. */
+const GIVEN_UP_MS = 10_000;
+let givenUpAt = -Infinity;
+
+/** The server's whole reply, or nothing: a connection may be accepted and then stay silent. */
+async function fromServer(request) {
+  const signal = AbortSignal.timeout(PATIENCE_MS);
+  try {
+    const response = await fetch(request, { signal });
+    const { status, headers } = response;
+    if (response.type === 'opaqueredirect') return response;
+    return status < 500 ? new Response(await response.blob(), { status, headers }) : undefined;
+  } catch {
+    if (signal.aborted) givenUpAt = performance.now();
+    return undefined;
+  }
+}
+
 /** The server comes first, so that a new release is never hidden by the copy. */
 async function fromServerOrCopy(request, path) {
-  const response = await fetch(request).catch(() => Response.error());
-  const reached = response.type !== 'error' && response.status < 500;
-  return reached ? response : ((await caches.match(path)) ?? response);
+  const copy = await caches.match(path);
+  if (!copy) return fetch(request);
+  if (performance.now() - givenUpAt < GIVEN_UP_MS) return copy;
+  return (await fromServer(request)) ?? copy;
 }
 
 /** For what is too large to fetch ahead. A new release starts a new copy, so this is never stale. */

@@ -11,6 +11,8 @@ const never = () => new Promise(() => {});
 async function fetchAs({ server, token }, { method = 'get', url, params = {}, data, ...options }) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
   const { 'Content-Type': _, ...headers } = options.headers;
+  // On loopback, compressing costs more than all else that a small reply does.
+  headers['Accept-Encoding'] = 'identity';
   const reply = await apiClient(server.url, token, options.signal)
     .send(method.toUpperCase(), `${url}?${query}`, data, headers)
     .catch(error => {
@@ -146,10 +148,9 @@ export function createDevice(server, { disk = createDisk(), clock = server.servi
       session = { ...session, ...fields };
       life.store.dispatch({ type: 'session', payload: session });
     },
-    signIn({ token, user }, companies) {
+    signIn({ token, user }, companies, companyId = companies[0].id) {
       device.token = token;
       const { installation } = device.server.services;
-      const companyId = companies[0].id;
       device.changeSession({
         phase: 'signedIn',
         expired: false,

@@ -14,6 +14,7 @@ const { outputFiles } = buildSync({
       export * from './api/errors';
       export * from './store/operations';
       export * from './sync/actions';
+      export * from './sync/pace';
       export * from './sync/dockActions';
       export * from './sync/engine/createSync';
       export * from './store/scope';

@@ -27,9 +27,13 @@ export const readMany = async names =>
 
 export const read = async name => (await readMany([name]))[0];
 
+let keeping;
+
 /** Resolves once every value is on disk. */
 export async function write(values) {
   const entries = Object.entries(values).map(([name, value]) => [name, JSON.stringify(value)]);
+  // Or a browser that is short of space may clear the site's storage, unsent work and all.
+  keeping ??= navigator.storage?.persist?.().catch(() => {});
   try {
     await idb.setMany(entries, store);
   } catch {

@@ -1,7 +1,6 @@
 import { checkCertificate, checkConsult, isVoid } from '@taxdocs/core';
 import { selectDocument } from '../store/slices/documents';
 import { selectOnline } from '../store/slices/outbox';
-import { selectCompany } from '../store/slices/session';
 import { enqueue, enqueueFiles, enqueueFor, queueConsults } from './actions';
 import { documentAt, draftCaptures, draftOn, placesOf } from './drafts';
 
@@ -51,7 +50,8 @@ export const saveScans = (captures, deliveryId) => async (dispatch, getState) =>
 /** With a connection and a certificate, consults those whose answer may have changed in the last hour. */
 export const consultUnlessFresh = keys => async (dispatch, getState) => {
   const state = getState();
-  if (!selectOnline(state) || !checkCertificate(selectCompany(state)).ok) return;
+  const company = state.session.companies.find(({ id }) => id === state.session.companyId);
+  if (!selectOnline(state) || !checkCertificate(company).ok) return;
   const since = new Date(Date.now() - FRESH_MS).toISOString();
   const isStale = document =>
     checkConsult(document).ok && !isVoid(document.verdict) && !(document.lastConsultedAt > since);

@@ -7,10 +7,9 @@ import { reportCrash } from '../../platform/crashReports';
 import { onSecretsChangedElsewhere } from '../../platform/secrets';
 import * as storage from '../../platform/storage';
 import { sessionChanged, SIGNED_OUT } from '../../store/slices/session';
+import { SESSION_REFRESH_MS } from '../../sync/pace';
 import { followOtherTab, leave, refreshSession, startSession } from './session';
 
-/** How soon a phone that stays open at the dock hears of a new certificate or role. */
-const REFRESH_MS = 60_000;
 const SESSION_VERSION = 1;
 
 /** Saves what the app needs to open offline, whenever it changes. */
@@ -33,7 +32,7 @@ export function keepSession(store) {
   const { dispatch } = store;
   const refresh = () => AppState.currentState === 'active' && dispatch(refreshSession());
   const foreground = AppState.addEventListener('change', refresh);
-  const timer = setInterval(refresh, REFRESH_MS);
+  const timer = setInterval(refresh, SESSION_REFRESH_MS);
   const stops = [
     () => foreground.remove(),
     () => clearInterval(timer),

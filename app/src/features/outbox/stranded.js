@@ -12,7 +12,7 @@ export function strandedCaptures(state) {
     ...strandedItems(state).flatMap(({ item }) => item.capture?.accessKey ?? []),
   ];
   const files = operations.filter(each => each.file).map(each => each.file);
-  return { keys: [...new Set(keys)], files, operations };
+  return { keys: [...new Set(keys)], files };
 }
 
 /** One ZIP with the files and a list of the keys, or just the list. Gives what saveFile gives. */
@@ -22,14 +22,15 @@ export const saveStranded = t => async (_dispatch, getState) => {
   const list = new TextEncoder().encode(keys.map(key => `${key}\r\n`).join(''));
   if (!files.length) return saveFile({ name: `${name}.txt`, type: 'text/plain', bytes: list });
 
-  const { createZipWriter, joinBytes } = await import('@taxdocs/core/bundles/zipWriter.js');
+  const { createZipWriter, joinBytes, packFile } =
+    await import('@taxdocs/core/bundles/zipWriter.js');
   const zip = createZipWriter(new Date());
-  const chunks = keys.length ? zip.add(`${name}.txt`, list, {}) : [];
+  const chunks = keys.length ? zip.add(`${name}.txt`, packFile(list, true)) : [];
   for (const [index, file] of files.entries()) {
     // One that was refused as it was picked has no copy here.
     const content = await readKeptFile(file.path);
     const path = `${index + 1} ${file.name.replace(/[\\/]/g, '_')}`;
-    if (content) chunks.push(...zip.add(path, content, {}));
+    if (content) chunks.push(...zip.add(path, packFile(content, false)));
   }
   const bytes = joinBytes([...chunks, ...zip.end()]);
   return saveFile({ name: `${name}.zip`, type: 'application/zip', bytes });

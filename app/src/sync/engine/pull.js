@@ -49,6 +49,7 @@ export async function closeAnswered({ outbox }, companyId, file, surelyKnown = [
 }
 
 async function takePage(context, companyId, file, page, surelyKnown) {
+  context.noteCompanyVersion(companyId, page.companyVersion);
   await (page.reset ? startOver(context, companyId, file, page) : file.applyPage(page));
   const more = page.more && !page.reset;
   await closeAnswered(context, companyId, file, more ? [] : surelyKnown);

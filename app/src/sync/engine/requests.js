@@ -1,9 +1,8 @@
 import { Refusal } from '@taxdocs/core';
 import { kindOf } from '../../store/kinds';
 import { idempotencyKeyOf } from '../../store/operations';
+import { WAIT_SECONDS } from '../pace';
 
-/** Under the minute after which proxies cut a silent request. */
-export const WAIT_SECONDS = 50;
 const WAIT_MS = (WAIT_SECONDS + 15) * 1000;
 /** A scan of 200 pages is read for minutes after its upload ends. */
 const UPLOAD_MS = 30 * 60_000;

@@ -1,5 +1,6 @@
 import { LIMITS, Refusal } from '@taxdocs/core';
 import { refusedAs } from '../../store/operations';
+import { sessionOutdated } from '../../store/scope';
 import {
   companyClosed,
   companyLoaded,
@@ -45,10 +46,18 @@ export function openWorkspace(options) {
   const companies = new Map();
   const reloadDocuments = () => Promise.all([...companies.values()].map(file => file.reload()));
   const outbox = openOutboxFile({ ...base, reloadDocuments });
-  const context = { ...base, outbox, requests: scopedRequests(base), documentsOf, receive };
+  const requests = scopedRequests(base);
+  const context = { ...base, outbox, requests, documentsOf, receive, noteCompanyVersion };
   const connection = watchConnection(context);
   const lanes = openLanes(context, connection);
+  const companyVersions = new Map();
   let outboxRead = false;
+
+  function noteCompanyVersion(companyId, version) {
+    const before = companyVersions.get(companyId) ?? version;
+    companyVersions.set(companyId, version);
+    if (before !== version) dispatch(sessionOutdated());
+  }
 
   async function documentsOf(companyId) {
     await ready;

@@ -52,11 +52,8 @@ async function claim({ db, clock, user, company }, key, request, fingerprint) {
 export const retireKey = (call, key) => claim(call, key, RETIRED);
 
 /** True if no write with this key has been accepted, or ever will be. It can be asked again. */
-export async function cancelKey(call, key) {
-  if (await retireKey(call, key)) return true;
-  const { request, status } = await findKey(call, key);
-  return request === RETIRED || status >= 400;
-}
+export const cancelKey = async (call, key) =>
+  (await retireKey(call, key)) || (await findKey(call, key))?.request === RETIRED;
 
 const targetOf = request => `${request.method} ${request.path}`;
 

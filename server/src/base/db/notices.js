@@ -12,6 +12,7 @@ const EVERYONE = Symbol('everyone');
 const WATCHED = [
   ['companies', 'update', 'id'],
   ['memberships', 'delete', 'userId'],
+  ['memberships', 'update', 'userId'],
   ['sessions', 'delete', 'userId'],
   ['sessions', 'update of "endReason"', 'userId'],
 ];

@@ -1,4 +1,9 @@
+import { hash } from 'node:crypto';
 import { presentDocuments } from '../records/present.js';
+
+/** Changes with the company's name, settings and certificate, and with the user's role in it. */
+const versionOf = company =>
+  hash('sha1', JSON.stringify({ ...company, changeSeq: undefined })).slice(0, 12);
 
 /** One page of the documents changed since the cursor. */
 export async function changesSince({ db, clock, installation, company, query }) {
@@ -18,6 +23,7 @@ export async function changesSince({ db, clock, installation, company, query }) 
   return {
     epoch,
     reset,
+    companyVersion: versionOf(company),
     items: await presentDocuments({ db, clock }, rows),
     cursor: rows.at(-1)?.seq ?? after,
     more: rows.length === query.limit,
@@ -44,13 +50,14 @@ async function movedOn({ db, user }, cursors) {
 }
 
 /**
- * The next page, held until it has something, one of the `also` companies changes, the time is up or
+ * The next page, held until it has something, the company or one of the `also` ones changes, the time is up or
  * the server stops. `recheck` gives the user and company afresh, or throws. Waiting uses no connection.
  */
 export async function awaitChanges(call, recheck) {
   const { notices, user, company, query, response } = call;
   const { wait, also = [] } = query;
   const deadline = performance.now() + wait * 1000;
+  const version = versionOf(company);
   // Before the first read, so that no commit falls between the two.
   const watch = notices.watch([user.id, company.id, ...also.map(({ id }) => id)]);
   response.once('close', watch.wake);
@@ -59,7 +66,8 @@ export async function awaitChanges(call, recheck) {
       const page = await changesSince(current);
       const changedToo = await movedOn(current, also);
       const left = Math.floor(deadline - performance.now());
-      const hasNews = page.reset || page.items.length > 0 || changedToo.length > 0;
+      const hasNews =
+        page.reset || page.items.length + changedToo.length > 0 || page.companyVersion !== version;
       // A timer may fire a moment early, which is no reason for another round.
       if (hasNews || left < 20 || notices.isClosed()) return { ...page, changedToo };
       await watch.next(left);

@@ -143,6 +143,21 @@ describe('with wait', () => {
     expect(await reply).toMatchObject({ status: 404, body: { code: 'not_found' } });
   });
 
+  test('a new role or certificate ends it, with another version of the company', async () => {
+    const operator = await joinCompany(server.url, account);
+    const base = `/companies/${account.company.id}`;
+    const versions = [(await operator.api.get(`${base}/changes`)).body.companyVersion];
+    for (const change of [
+      () => account.api.patch(`${base}/members/${operator.user.id}`, { role: 'admin' }),
+      () => account.api.post(`${base}/test-certificate`),
+    ]) {
+      const { reply } = await hold({}, operator);
+      await succeeded(change());
+      versions.push((await reply).body.companyVersion);
+    }
+    expect(new Set(versions).size).toBe(3);
+  });
+
   test('a session that ends while waiting is refused at once', async () => {
     const { reply } = await hold({});
     await account.api.post('/auth/sign-out', { refreshToken: account.refreshToken });

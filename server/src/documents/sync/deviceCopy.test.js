@@ -78,6 +78,37 @@ test.each([
   expect(device.documents()).toHaveLength(601);
 });
 
+test('a copy in the shape of release 1.0.0 serves offline, and is replaced though nothing changed', async () => {
+  const { device } = await deviceWith(3);
+  const fresh = device.documents();
+  for (const name of namesOn(device, '/documents/')) {
+    const stored = JSON.parse(device.disk.texts.get(name));
+    const old = stored.map?.(({ flags, arrivedAt, instalments, ...document }) => document);
+    device.disk.texts.set(name, JSON.stringify(old ?? { ...stored, version: 1 }));
+  }
+  await device.restart();
+  expect(device.select(app.selectDocumentsLoaded)).toBe(true);
+  expect(device.documents()).toMatchObject(fresh.map(({ id }) => ({ id, instalments: [] })));
+  await device.sync();
+  await device.restart();
+  expect(device.documents()).toEqual(fresh);
+});
+
+test('a held request brings a colleague’s change, also in a branch that is followed', async () => {
+  const branch = await succeeded(
+    account.api.post('/companies', { name: 'Filial', cnpj: '45723174000200', uf: 'SP' }),
+  );
+  const device = await signedInDevice(server, account);
+  await device.dispatch(app.companiesFollowed([branch.id]));
+  await device.sync();
+  for (const { id } of [account.company, branch]) {
+    const listening = device.listen();
+    await account.api.post(`/companies/${id}/documents`, { accessKey: keyOf(1) });
+    expect(await listening).toBe(true);
+    expect(device.select(app.selectDocuments, id)).toMatchObject([{ companyId: id }]);
+  }
+});
+
 test('two tabs with no locks neither lose nor double each other’s work', async () => {
   const { device: one } = await deviceWith(0);
   const two = await signedInDevice(server, account, { disk: one.disk });
@@ -143,7 +174,7 @@ test.each([
   ['a restore', db => db.updateTable('installation').set({ epoch: 'restored' }).execute()],
   ['a database file is copied back by hand', () => {}],
 ])(
-  'after %s, a device sends again the captures that the server lacks, and no event',
+  'after %s, a device sends again the captures that the server lacks, no event, and forgets no cancellation',
   async (_, mark) => {
     const scratch = await scratchInstallation();
     const settings = readSettings({ ...scratch.env, DATABASE_URL: undefined });
@@ -153,13 +184,14 @@ test.each([
       const owner = await signUpWithCompany(running.url);
       await giveCertificate(owner);
       const device = await signedInDevice(running, owner);
-      await capture(device, 1);
+      await capture(device, 410, 1);
       await device.sync();
       await sql`vacuum into ${backup}`.execute(running.services.db);
 
       await capture(device, 2, 3, 4);
       await device.dispatch(app.setBookmarked([keyOf(2)], true));
       await device.dispatch(app.deleteDocuments([keyOf(4)]));
+      await device.dispatch(app.queueConsults([keyOf(410)]));
       await device.dispatch(app.queueEvents([keyOf(1), keyOf(2)], { code: EVENT_CODES.aware }));
       await device.sync();
       await running.services.jobs.idle();
@@ -173,6 +205,9 @@ test.each([
       await db.destroy();
       device.server = running = await startServer(settings);
       await device.sync();
+      expect(device.select(app.selectDocument, keyOf(410)).verdict).toBe('cancelled');
+      await running.services.jobs.idle();
+      await device.sync();
       await device.restart();
 
       const { items } = await succeeded(
@@ -182,9 +217,11 @@ test.each([
         [1, false, 0],
         [2, true, 0],
         [3, true, 0],
+        [410, false, expect.any(Number)],
       ]);
+      expect(items.find(each => each.number === 410).status).toBe('cancelled');
       expect(device.documents()).toEqual(expect.arrayContaining(items));
-      expect([device.documents().length, device.operations(), device.faults]).toEqual([3, [], []]);
+      expect([device.documents().length, device.operations(), device.faults]).toEqual([4, [], []]);
     } finally {
       await running.close();
       await scratch.remove();

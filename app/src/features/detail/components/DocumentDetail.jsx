@@ -7,6 +7,7 @@ import { describeError } from '../../../i18n/describeError';
 import { selectCompany } from '../../../store/slices/session';
 import { DockSections, MoveNotice } from '../../dock';
 import { AuthorityNotice, EventSheet, Timeline, useConsult } from '../../events';
+import { DocumentProblems } from '../../outbox';
 import { usePdfActions } from '../../sharing';
 import { useSettlingActions } from '../useSettlingActions';
 import { DocumentFacts } from './DocumentFacts';
@@ -58,6 +59,7 @@ export function DocumentDetail({ document, onDelete, children }) {
         {disabled && <Text variant="caption">{describeError({ code: whyNoPdf(document) })}</Text>}
       </DocumentHero>
       <AuthorityNotice document={document} />
+      <DocumentProblems document={document} />
       <ButtonRow>
         <Button
           icon="share-alt"

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Column, EmptyState, IconButton, ListSkeleton, Screen } from '../../../components';
-import { selectAnyDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
-import { ConnectionBanner } from '../../outbox';
+import {
+  selectAnyDocument,
+  selectDocumentsLoaded,
+  selectDocumentsPartial,
+} from '../../../store/slices/documents';
+import { ConnectionBanner, NotLoaded } from '../../outbox';
 import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { BookmarkStar } from './BookmarkStar';
 import { DeletedDocument } from './DeletedDocument';
@@ -13,6 +17,7 @@ export function DocumentPane({ accessKey, back, onClose, onDeleted }) {
   const { t } = useTranslation();
   const { leaving, remove } = useDeleteAndLeave(accessKey, onDeleted);
   const loaded = useSelector(selectDocumentsLoaded);
+  const partial = useSelector(selectDocumentsPartial);
   const document = useSelector(state => selectAnyDocument(state, accessKey));
 
   const isDeleted = Boolean(document?.deletedAt) && !leaving;
@@ -45,7 +50,9 @@ export function DocumentPane({ accessKey, back, onClose, onDeleted }) {
         </Detail>
       ) : (
         <Column>
-          {loaded ? (
+          {partial ? (
+            <NotLoaded />
+          ) : loaded ? (
             <EmptyState icon="file-o" title={t('standing.gone')} hint={t('standing.goneHint')} />
           ) : (
             <ListSkeleton />

@@ -120,7 +120,9 @@ export function OperationCard({ operation, held, onRetry, onDiscard, onDismiss, 
           <Subject operation={operation} />
         </View>
       </View>
-      {isWorking && operation.file ? <ProgressBar value={share} label={label} /> : null}
+      {isWorking && operation.file && share < 1 ? (
+        <ProgressBar value={share} label={label} />
+      ) : null}
       {operation.lastError && !isWorking ? <Text tone="bad">{errorText(operation)}</Text> : null}
       {hint ? <Text variant="caption">{hint}</Text> : null}
       {state === 'done' && <Findings outcome={operation.outcome} />}

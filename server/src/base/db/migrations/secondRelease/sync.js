@@ -13,7 +13,7 @@ const NOTICES = [
   notifier('notify_company', 'id'),
   notifier('notify_user', 'userId'),
   trigger('companies', 'update', 'notify_company'),
-  trigger('memberships', 'delete', 'notify_user'),
+  trigger('memberships', 'delete or update', 'notify_user'),
   trigger('sessions', 'delete or update of "endReason"', 'notify_user'),
 ];
 
