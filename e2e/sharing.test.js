@@ -237,6 +237,24 @@ test('the viewer says that a summary is one, and turns into the full form when t
   expect((await readPdf(bytes)).text).toContain('DADOS DOS PRODUTOS');
 });
 
+test('a link opens the PDF with no account until it is revoked', async () => {
+  const { page } = await openWith([26], { permissions: ['clipboard-read', 'clipboard-write'] });
+  await card(page, 26).click();
+  await button(page, 'Share a link').click();
+  await shown(page, /no address that others can reach/);
+  await button(page, 'Create link').click();
+  await button(page, 'Copy link').click();
+  await shown(page, 'Link copied');
+  const url = await page.evaluate(() => navigator.clipboard.readText());
+  const opened = await fetch(url);
+  expect((await readPdf(Buffer.from(await opened.arrayBuffer()))).text).toContain('DANFE');
+
+  await button(page, 'Close').click();
+  await button(page, 'Revoke').click();
+  await shown(page, 'No link is live.');
+  expect((await fetch(url)).status).toBe(404);
+});
+
 test('putting a file together can be cancelled', async () => {
   const { page, context, add } = await openWith([]);
   await shown(page, '0 documents');

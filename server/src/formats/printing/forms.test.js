@@ -4,6 +4,7 @@ import { readPdf, scanPdf } from '../../../../testing/readPdf.js';
 import { sampleXml } from '../../../../testing/sampleXml.js';
 import { CANCELLED, standingWith } from '../../../../testing/marks.js';
 import { code128Symbols } from './drawing/codes.js';
+import { Canvas } from './drawing/Canvas.js';
 import { printSampleCodes, printSummary, printXml } from './index.js';
 
 const VERIFIED = { authority: 'production', check: 'verified' };
@@ -287,7 +288,32 @@ describe('the DACTE', () => {
   });
 });
 
+test('a DANFE has both prices where the taxable one differs, in the same unit too', async () => {
+  const edit = xml =>
+    xml.replace(/<qTrib>[^<]*/, '<qTrib>12.0000').replace(/<vUnTrib>[^<]*/, '<vUnTrib>10.2875');
+  expect(await textOf(keyOf('55'), { items: 1, edit })).toContain('Trib.: 12 UN x 10,2875');
+  expect(await textOf(keyOf('55'), { items: 1 })).not.toContain('Trib.:');
+});
+
 describe('the marks', () => {
+  test('lie clear of the QR on the shortest roll', async () => {
+    const { pattern, toBytes } = Canvas.prototype;
+    let qrTop, centre;
+    Canvas.prototype.pattern = function (shapes, x, y, ...size) {
+      qrTop = y;
+      pattern.call(this, shapes, x, y, ...size);
+    };
+    Canvas.prototype.toBytes = function () {
+      const bytes = toBytes.call(this);
+      centre = this.height - /(\d+) cm\n[^\n]*CANCELADA/.exec(bytes.toString('latin1'))[1] / 10;
+      return bytes;
+    };
+    await print(keyOf('65'), { items: 1 }, { standing: CANCELLED }).finally(() =>
+      Object.assign(Canvas.prototype, { pattern, toBytes }),
+    );
+    expect(2 * centre).toBeCloseTo(qrTop, 0);
+  });
+
   test.each(MODELS)('are on every page of model %s, and leave its codes readable', async model => {
     const marks = { authority: 'sandbox', standing: CANCELLED, check: 'unverified' };
     const key = keyOf(model, { emissionType: '7' });
