@@ -1,4 +1,4 @@
-import { blanksFilled } from '../store/kinds/documents';
+import { blanksFilled } from '@taxdocs/core';
 import { selectAnyDocument, selectDocument } from '../store/slices/documents';
 
 /** A draft of an operation on a document, tied to its capture while that has not been sent. */

@@ -27,6 +27,14 @@ export function capturedDocument({ accessKey, source, issueDate = null, totalCen
   };
 }
 
+/** Of what a code or a PDF shows, the values that the document lacks. */
+export const blanksFilled = (document, shown) =>
+  Object.fromEntries(
+    ['issuerName', 'issueDate', 'totalCents']
+      .filter(name => document[name] == null && shown[name] != null)
+      .map(name => [name, shown[name]]),
+  );
+
 /**
  * A PDF exists once the authority has authorized the document, or while its XML carries a protocol
  * that the authority has not denied. A CF-e has no authority to ask.

@@ -122,14 +122,6 @@ addStrings('detail', {
       'The PDF is the full {{form}}, drawn from the XML.',
       'O PDF é o {{form}} completo, gerado a partir do XML.',
     ],
-    imported: [
-      'The PDF is the one that was imported. Its content is not verified.',
-      'O PDF é o que foi importado. Seu conteúdo não foi verificado.',
-    ],
-    summary: [
-      'The PDF is a one-page summary. The full {{form}} needs the XML.',
-      'O PDF é um resumo de uma página. O {{form}} completo precisa do XML.',
-    ],
     held: ['The XML is stored.', 'O XML está guardado.'],
     missing: ['There is no XML yet.', 'Ainda não há XML.'],
     verified: [
@@ -140,12 +132,10 @@ addStrings('detail', {
       'Its content has not been verified with the authority.',
       'O conteúdo não foi verificado na Sefaz.',
     ],
-    coming: [
-      'It is fetched as soon as the authority releases it.',
-      'Ele será baixado assim que a Sefaz o liberar.',
+    mismatch: [
+      'Its content differs from the authority’s record.',
+      'O conteúdo difere do registro da Sefaz.',
     ],
-    aware: ['Register “Aware of operation”', 'Registrar “Ciência da Operação”'],
-    receive: ['Turn on automatic receiving', 'Ativar a busca automática na Sefaz'],
     importXml: ['Import the XML', 'Importar o XML'],
     extract: ['extract', 'extrato'],
   },

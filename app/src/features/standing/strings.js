@@ -15,14 +15,6 @@ addStrings('standing', {
     210240: ['operation not performed', 'operação não realizada'],
     610110: ['disagreement', 'desacordo'],
   },
-  status: {
-    pending: ['Pending', 'Pendente'],
-    authorized: ['Authorized', 'Autorizado'],
-    cancelled: ['Cancelled', 'Cancelado'],
-    denied: ['Denied', 'Denegado'],
-    not_found: ['Not found', 'Não encontrado'],
-    error: ['Error', 'Erro'],
-  },
   manifestation: {
     none: ['None', 'Nenhuma'],
     confirmed: ['Confirmed', 'Confirmada'],

@@ -1,16 +1,5 @@
-import { capturedDocument, isVoid, keyFields } from '@taxdocs/core';
+import { blanksFilled, capturedDocument, isVoid, keyFields } from '@taxdocs/core';
 import { UNKNOWN_FACTS } from '../unknownFacts';
-
-const BLANKS = ['issueDate', 'totalCents'];
-
-/** What a later capture knows that the document lacks. */
-export const blanksFilled = (document, capture) =>
-  Object.fromEntries(
-    BLANKS.filter(name => document[name] == null && capture[name] != null).map(name => [
-      name,
-      capture[name],
-    ]),
-  );
 
 /** A deleted document comes back with its files and events. Only a good verdict is asked for again. */
 const reimported = deleted => ({

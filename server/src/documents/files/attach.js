@@ -1,9 +1,8 @@
-import { capturedDocument, Refusal } from '#core';
+import { blanksFilled, capturedDocument, Refusal } from '#core';
 import { isoTime } from '../../base/clock.js';
 import { readXml } from '../../formats/model/readXml.js';
 import {
   addDocument,
-  blanksFilled,
   captureDocument,
   lockDocument,
   recaptureDocument,
@@ -95,8 +94,6 @@ export async function attachXml(call, { bytes, xml = readXml(bytes), ...owner })
   return kept[0];
 }
 
-const UNKNOWN = { issuerName: null, issueDate: null, totalCents: null };
-
 /** Captures one document that was found in a PDF or picture. `fileId` is the PDF, kept with it. */
 export async function attachFound(call, { fileId, name, found, ...capture }) {
   const { document, created } = await captureDocument(call, { ...found, ...capture });
@@ -107,7 +104,7 @@ export async function attachFound(call, { fileId, name, found, ...capture }) {
     kind: 'pdf',
     origin: 'imported',
     pages: found.ownForm ? JSON.stringify(found.pages) : null,
-    shown: JSON.stringify(blanksFilled(UNKNOWN, found)),
+    shown: JSON.stringify(blanksFilled({}, found)),
   });
   return { document: await refreshContent(call.db, document), created };
 }

@@ -1,8 +1,8 @@
-import { linesOf } from '#core';
+import { blanksFilled, linesOf } from '#core';
 import { readXml } from '../../formats/model/readXml.js';
 import { fitsItsForm } from '../../formats/printing/index.js';
 import { saveLines } from '../listing/indexing.js';
-import { blanksFilled, changeDocument } from '../records/records.js';
+import { changeDocument } from '../records/records.js';
 import { chooseXml, filesOf, formsAmong, wasImported } from './choose.js';
 import { addCitations, dropCitations, keysCiting } from './citations.js';
 import { documentAmong, readXmls } from './readXmls.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { capturedDocument, isVoid } from '#core';
+import { blanksFilled, capturedDocument, isVoid } from '#core';
 import { isoTime } from '../../base/clock.js';
 
 // Every write to a document goes through this file, inside a transaction, so that devices hear of it.
@@ -68,14 +68,6 @@ const reimported = ({ verdict }) => ({
   bookmarked: false,
   ...(isVoid(verdict) ? { status: verdict } : UNASKED),
 });
-
-/** Of what a code or a PDF shows, the values that the document lacks. */
-export const blanksFilled = (document, shown) =>
-  Object.fromEntries(
-    ['issuerName', 'issueDate', 'totalCents']
-      .filter(name => document[name] === null && shown[name] != null)
-      .map(name => [name, shown[name]]),
-  );
 
 const originOf = (clock, { source, userId = null }) => ({
   source,

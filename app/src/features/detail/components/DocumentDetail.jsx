@@ -1,14 +1,12 @@
 import { offeredEvents, whyNoPdf } from '@taxdocs/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { ActionTiles, Button, ButtonRow, Column, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
-import { selectCompany } from '../../../store/slices/session';
 import { DockSections, MoveNotice } from '../../dock';
 import { AuthorityNotice, EventSheet, Timeline, useConsult } from '../../events';
 import { DocumentProblems } from '../../outbox';
-import { usePdfActions } from '../../sharing';
+import { DocumentLinks, PdfNotice, usePdfActions } from '../../sharing';
 import { useSettlingActions } from '../useSettlingActions';
 import { DocumentFacts } from './DocumentFacts';
 import { DocumentFiles } from './DocumentFiles';
@@ -17,7 +15,6 @@ import { StandingNotices } from './StandingNotices';
 
 export function DocumentDetail({ document, onDelete, children }) {
   const { t } = useTranslation();
-  const company = useSelector(selectCompany);
   const pdf = usePdfActions(document);
   const { consult, busy: consulting } = useConsult(document);
   const [declaring, setDeclaring] = useState(false);
@@ -33,7 +30,7 @@ export function DocumentDetail({ document, onDelete, children }) {
   return (
     <Column>
       {children}
-      <StandingNotices document={document} actions={settling} />
+      <StandingNotices document={document} actions={settling} weights={['red', 'amber']} />
       <MoveNotice document={document} />
       <DocumentHero document={document}>
         <ActionTiles
@@ -60,6 +57,7 @@ export function DocumentDetail({ document, onDelete, children }) {
       </DocumentHero>
       <AuthorityNotice document={document} />
       <DocumentProblems document={document} />
+      <PdfNotice document={document} />
       <ButtonRow>
         <Button
           icon="share-alt"
@@ -76,14 +74,11 @@ export function DocumentDetail({ document, onDelete, children }) {
           />
         )}
       </ButtonRow>
+      <StandingNotices document={document} actions={settling} weights={['blue']} />
       <DockSections document={document} />
       <DocumentFacts document={document} />
-      <DocumentFiles
-        document={document}
-        company={company}
-        onManifest={declare}
-        onShareXml={pdf.shareXml}
-      />
+      <DocumentFiles document={document} onShareXml={pdf.shareXml} />
+      <DocumentLinks document={document} />
       <Timeline document={document} />
       {declaring && (
         <EventSheet visible documents={[document]} onClose={() => setDeclaring(false)} />

@@ -1,59 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
-import { EVENT_CODES, offeredEvents } from '@taxdocs/core';
+import { nextStepOf } from '@taxdocs/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Button, Card, Text } from '../../../components';
+import { selectCompany } from '../../../store/slices/session';
 import { usePickFile } from '../../capture';
 import { ImportedFilesSheet } from './ImportedFilesSheet';
 
 const FORM_NAMES = { 55: 'DANFE', 65: 'DANFE NFC-e', 57: 'DACTE', 67: 'DACTE OS' };
 
-/** How the authority can be made to send the XML, or "coming" when it already has been. */
-function wayToXml(document, company) {
-  if (document.verdict !== 'authorized') return null;
-  if (document.model === '55') {
-    if (offeredEvents(document).includes(EVENT_CODES.aware)) return 'aware';
-    return document.manifestation === 'unknown' ? null : 'coming';
-  }
-  if (document.model === '65') return null;
-  if (company.receiveAutomatically) return 'coming';
-  return company.role === 'admin' ? 'receive' : null;
-}
-
-/** Which PDF the user has, and the action that gets the full form. */
-export function DocumentFiles({ document, company, onManifest, onShareXml }) {
+/** Which files the company holds of the document, and how far they are verified. */
+export function DocumentFiles({ document, onShareXml }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const company = useSelector(selectCompany);
   const pickFile = usePickFile();
   const [listing, setListing] = useState(false);
   const text = (name, values) => t(`detail.files.${name}`, values);
-  const { hasXml, pdfKind, xmlCheck } = document;
-  const way = hasXml ? null : wayToXml(document, company);
+  const { hasXml, pdfKind, xmlCheck, details, importedFiles } = document;
+  const form = FORM_NAMES[document.model] ?? text('extract');
+  // A false protocol has a notice of its own, and leaves the content true.
+  const check = xmlCheck === 'unverified' && details?.protocolDiffers ? 'verified' : xmlCheck;
   const sentences = [
-    text(pdfKind ?? (hasXml ? 'held' : 'missing'), {
-      form: FORM_NAMES[document.model] ?? text('extract'),
-    }),
-    hasXml && xmlCheck !== 'mismatch' && text(xmlCheck),
-    way === 'coming' && text('coming'),
+    text(hasXml ? 'held' : 'missing'),
+    hasXml && text(check),
+    pdfKind === 'full' && text('full', { form }),
   ];
-  const wantsXml = !hasXml || xmlCheck === 'mismatch';
+  const isOfferedAtShare = pdfKind && ['import', 'coming'].includes(nextStepOf(document, company));
   return (
     <Card title={text('title')}>
       <Text>{sentences.filter(Boolean).join(' ')}</Text>
-      {way === 'aware' && <Button kind="second" label={text('aware')} onPress={onManifest} />}
-      {way === 'receive' && (
-        <Button
-          kind="second"
-          label={text('receive')}
-          onPress={() => navigation.navigate('Receiving')}
-        />
-      )}
-      {wantsXml && (
-        <Button
-          kind={way === 'aware' || way === 'receive' ? 'link' : 'second'}
-          label={text('importXml')}
-          onPress={() => pickFile()}
-        />
+      {!hasXml && !isOfferedAtShare && (
+        <Button kind="second" label={text('importXml')} onPress={() => pickFile()} />
       )}
       {hasXml && (
         <Button
@@ -63,11 +40,11 @@ export function DocumentFiles({ document, company, onManifest, onShareXml }) {
           onPress={() => onShareXml()}
         />
       )}
-      {document.importedFiles > 0 && (
+      {importedFiles > 0 && (
         <Button
           kind="link"
           icon="paperclip"
-          label={t('detail.imported.open', { total: document.importedFiles })}
+          label={t('detail.imported.open', { total: importedFiles })}
           onPress={() => setListing(true)}
         />
       )}
