@@ -23,6 +23,7 @@ addStrings('detail', {
   protocol: ['Protocol', 'Protocolo'],
   ownProtocol: ['Protocol in the file', 'Protocolo no arquivo'],
   authorizedAt: ['Authorized on', 'Autorização'],
+  deniedAt: ['Denied on', 'Denegação'],
   consultedAt: ['Last consulted', 'Última consulta'],
   total: ['Total', 'Total'],
   standing: {

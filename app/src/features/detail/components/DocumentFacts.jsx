@@ -41,7 +41,10 @@ export function DocumentFacts({ document }) {
             [label('nature'), details?.nature],
             [label('protocol'), document.protocol],
             [label('ownProtocol'), document.protocol ? null : document.ownProtocol],
-            [label('authorizedAt'), authorizedAt && formatMoment(authorizedAt)],
+            [
+              label(document.verdict === 'denied' ? 'deniedAt' : 'authorizedAt'),
+              authorizedAt && formatMoment(authorizedAt),
+            ],
             [label('consultedAt'), lastConsultedAt && formatMoment(lastConsultedAt)],
           ]}
         />
