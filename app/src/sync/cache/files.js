@@ -26,7 +26,12 @@ const isOnShelf = (state, { scope, companyId }) =>
 const downloads = new Map();
 
 async function downloadAndKeep(document, place, dispatch, getState) {
-  const { bytes, version } = await downloadFile(document, place.extension);
+  const { bytes, version: served } = await downloadFile(document, place.extension);
+  // By our own clock, or one that disagrees with the server's about a deadline would fetch for ever.
+  const version = versionOf(
+    { ...document, pdfVersion: served, xmlVersion: served },
+    place.extension,
+  );
   // The server's copy is newer than our record, and the file's name and marks must agree with it.
   if (version !== versionOf(document, place.extension)) {
     await dispatch(receiveDocuments([(await api.get(`/documents/${document.id}`)).data]));
