@@ -23,7 +23,7 @@ const SIGNED_IN = readdirSync(FEATURES, { recursive: true })
   )
   .filter(path => !SIGNED_OUT.includes(path));
 const TEXT_ID =
-  /\b(account|capture|common|companies|documents|events|outbox|sandbox|sharing)\.[a-z]\w+|{{|undefined|NaN/;
+  /\b(account|capture|common|companies|dock|documents|events|outbox|sandbox|sharing|verdict)\.[a-z]\w+|{{|undefined|NaN/;
 
 /** Runs in the page: the first text that passes the window's side, where no scrolling brings it in. */
 function textOffTheSide() {

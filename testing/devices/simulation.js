@@ -16,7 +16,7 @@ const BRANCH = { name: 'Comércio Demo Filial', cnpj: '45723174000200', uf: 'SP'
 
 const weighted = MOVES.flatMap(([weight, move]) => Array(weight).fill(move));
 
-function seededRandom(seed) {
+export function seededRandom(seed) {
   let state = (seed * 2654435761) % 2147483647 || 1;
   const below = limit => (state = (state * 48271) % 2147483647) % limit;
   return { below, pick: items => items[below(items.length)] };

@@ -30,7 +30,7 @@ export async function checkAgreement({ server, seats, companies, users, apiOf })
 }
 
 /** Every request that was ever queued on a disk, in the order it was saved, with its `key`. */
-function operationsOn({ disk }) {
+export function operationsOn({ disk }) {
   const written = disk.writes.flatMap(Object.values).filter(value => value.kind);
   const firsts = new Map();
   for (const operation of written) {

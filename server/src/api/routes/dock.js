@@ -17,8 +17,9 @@ const item = z.int().min(1).max(CHECK_LIMITS.items);
 const items = z.array(item).max(CHECK_LIMITS.items);
 
 const signed = z.object({
-  at: time.optional().describe('When it happened, by the sender’s clock. Now, if left out'),
-  sentAt: time.optional().describe('What that clock reads now, so that a wrong one is allowed for'),
+  at: time
+    .optional()
+    .describe('When it happened, by the clock that the header Device-Time reads. Now, if left out'),
   by: z
     .string()
     .nullish()
