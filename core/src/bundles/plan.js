@@ -61,11 +61,21 @@ export const emptyTally = () => ({
   noXml: 0,
   incomplete: 0,
   totalCents: 0,
-  /** How many carry each mark, how many the total leaves out, and how many have no value yet. */
-  marks: {},
+  /** Each mark that occurs, worst first, as `{ code, weight, count }`. */
+  marks: [],
+  /** How many the total leaves out, and how many have no value yet. */
   leftOut: 0,
   unpriced: 0,
 });
+
+const WEIGHTS = ['red', 'amber', 'blue'];
+
+function countMark(counted, { code, weight }) {
+  const known = counted.find(each => each.code === code);
+  if (known) return void known.count++;
+  counted.push({ code, weight, count: 1 });
+  counted.sort((a, b) => WEIGHTS.indexOf(a.weight) - WEIGHTS.indexOf(b.weight));
+}
 
 /** Counts an entry, so that a bundle of any size can be summed up as it goes by. */
 export function addToTally(tally, entry) {
@@ -74,7 +84,7 @@ export function addToTally(tally, entry) {
   if (pdf) tally[pdf.kind ?? 'noPdf']++;
   if (xml) tally[xml.kind ?? 'noXml']++;
   if (!isWhole(entry)) tally.incomplete++;
-  for (const { code } of marks) tally.marks[code] = (tally.marks[code] ?? 0) + 1;
+  for (const mark of marks) countMark(tally.marks, mark);
   if (leftOut) tally.leftOut++;
   else if (document.totalCents == null) tally.unpriced++;
   else tally.totalCents += document.totalCents;

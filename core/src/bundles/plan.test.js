@@ -115,6 +115,14 @@ test('for any selection, the plan, the files in the ZIP and its index agree', as
   await fc.assert(property, { seed: 17, numRuns: 60 });
 });
 
+test('a tally counts each mark, the worst first', () => {
+  const facts = [{ purpose: 'return' }, { verdict: 'cancelled' }, { verdict: 'cancelled' }];
+  expect(planBundle(facts.map((each, i) => documentOf(i + 1, each))).tally.marks).toEqual([
+    { code: 'cancelled', weight: 'red', count: 2 },
+    { code: 'not_a_purchase', weight: 'blue', count: 1 },
+  ]);
+});
+
 test('for any selection, the merged PDF has the pages that its plan counts, in order', async () => {
   const property = fc.asyncProperty(selections, async documents => {
     const { file, plan } = await assemble(documents, 'pdf');

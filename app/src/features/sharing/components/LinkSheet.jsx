@@ -55,7 +55,9 @@ export function LinkSheet({ document, onClose }) {
           {t(`sharing.links.reach.${reach}`)}
         </Notice>
       )}
-      {document.pdfKind === 'summary' && <Notice>{t('sharing.links.summary')}</Notice>}
+      {document.pdfKind === 'summary' && !document.hasXml && (
+        <Notice>{t('sharing.links.summary')}</Notice>
+      )}
       {link ? (
         <NewLink link={link} document={document} />
       ) : (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '../../../components';
 import { useTheme } from '../../../theme';
-import { useStandingLabel } from '../../standing';
+import { TONES, useStandingLabel } from '../../standing';
 
 const LINES = {
   full: 'good',
@@ -13,7 +13,7 @@ const LINES = {
   xml: 'good',
   noXml: 'bad',
 };
-const ICONS = { good: 'check', waiting: 'exclamation-triangle', bad: 'times', info: 'flag' };
+const ICONS = { good: 'check', waiting: 'exclamation', bad: 'times' };
 
 /** A tally's counts of files in words, each with its tone. Those that are zero are left out. */
 export const tallyLines = (t, tally) =>
@@ -26,8 +26,9 @@ export function Tally({ tally }) {
   const { t } = useTranslation();
   const { chips } = useTheme();
   const labelOf = useStandingLabel();
-  const marks = Object.entries(tally.marks).map(([code, count]) => ({
-    tone: 'info',
+  const marks = tally.marks.map(({ code, weight, count }) => ({
+    tone: TONES[weight],
+    icon: 'flag',
     text: `${labelOf(code)}: ${count}`,
   }));
   return (
@@ -35,9 +36,11 @@ export function Tally({ tally }) {
       <Text variant="strong">
         {`${t('sharing.tally.count', { count: tally.count })} · ${formatMoney(tally.totalCents)}`}
       </Text>
-      {[...tallyLines(t, tally), ...marks].map(({ tone, text }) => (
+      {[...marks, ...tallyLines(t, tally)].map(({ tone, icon = ICONS[tone], text }) => (
         <View key={text} style={styles.line}>
-          <Icon name={ICONS[tone]} size={14} color={chips[tone].text} style={styles.icon} />
+          <View style={[styles.disc, { backgroundColor: chips[tone].fill }]}>
+            <Icon name={icon} size={11} color={chips[tone].text} />
+          </View>
           <Text style={styles.text}>{text}</Text>
         </View>
       ))}
@@ -52,7 +55,7 @@ export function Tally({ tally }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 8 },
-  icon: { width: 16, marginTop: 3, textAlign: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  disc: { width: 20, height: 20, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },
 });
