@@ -4,19 +4,24 @@ import { fitWithin } from './grey';
 
 const LONGEST_SIDE = 2200;
 
-export const JPEG_QUALITY = 0.8;
+const SQUASH = 5;
 
 /**
- * The copies to read a picture in. Bars lose nothing when squashed along their length, and a quarter
- * of the pixels decode four times as fast: first for bars that stand, then, `turned`, for those that
+ * The copies to read a picture in. Bars lose nothing when squashed along their length, and a fifth
+ * of the pixels decode five times as fast: first for bars that stand, then, `turned`, for those that
  * lie. The reader's tiles need some height, so each row is then repeated. The last is the whole picture.
  */
 export function copiesOf(picture) {
   const { width, height } = fitWithin(picture, LONGEST_SIDE);
   return [
-    { size: { width, height: Math.ceil(height / 4) }, repeats: 2 },
-    { size: { width: height, height: Math.ceil(width / 4) }, repeats: 2, turned: true },
-    { size: { width, height }, repeats: 1, isWhole: true },
+    { size: { width, height: Math.ceil(height / SQUASH) }, quality: 0.75, repeats: 2 },
+    {
+      size: { width: height, height: Math.ceil(width / SQUASH) },
+      quality: 0.75,
+      repeats: 2,
+      turned: true,
+    },
+    { size: { width, height }, quality: 0.9, repeats: 1, isWhole: true },
   ];
 }
 

@@ -1,6 +1,6 @@
 import { scanFromURLAsync } from 'expo-camera';
 import { Image } from 'react-native';
-import { copiesOf, greyOfJpeg, JPEG_QUALITY } from './jpeg';
+import { copiesOf, greyOfJpeg } from './jpeg';
 import { render, withJpeg } from './manipulate';
 
 /** Decoding a whole JPEG would freeze the screen for seconds, so it is done this much at a time. */
@@ -14,13 +14,13 @@ export async function* systemReadings({ uri }) {
   yield codes.map(code => code.raw ?? code.data);
 }
 
-async function greyOf(image, repeats, signal) {
+async function greyOf(image, { quality, repeats }, signal) {
   const { width, height } = image;
   const data = new Uint8Array(width * height * repeats);
   for (let originY = 0; originY < height && !signal?.aborted; originY += STRIP_ROWS) {
     const area = { originX: 0, originY, width, height: Math.min(STRIP_ROWS, height - originY) };
     const strip = await render(image, context => context.crop(area));
-    const bytes = await withJpeg(strip, JPEG_QUALITY, file => file.bytes()).finally(() =>
+    const bytes = await withJpeg(strip, quality, file => file.bytes()).finally(() =>
       strip.release(),
     );
     data.set(greyOfJpeg(bytes, repeats).data, originY * repeats * width);
@@ -35,12 +35,12 @@ async function greyOf(image, repeats, signal) {
 export async function* greyCopies({ uri }, { signal }) {
   const whole = await render(uri);
   try {
-    for (const { size, repeats, turned, isWhole } of copiesOf(whole)) {
+    for (const { size, turned, isWhole, ...how } of copiesOf(whole)) {
       const load = async () => {
         const image = await render(whole, context =>
           (turned ? context.rotate(90) : context).resize(size),
         );
-        return greyOf(image, repeats, signal).finally(() => image.release());
+        return greyOf(image, how, signal).finally(() => image.release());
       };
       yield { load, isLastResort: isWhole };
     }

@@ -87,11 +87,11 @@ test('a barcode beside what the system decodes is read too, unless one key is en
   expect(scanFromURLAsync).toHaveBeenCalledWith('file:///photo.jpg', ['code128', 'qr']);
 });
 
-test('a barcode that the system cannot read is read from a quarter of the pixels, and leaves no file', async () => {
+test('a barcode that the system cannot read is read from a fifth of the pixels, and leaves no file', async () => {
   if (Platform.OS === 'ios') scanFromURLAsync.mockResolvedValue([]);
   else scanFromURLAsync.mockRejectedValue(new Error('MLKit is not available'));
   expect(await read({ firstOnly: true })).toMatchObject([{ key }]);
-  expect(mockFiles.pixels).toBe((SIZE.width * SIZE.height) / 4);
+  expect(mockFiles.pixels).toBe((SIZE.width * SIZE.height) / 5);
   expect(mockFiles.size).toBe(0);
 });
 
