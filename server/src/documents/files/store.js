@@ -5,7 +5,12 @@ export async function storeFile(db, companyId, bytes) {
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   const { id } = await db
     .insertInto('files')
-    .values({ id: randomUUID(), companyId, sha256, bytes: Buffer.from(bytes) })
+    .values({
+      id: randomUUID(),
+      companyId,
+      sha256,
+      bytes: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    })
     .onConflict(conflict => conflict.columns(['companyId', 'sha256']).doUpdateSet({ sha256 }))
     .returning('id')
     .executeTakeFirstOrThrow();

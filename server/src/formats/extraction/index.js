@@ -1,9 +1,9 @@
-import { subtle } from 'node:crypto';
 import { leavesKeyUnknown, Refusal } from '#core';
 import { loggable } from '../../base/loggable.js';
+import { createCodesLane } from './codesLane.js';
+import { createDigitsLane } from './digitsLane.js';
 import { kindOfFile } from './fileKind.js';
 import { gatherDocuments } from './gatherDocuments.js';
-import { createLane } from './lane.js';
 
 /** One turn is a few pages at most, so only a page that never ends takes this long. */
 const TURN_MS = 30_000;
@@ -16,26 +16,29 @@ function shared(bytes) {
 
 /**
  * Reads PDFs and images a few pages at a time, in turns between their owners. Printed digits are
- * slow, so they have a thread and a queue of their own, and no barcode waits behind them.
+ * slow, so they have a process and a queue of their own, and no barcode waits behind them.
  */
 export function createReader({ log, turnMs = TURN_MS } = {}) {
-  const codes = createLane(new URL('./readPages.js', import.meta.url), turnMs);
-  const digits = createLane(new URL('./readDigits.js', import.meta.url), turnMs);
-  const readings = new Map();
+  const codes = createCodesLane(turnMs);
+  const digits = createDigitsLane(turnMs);
+  const readings = new Set();
+
+  const noteFailure = error =>
+    void log?.warn({ error: loggable(error) }, 'printed digits not read');
 
   /** Looks harder for the codes of a page, and reads its digits meanwhile in case that fails. */
   async function readAgain(file, owner, index, { image, ...first }) {
     const wanted = new AbortController();
-    const suggesting = image && digits.run(owner, image, wanted.signal).catch(error => ({ error }));
-    const page = await codes.run(owner, { ...file, again: { index, page: first } });
-    if (!suggesting || !leavesKeyUnknown(page.verdict)) {
-      wanted.abort();
-      return page;
-    }
-    const { suggestions, error } = await suggesting;
     // The page is refused anyway, and a failure here must not cost the file's other pages.
-    if (error) log?.error({ error: loggable(error) }, 'Printed digits could not be read');
-    return { ...page, suggestions };
+    const suggesting = image && digits.run(owner, image, wanted.signal).catch(noteFailure);
+    try {
+      const page = await codes.run(owner, { ...file, again: { index, page: first } });
+      return suggesting && leavesKeyUnknown(page.verdict)
+        ? { ...page, suggestions: await suggesting }
+        : page;
+    } finally {
+      wanted.abort();
+    }
   }
 
   async function readPages(file, owner, progress) {
@@ -58,15 +61,14 @@ export function createReader({ log, turnMs = TURN_MS } = {}) {
   async function read(bytes, { owner, name } = {}) {
     const kind = kindOfFile(bytes);
     if (!kind) throw new Refusal('unsupported_file');
-    const id = `${owner} ${Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex')}`;
-    if (!readings.has(id)) {
-      const progress = { file: name, pagesRead: 0, pageCount: null };
-      const done = readPages({ kind, bytes: shared(bytes) }, owner, progress).finally(() =>
-        readings.delete(id),
-      );
-      readings.set(id, { owner, progress, done });
-    }
-    return readings.get(id).done;
+    const same = [...readings].find(
+      each => each.owner === owner && Buffer.compare(each.bytes, bytes) === 0,
+    );
+    if (same) return same.done;
+    const reading = { owner, bytes, progress: { file: name, pagesRead: 0, pageCount: null } };
+    readings.add(reading);
+    reading.done = readPages({ kind, bytes: shared(bytes) }, owner, reading.progress);
+    return reading.done.finally(() => readings.delete(reading));
   }
 
   return {
@@ -81,7 +83,7 @@ export function createReader({ log, turnMs = TURN_MS } = {}) {
 
     /** `{ file, pagesRead, pageCount }` for each file of an owner that this server is reading. */
     progressOf: owner =>
-      [...readings.values()].filter(each => each.owner === owner).map(each => each.progress),
+      [...readings].filter(each => each.owner === owner).map(each => each.progress),
 
     close: () => Promise.all([codes.close(), digits.close()]),
   };

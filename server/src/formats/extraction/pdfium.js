@@ -6,8 +6,8 @@ const MB = 1024 * 1024;
 const WASM_PAGE = 64 * 1024;
 const MOST_MEMORY = 128 * MB;
 
-/** WebAssembly memory never shrinks, so an engine this much larger than its file is thrown away. */
-const KEPT_MEMORY = 48 * MB;
+/** WebAssembly memory never shrinks, so an engine that grew past this is thrown away. */
+const KEPT_MEMORY = 48 * MB + LIMITS.fileBytes;
 
 const LOCKED_ERRORS = [4, 5];
 const OBJECT = { text: 1, image: 3 };
@@ -114,7 +114,7 @@ export async function withPdf(bytes, use) {
     if (engine.starved) throw new Refusal('reading_too_heavy');
     throw crashed ? new Refusal('pdf_broken') : error;
   } finally {
-    if (!crashed && engine.HEAPU8.length <= KEPT_MEMORY + bytes.length && !engine.starved) {
+    if (!crashed && engine.HEAPU8.length <= KEPT_MEMORY && !engine.starved) {
       engine._FPDF_CloseDocument(document);
       engine.wasmExports.free(pointer);
       spareEngine = engine;

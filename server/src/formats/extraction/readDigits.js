@@ -1,4 +1,4 @@
-// Runs in the thread for printed digits.
+// The process that reads printed digits, one page for each message.
 import { createRequire } from 'node:module';
 import { createWorker, OEM } from 'tesseract.js';
 import { findLines, recognizeWith, suggestKeys, TESSERACT_SETTINGS } from '#core/digits/index.js';
@@ -15,10 +15,18 @@ async function recognize(strip, how) {
   return recognizeWith(await starting)(strip, how);
 }
 
-/** The `suggestions` on one page of an image: `{ characters, confirmable, crop }`, the last a data URL. */
-export default async function readDigits({ bytes, index }) {
+/** The suggestions on one page of an image: `{ characters, confirmable, crop }`, the last a data URL. */
+async function readDigits({ bytes, index }) {
   const picture = await decodeImage(bytes, index);
   const found = await suggestKeys(picture, findLines(picture), recognize);
   const withCrop = async each => ({ ...each, crop: await dataUrlOf(each.crop) });
-  return { suggestions: await Promise.all(found.map(withCrop)) };
+  return Promise.all(found.map(withCrop));
 }
+
+process.on('message', image =>
+  readDigits(image).then(
+    suggestions => process.send({ suggestions }),
+    error => process.send({ error }),
+  ),
+);
+process.on('disconnect', () => process.exit());

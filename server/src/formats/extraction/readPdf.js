@@ -28,6 +28,7 @@ async function lookAtPage(pdf, index, page) {
   const jpeg = pdf.jpegOf(index);
   const scan = jpeg && page.role === 'picture' && (await decodeImage(jpeg).catch(() => null));
   const picture = scan || pdf.render(index, FIRST_DPI, MOST_PIXELS);
+  page.isScan = Boolean(scan);
   settle(page, await scanPicture(picture));
   if (page.role === 'picture' && looksLikeForm(picture)) page.role = 'scan';
   if (!leavesKeyUnknown(page.verdict)) return;
@@ -39,10 +40,12 @@ async function lookAtPage(pdf, index, page) {
 }
 
 async function lookAgain(pdf, index, page) {
-  const { MOST_PIXELS, scanHarder, scanPicture } = await loadPictureTools();
-  const picture = pdf.render(index, SECOND_DPI, MOST_PIXELS);
-  settle(page, await scanPicture(picture));
-  if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(picture));
+  const { decodeImage, enlarge, MOST_PIXELS, scanHarder, scanPicture } = await loadPictureTools();
+  // A scan has no more detail to draw, and PDFium would take twice the memory to enlarge it.
+  const scan = page.isScan && (await decodeImage(pdf.jpegOf(index)));
+  const picture = scan ? await enlarge(scan) : pdf.render(index, SECOND_DPI, MOST_PIXELS);
+  if (picture !== scan) settle(page, await scanPicture(picture));
+  if (!page.verdict.ok && page.role === 'scan') settle(page, await scanHarder(scan || picture));
   return page;
 }
 

@@ -44,6 +44,14 @@ export async function scanPicture(picture) {
   return [...own, ...textsOf(await zxing(picture, options))];
 }
 
+/** The picture up to twice as wide, or itself where there is little room for that. */
+export function enlarge(picture) {
+  const scale = Math.min(2, Math.sqrt(MOST_ENLARGED / picture.data.length));
+  return scale < 1.2
+    ? picture
+    : retouch(picture, image => image.resize({ width: Math.floor(picture.width * scale) }));
+}
+
 async function* secondLooks(picture) {
   if (isLightOnDark(shrink(picture, 3))) yield invert(picture);
   for (const { scale, change } of SECOND_LOOKS) {

@@ -1,6 +1,7 @@
 import { Refusal } from '#core';
 import { fairQueue } from '../../base/turns.js';
 
+const TASK = new URL('./readPages.js', import.meta.url).href;
 const IDLE_MS = 20_000;
 
 /** One thread: with a large picture it holds over 100 MB, and more would take the server past 400. */
@@ -19,10 +20,10 @@ async function startPool() {
 }
 
 /**
- * Runs the default export of the module at the URL `task` in a thread that starts when it is needed
- * and ends when idle. Owners take turns, and a turn that passes `turnMs` is stopped.
+ * Runs readPages.js in a thread that starts when it is needed and ends when idle.
+ * Owners take turns, and a turn that passes `turnMs` is stopped.
  */
-export function createLane(task, turnMs) {
+export function createCodesLane(turnMs) {
   const inTurn = fairQueue(1);
   let pool;
 
@@ -30,7 +31,7 @@ export function createLane(task, turnMs) {
     const workers = await (pool ??= startPool());
     const signal = AbortSignal.timeout(turnMs);
     const { result, refusal } = await workers
-      .run({ task: String(task), input }, { signal })
+      .run({ task: TASK, input }, { signal })
       .catch(error => {
         if (signal.aborted) throw new Refusal('reading_timeout');
         throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('reading_too_heavy') : error;
@@ -40,8 +41,7 @@ export function createLane(task, turnMs) {
   }
 
   return {
-    /** Does nothing if `signal` has aborted by the owner's turn. */
-    run: (owner, input, signal) => inTurn(owner, () => signal?.aborted || perform(input)),
+    run: (owner, input) => inTurn(owner, () => perform(input)),
     close: async () => (await pool)?.destroy(),
   };
 }
