@@ -16,6 +16,8 @@ addStrings('documents', {
   closePane: ['Close the document', 'Fechar o documento'],
   arrive: ['Mark as arrived', 'Registrar chegada'],
   importXml: ['Import the XML', 'Importar o XML'],
+  wasDeleted: ['Deleted', 'Excluído'],
+  wasMoved: ['Moved to another branch', 'Movido para outra filial'],
   restore: ['Restore', 'Restaurar'],
   search: ['Key, issuer, number, product or amount', 'Chave, emitente, número, produto ou valor'],
   searchShort: ['Key, issuer, product…', 'Chave, emitente, item…'],

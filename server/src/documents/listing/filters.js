@@ -59,11 +59,14 @@ function hasFlag(flag, now) {
 const onlyMonthOf = ({ month, from, to }) =>
   month ?? (from && from.slice(0, 7) === to?.slice(0, 7) ? from.slice(0, 7) : undefined);
 
-/** A flag's index is in the order of capture, and a month's documents lie in one stretch of that. */
-function isCapturedWith(companyId, month) {
+/**
+ * A flag's index is in the order of capture, and a month's documents lie in one stretch of that.
+ * The month is compared as an expression, or PostgreSQL would read the month's own index instead.
+ */
+function isInMonthsStretch(companyId, month) {
   const end = pick => sql`(select ${sql.raw(pick)}("createdAt") from documents
     where "companyId" = ${companyId} and "deletedAt" is null and "issueMonth" = ${month})`;
-  return sql`"createdAt" between ${end('min')} and ${end('max')}`;
+  return sql`"createdAt" between ${end('min')} and ${end('max')} and "issueMonth" || '' = ${month}`;
 }
 
 /** SQLite is quickest given each month that has documents, which one index seek apiece finds. */
@@ -106,8 +109,10 @@ export function rowCondition({ db, clock }, companyId, filters) {
     bookmarked !== undefined && equals('bookmarked', Number(bookmarked)),
     issuer && equals('issuerCnpj', issuer.padStart(14, '0')),
     due && sql`${LEFT_OUT} is null`,
-    month && equals('issueMonth', month),
-    flag && month && !filters.deleted && isCapturedWith(companyId, month),
+    month &&
+      (flag && !filters.deleted
+        ? isInMonthsStretch(companyId, month)
+        : equals('issueMonth', month)),
     (from || to) && monthIsWithin(db, companyId, filters),
     from && dayIs('>=', from),
     to && dayIs('<=', to),

@@ -3,14 +3,18 @@ import { z } from 'zod';
 import { documentWords, hasTerm, isExactMatch, matchingLine, searchTerms } from '#core';
 import { documentsFor, fence, listFilters, rowCondition, termsOf } from './filters.js';
 import { withInstalments } from './indexing.js';
-import { entriesHolding, holdsTerms, NEWEST_FIRST, newestEntries } from './textIndex.js';
+import {
+  capturedAround,
+  entriesHolding,
+  holdsTerms,
+  isIndexed,
+  NEWEST_FIRST,
+  newestEntries,
+} from './textIndex.js';
 
-/**
- * How many of the newest documents a search tries for each one that it wants: at first, and at
- * most. Those that a filter picks lie far apart, and are slower to read.
- */
-const FIRST_TRIED = 20;
-const MOST_TRIED = { unfiltered: 300, filtered: 100 };
+/** How many of the newest documents a search tries for each one that it wants: at first, and at most. */
+const FIRST_TRIED = 15;
+const MOST_TRIED = 90;
 
 const MOST_MATCHES = 20_000;
 const MOST_LINES = 500;
@@ -34,15 +38,20 @@ export const listQuery = listFilters.extend({
   limit: z.coerce.number().int().min(1).max(500).optional(),
 });
 
-const idsOf = async (db, query) => (await query.execute(db)).rows.map(row => row.id);
+const found = async (db, query) => (await query.execute(db)).rows;
 
 /** Asking for ids alone lets both engines answer from an index, however many rows are passed over. */
 const newest = ({ source, where }, limit) => sql`select id, "createdAt" from ${source}
   where ${where} order by "createdAt" desc, id desc limit ${limit}`;
 
-/** The ids of the first `entries` whose documents pass. They come in order, so few rows are opened. */
-const firstListed = (db, { where }, entries, limit) => sql`select "documentId" as id
-  from (${entries} ${NEWEST_FIRST} ${fence(db)}) as found
+/** The first `entries` whose documents pass. They come in order, so few rows are opened. */
+const firstListed = (
+  db,
+  { where },
+  entries,
+  limit,
+) => sql`select "documentId" as id, "capturedAt" as "createdAt"
+  from (${entries} ${NEWEST_FIRST} ${fence(db)}) as held
   where exists (select 1 from documents where id = "documentId" and ${where} ${fence(db)})
   ${NEWEST_FIRST} limit ${limit}`;
 
@@ -50,7 +59,7 @@ const firstListed = (db, { where }, entries, limit) => sql`select "documentId" a
 function tryNewest(db, listing, terms, { tried, limit }) {
   const holds = holdsTerms(db, terms);
   if (listing.isFiltered) {
-    return sql`select id from (${newest(listing, tried)}) as newest
+    return sql`select id, "createdAt" from (${newest(listing, tried)}) as newest
       where (select ${holds} from "searchEntries" where "documentId" = id)
       order by "createdAt" desc, id desc limit ${limit}`;
   }
@@ -60,22 +69,29 @@ function tryNewest(db, listing, terms, { tried, limit }) {
 }
 
 const lookUp = (db, listing, terms, limit) =>
-  idsOf(db, firstListed(db, listing, entriesHolding(db, listing.companyId, terms), limit));
+  found(db, firstListed(db, listing, entriesHolding(db, listing.companyId, terms), limit));
 
 /**
- * A text index gives every match, in no order, which is slow for a common word. But a common word
- * fills a page from the newest documents, so a few of those are tried first to see which it is.
+ * A text index gives every match, in no order, which is slow for a common word. So the newest
+ * documents are tried first. A common word fills the page from them, and a less common one
+ * may fill it from the last two months of the index.
  */
 async function search(db, listing, terms, limit) {
-  const among = share => idsOf(db, tryNewest(db, listing, terms, { tried: share * limit, limit }));
-  const most = MOST_TRIED[listing.isFiltered ? 'filtered' : 'unfiltered'];
-  let ids = await among(FIRST_TRIED);
-  const isCommon = ids.length * most >= limit * FIRST_TRIED;
-  if (isCommon && ids.length < limit) ids = await among(most);
-  return ids.length === limit ? ids : lookUp(db, listing, terms, limit);
+  const among = share => found(db, tryNewest(db, listing, terms, { tried: share * limit, limit }));
+  let rows = await among(FIRST_TRIED);
+  const isCommon = rows.length * MOST_TRIED >= limit * FIRST_TRIED;
+  if (isCommon && rows.length < limit) rows = await among(MOST_TRIED);
+  // Each further word would have the index read twice, and a number's matches lie in no one month.
+  const [term, ...others] = terms.filter(isIndexed);
+  if (rows.length < limit && !others.length && (rows.length > 0 || !term.exact)) {
+    const [latest] = rows.length ? rows : await found(db, newest(listing, 1));
+    if (!latest) return [];
+    rows = await lookUp(db, listing, [...terms, capturedAround(latest.createdAt)], limit);
+  }
+  return rows.length === limit ? rows : lookUp(db, listing, terms, limit);
 }
 
-async function findIds(call, companyId, { cursor, ...filters }, limit) {
+async function find(call, companyId, { cursor, ...filters }, limit) {
   const { db } = call;
   const terms = await termsOf(call, companyId, filters);
   const rows = rowCondition(call, companyId, filters);
@@ -88,7 +104,7 @@ async function findIds(call, companyId, { cursor, ...filters }, limit) {
         where: sql`${rows} and ("createdAt", id) < (${cursor[0]}, ${cursor[1]})`,
       }
     : fromTop;
-  if (!terms.length) return idsOf(db, newest(onwards, limit));
+  if (!terms.length) return found(db, newest(onwards, limit));
 
   const exact = { starts: terms.map(term => term.exact).filter(Boolean) };
   if (!exact.starts.length) return search(db, onwards, terms, limit);
@@ -100,7 +116,8 @@ async function findIds(call, companyId, { cursor, ...filters }, limit) {
   return [...first, ...(await search(db, fromTop, inexact, limit))].slice(0, limit);
 }
 
-async function rowsInOrder(query, ids) {
+async function rowsInOrder(query, matches) {
+  const ids = matches.map(match => match.id);
   const rows = ids.length ? await query.where('id', 'in', ids).execute() : [];
   const byId = new Map(rows.map(row => [row.id, row]));
   return ids.map(id => byId.get(id)).filter(Boolean);
@@ -133,17 +150,17 @@ async function matchingLines(db, rows, terms) {
  * `{ rows, lines, nextCursor }`. A row has its id and seq, and `lines` the item that it was found by.
  */
 export async function listDocuments(call, companyId, { limit = 50, ...query }) {
-  const ids = await findIds(call, companyId, query, limit + 1);
+  const matches = await find(call, companyId, query, limit + 1);
   const terms = searchTerms(query.q);
   const columns = ['id', 'seq', 'createdAt', ...(terms.length ? SEARCHED : [])];
   const heads = call.db.selectFrom('documents').select(columns);
-  const rows = await rowsInOrder(heads, ids.slice(0, limit));
+  const rows = await rowsInOrder(heads, matches.slice(0, limit));
   const lines = await matchingLines(
     call.db,
     terms.length ? rows.filter(needsItsLines(terms)) : [],
     terms,
   );
-  if (ids.length <= limit || !rows.length) return { rows, lines, nextCursor: null };
+  if (matches.length <= limit || !rows.length) return { rows, lines, nextCursor: null };
   const last = rows.at(-1);
   const isExact = terms.length && isExactMatch(documentWords(withInstalments(last)), terms);
   const tier = isExact ? ['exact'] : [];
@@ -158,7 +175,7 @@ export async function findInside(call, companyId, query) {
   const { db } = call;
   const terms = searchTerms(query.q);
   if (!terms.length) return { items: [], complete: true };
-  const ids = await findIds(call, companyId, query, MOST_MATCHES + 1);
+  const matches = await find(call, companyId, query, MOST_MATCHES + 1);
   const heads = db
     .selectFrom('documents')
     .select(['id', 'accessKey', 'number', 'issuerName', 'totalCents'])
@@ -167,10 +184,10 @@ export async function findInside(call, companyId, query) {
       terms.some(term => term.exact),
       some => some.select('instalments'),
     );
-  const rows = (await rowsInOrder(heads, ids)).filter(needsItsLines(terms));
+  const rows = (await rowsInOrder(heads, matches)).filter(needsItsLines(terms));
   const lines = await matchingLines(db, rows.slice(0, MOST_LINES), terms);
   return {
     items: rows.map(({ id, accessKey }) => ({ accessKey, line: lines.get(id) ?? null })),
-    complete: ids.length <= MOST_MATCHES,
+    complete: matches.length <= MOST_MATCHES,
   };
 }

@@ -8,24 +8,28 @@ import { isPostgres } from '../../base/db/engine.js';
 const GROUP = 4;
 const SAMPLE = 400;
 /** Reading an entry costs about as much as passing over this many in the index. */
-const ENTRY_COST = 25;
+const ENTRY_COST = 10;
 
 export const tagOf = companyId => companyId.slice(0, 8);
 
 const monthWord = month => ` @${month.replace('-', '')} `;
+const capturedWord = time => ` @c${time.slice(0, 7).replace('-', '')} `;
+const keyEndWord = key => ` **${key.slice(-GROUP).toLowerCase()} `;
 const dueWord = day => ` @${day.replaceAll('-', '')}`;
 
 /** The key's whole groups of four that lie in a piece of it, when the first begins at `start`. */
 const groupWords = (piece, start) =>
   (piece.slice(start).toLowerCase().match(/.{4}/g) ?? []).map(group => ` *${group} `);
 
-/** What is stored for a document: core's words, and ours for its key, month and due days. */
+/** What is stored for a document: core's words, and ours for its key, months and due days. */
 export function entryWords(document, lines) {
   const words = [
     documentWords(document),
     ...lines.map(lineWords),
     ...groupWords(document.accessKey, 0),
+    keyEndWord(document.accessKey),
     monthWord(document.issueMonth),
+    capturedWord(document.createdAt),
     ...(document.instalments ?? []).map(({ dueDate }) => (dueDate ? dueWord(dueDate) : '')),
   ];
   return ` ${[...new Set(words.join('').split(' ').filter(Boolean))].join(' ')} `;
@@ -35,6 +39,12 @@ export function entryWords(document, lines) {
 export const dueTerm = days => ({ starts: days.map(day => `${dueWord(day)} `) });
 
 export const monthTerm = month => ({ starts: [monthWord(month)] });
+
+/** A term that finds what was captured in the month of that time, or in the one before. */
+export function capturedAround(time) {
+  const monthBefore = new Date(Date.parse(time.slice(0, 7)) - 1).toISOString();
+  return { starts: [time, monthBefore].map(capturedWord) };
+}
 
 const contains = (db, column, text) =>
   sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${text}) > 0`;
@@ -65,8 +75,7 @@ export const newestEntries = (companyId, limit, cursor) => sql`select "documentI
 function lookupsOf({ starts, keyPiece }) {
   const lookups = starts.map(start => [start]);
   if (!keyPiece) return lookups;
-  if (keyPiece.length < KEY_PIECE_ANYWHERE)
-    return [...lookups, groupWords(keyPiece.slice(-GROUP), 0)];
+  if (keyPiece.length < KEY_PIECE_ANYWHERE) return [...lookups, [keyEndWord(keyPiece)]];
   return [...lookups, ...[0, 1, 2, 3].map(start => groupWords(keyPiece, start))];
 }
 
@@ -83,7 +92,7 @@ export async function weighed(db, companyId, terms) {
   const { rows } = await sql`select ${sql.join(counts)} from (${sample}) as sample`.execute(db);
   let passing = 1;
   return terms
-    .map((term, n) => ({ ...term, share: (rows[0][`n${n}`] + 0.5) / SAMPLE }))
+    .map((term, n) => ({ ...term, share: (rows[0][`n${n}`] + 0.25) / SAMPLE }))
     .sort((a, b) => a.share - b.share)
     .map(term => {
       const unindexed = term.share > passing * ENTRY_COST;
@@ -91,6 +100,8 @@ export async function weighed(db, companyId, terms) {
       return { ...term, unindexed };
     });
 }
+
+export const isIndexed = term => !term.not && !term.unindexed;
 
 const DIALECTS = {
   postgres: { and: ' & ', or: ' | ', whole: word => `'${word}'`, prefix: word => `'${word}':*` },
@@ -103,7 +114,7 @@ function indexQuery(db, companyId, terms) {
   const token = word => (word.endsWith(' ') ? whole : prefix)(tagOf(companyId) + word.trim());
   const all = words => `(${words.map(token).join(and)})`;
   return terms
-    .filter(term => !term.not && !term.unindexed)
+    .filter(isIndexed)
     .map(term => `(${lookupsOf(term).map(all).join(or)})`)
     .join(and);
 }

@@ -42,7 +42,8 @@ function Count({ figure, label, tone, chosen, asTile, onPress }) {
 export const AttentionCounts = memo(function AttentionCounts({
   documents,
   now,
-  filters,
+  chosenFlag,
+  isDueChosen,
   asTiles,
   onChoose,
 }) {
@@ -58,14 +59,14 @@ export const AttentionCounts = memo(function AttentionCounts({
       figure: flags[flag].toLocaleString(i18n.language),
       label: labelOf(flag),
       tone: TONES[weightOf(flag)],
-      chosen: filters.flag === flag,
+      chosen: chosenFlag === flag,
     })),
     {
       filter: { due: String(DUE_SOON_DAYS) },
       count: due.count,
       figure: formatMoney(due.cents),
       label: t('documents.due', { days: DUE_SOON_DAYS }),
-      chosen: Boolean(filters.due),
+      chosen: isDueChosen,
     },
   ]
     .filter(({ count, chosen }) => count || chosen)

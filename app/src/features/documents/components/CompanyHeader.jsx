@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatTaxId } from '@taxdocs/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Header, Icon, IconButton, Text, Touchable } from '../../../components';
 import { selectBranches, selectCompany } from '../../../store/slices/session';
 import { sizes, useTheme } from '../../../theme';
+import { LastFeedRead } from '../../events';
 import { ToolButton } from './ToolButton';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 const initialsOf = name =>
   name
@@ -15,8 +19,8 @@ const initialsOf = name =>
     .join('')
     .toUpperCase();
 
-/** The open company, which leads to the picker, and the ways to `capture`. */
-export function CompanyHeader({ capture, withImport, withLabels }) {
+/** The open company, which leads to the picker, and the ways to capture. */
+export const CompanyHeader = memo(function CompanyHeader({ onBegin, withImport, withLabels }) {
   const { avatar } = useTheme().chips;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,35 +45,52 @@ export function CompanyHeader({ capture, withImport, withLabels }) {
         </View>
         <View style={styles.copy}>
           <View style={styles.name}>
-            <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.copy}>
+            <Text variant="title" {...ONE_LINE} style={styles.copy}>
               {hasBranches ? t('documents.allBranches') : name}
             </Text>
             <Icon name="angle-down" size={18} />
           </View>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {hasBranches ? name : `${formatTaxId(cnpj)} · ${uf}`}
-          </Text>
+          <View style={styles.facts}>
+            <Text variant="caption" {...ONE_LINE}>
+              {hasBranches ? name : `${formatTaxId(cnpj)} · ${uf}`}
+            </Text>
+            {!hasBranches && <LastFeedRead {...ONE_LINE} />}
+          </View>
         </View>
       </Touchable>
       {withImport ? (
         <View style={styles.actions}>
           {withLabels && (
-            <ToolButton icon="truck" label={t('dock.delivery.list')} onPress={capture.deliveries} />
+            <ToolButton
+              icon="truck"
+              label={t('dock.delivery.list')}
+              onPress={() => onBegin('Deliveries')}
+            />
           )}
           <ToolButton
             icon="barcode"
             label={t('documents.scan')}
             text={withLabels ? undefined : ''}
-            onPress={capture.scan}
+            onPress={() => onBegin('Scanner')}
           />
-          <ToolButton on icon="plus" label={t('documents.import')} onPress={capture.import} />
+          <ToolButton
+            on
+            icon="plus"
+            label={t('documents.import')}
+            onPress={() => onBegin('import')}
+          />
         </View>
       ) : (
-        <IconButton icon="barcode" size={22} label={t('documents.scan')} onPress={capture.scan} />
+        <IconButton
+          icon="barcode"
+          size={22}
+          label={t('documents.scan')}
+          onPress={() => onBegin('Scanner')}
+        />
       )}
     </Header>
   );
-}
+});
 
 const styles = StyleSheet.create({
   company: {
@@ -87,6 +108,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   actions: { flexDirection: 'row', gap: 8, marginHorizontal: 8 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   copy: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -9,6 +9,7 @@ import { BookmarkStar } from '../../detail';
 import { ArrivalLine } from '../../dock';
 import { lineText } from '../labels';
 import { Checkbox } from './Checkbox';
+import { DeletionChip } from './DeletionChip';
 import { SyncMark } from './SyncMark';
 
 /** The checkbox and the star lie over the card and not inside it, since controls must not nest. */
@@ -83,6 +84,7 @@ export const DocumentCard = memo(function DocumentCard({
         >
           <View style={[styles.chips, largeText && styles.ownLine]}>
             <StandingChips document={document} />
+            {document.deletedAt && <DeletionChip document={document} />}
             <DeclarationChip document={document} />
           </View>
           <View style={styles.when}>

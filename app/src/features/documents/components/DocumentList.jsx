@@ -30,6 +30,8 @@ export function DocumentList({ listing, search, openId, selection, hidden, frame
   const data = useMemo(() => documents.slice(0, rows), [documents, rows]);
 
   useLayoutEffect(() => {
+    // A scroll makes a browser lay the page out, even one to where it is.
+    if (!offset.current) return;
     offset.current = 0;
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search]);

@@ -1,11 +1,11 @@
-import { FLAGS, formatDay, MANIFESTATIONS, MODEL_NAMES, MODELS, STATUSES } from '@taxdocs/core';
+import { formatDay } from '@taxdocs/core';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Choice, Notice, notify, Pills, Sheet } from '../../../components';
-import { useStandingLabel } from '../../standing';
+import { Button, ButtonRow, Notice, notify, Pills, Sheet } from '../../../components';
 import { NO_FILTERS } from '../listAddress';
 import { DayField, dayOf } from './DayField';
+import { FilterPills, FilterSwitch } from './FilterChoices';
 
 const ENDS = ['from', 'to'];
 const BLANK = { from: '', to: '' };
@@ -15,7 +15,6 @@ const monthsAgo = count => dayjs().subtract(count, 'month').format('YYYY-MM');
 /** Each choice applies at once, and the main button counts what is left. */
 export function FilterSheet({ view: { filters, bookmarkedOnly, change }, count, onClose }) {
   const { t } = useTranslation();
-  const labelOf = useStandingLabel();
   const [texts, setTexts] = useState({
     from: formatDay(filters.from ?? ''),
     to: formatDay(filters.to ?? ''),
@@ -49,22 +48,8 @@ export function FilterSheet({ view: { filters, bookmarkedOnly, change }, count, 
     onClose();
   }
 
-  const pills = (name, values, nameOf) => (
-    <Pills
-      label={t(`documents.filters.${name}`)}
-      options={[all, ...values.map(value => ({ value, label: nameOf(value) }))]}
-      value={filters[name] ?? ''}
-      onChange={value => change({ [name]: value || undefined })}
-    />
-  );
-  const onlyThose = name => (
-    <Choice
-      role="switch"
-      title={t(`documents.filters.${name}`)}
-      checked={Boolean(filters[name])}
-      onPress={() => change({ [name]: filters[name] ? undefined : 'true' })}
-    />
-  );
+  const pills = name => <FilterPills name={name} value={filters[name]} change={change} />;
+  const onlyThose = name => <FilterSwitch name={name} value={filters[name]} change={change} />;
 
   const footer = (
     <>
@@ -84,9 +69,9 @@ export function FilterSheet({ view: { filters, bookmarkedOnly, change }, count, 
   );
   return (
     <Sheet visible title={t('documents.filters.title')} footer={footer} onClose={dismiss}>
-      {pills('type', MODELS, model => MODEL_NAMES[model])}
-      {pills('status', STATUSES, labelOf)}
-      {pills('manifestation', MANIFESTATIONS, value => t(`standing.manifestation.${value}`))}
+      {pills('type')}
+      {pills('status')}
+      {pills('manifestation')}
       <Pills
         label={t('documents.filters.issued')}
         options={[
@@ -109,7 +94,7 @@ export function FilterSheet({ view: { filters, bookmarkedOnly, change }, count, 
           />
         ))}
       </ButtonRow>
-      {pills('flag', FLAGS, labelOf)}
+      {pills('flag')}
       {!bookmarkedOnly && onlyThose('bookmarked')}
       {onlyThose('deleted')}
     </Sheet>

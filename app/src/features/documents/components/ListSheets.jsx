@@ -63,7 +63,14 @@ export function ListSheets({ sheet, view, listing, tools, onDeliveries, onClose 
           {tools.map(({ icon, label, disabled, onPress }) => (
             <MenuRow key={icon} icon={icon} title={label} disabled={disabled} onPress={onPress} />
           ))}
-          <MenuRow icon="truck" title={t('dock.delivery.list')} onPress={onDeliveries} />
+          <MenuRow
+            icon="truck"
+            title={t('dock.delivery.list')}
+            onPress={() => {
+              onClose();
+              onDeliveries();
+            }}
+          />
         </Sheet>
       );
     default:

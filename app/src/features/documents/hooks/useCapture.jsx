@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatTaxId } from '@taxdocs/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { MenuRow, Sheet } from '../../../components';
@@ -8,10 +8,10 @@ import { selectBranches, sessionChanged } from '../../../store/slices/session';
 import { ImportSheet } from '../../capture';
 
 /**
- * The ways to `scan`, to `import` and to past `deliveries`, with the `sheets` that they need. Each
- * is one company's, so among all branches they first ask which.
+ * `begin` takes "import", "Scanner" or "Deliveries", and needs the `sheets` on the screen. Each of
+ * those is one company's, so among all branches it first asks which.
  */
-export function useCapture(hasBranches, onBegin) {
+export function useCapture(hasBranches) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -19,11 +19,11 @@ export function useCapture(hasBranches, onBegin) {
   const [asking, setAsking] = useState(null);
   const [importing, setImporting] = useState(false);
 
-  const start = way => (way === 'import' ? setImporting(true) : navigation.navigate(way));
-  const begin = way => () => {
-    onBegin();
-    (hasBranches ? setAsking : start)(way);
-  };
+  const start = useCallback(
+    way => (way === 'import' ? setImporting(true) : navigation.navigate(way)),
+    [navigation],
+  );
+  const begin = hasBranches ? setAsking : start;
 
   function choose(companyId) {
     navigation.setParams({ accessKey: undefined });
@@ -52,10 +52,5 @@ export function useCapture(hasBranches, onBegin) {
       <ImportSheet visible={importing} onClose={() => setImporting(false)} />
     </>
   );
-  return {
-    scan: begin('Scanner'),
-    deliveries: begin('Deliveries'),
-    import: begin('import'),
-    sheets,
-  };
+  return { begin, sheets };
 }

@@ -11,6 +11,7 @@ import { CardsView } from '../components/CardsView';
 import { Checklist } from '../components/Checklist';
 import { CompanyHeader } from '../components/CompanyHeader';
 import { EmptyList } from '../components/EmptyList';
+import { FeedNotices } from '../components/FeedNotices';
 import { ImportButton } from '../components/ImportButton';
 import { ListNotices } from '../components/ListNotices';
 import { ListSheets } from '../components/ListSheets';
@@ -41,7 +42,7 @@ export function ListScreen() {
   const listing = useListing(view, view.sort ?? (asTable ? '-issued' : '-captured'));
   const selection = useSelection(listing);
   const { openId, open, close } = useOpenRow(view);
-  const capture = useCapture(listing.branchNames, () => setSheet(null));
+  const capture = useCapture(listing.branchNames);
   const tools = useListTools(view, listing, setSheet);
   const search = useMemo(
     () => [view.q, view.filters, listing.sort],
@@ -61,6 +62,7 @@ export function ListScreen() {
     banners: (
       <>
         <ConnectionBanner />
+        <FeedNotices branchNames={listing.branchNames} />
         <TrayReminder />
         <Checklist {...checklist} />
       </>
@@ -69,7 +71,8 @@ export function ListScreen() {
       <AttentionCounts
         documents={listing.live}
         now={listing.now}
-        filters={view.filters}
+        chosenFlag={view.filters.flag}
+        isDueChosen={Boolean(view.filters.due)}
         asTiles={roomy}
         onChoose={view.showOnly}
       />
@@ -98,14 +101,14 @@ export function ListScreen() {
         {selection.active ? (
           <SelectionHeader selection={selection} listed={listing.matches} canAdd={!asTable} />
         ) : (
-          <CompanyHeader capture={capture} withImport={asTable} withLabels={roomy} />
+          <CompanyHeader onBegin={capture.begin} withImport={asTable} withLabels={roomy} />
         )}
         {asTable ? (
           <TableView {...list} roomy={roomy} width={width} onClose={close} onSort={view.sortBy} />
         ) : (
           <CardsView {...list} hidden={hidden} onSortSheet={() => setSheet('sort')} />
         )}
-        {!selection.active && !asTable && <ImportButton onPress={capture.import} />}
+        {!selection.active && !asTable && <ImportButton onPress={() => capture.begin('import')} />}
         <BatchActions
           selection={selection}
           filters={view.filters}
@@ -117,7 +120,7 @@ export function ListScreen() {
           view={view}
           listing={listing}
           tools={tools}
-          onDeliveries={capture.deliveries}
+          onDeliveries={() => capture.begin('Deliveries')}
           onClose={() => setSheet(null)}
         />
         {capture.sheets}

@@ -58,7 +58,8 @@ export function DocumentTable({
     offset.current = y;
     scroller.current?.scrollTo({ y, animated: false });
   }, []);
-  useLayoutEffect(() => scrollTo(0), [search, scrollTo]);
+  // A scroll makes a browser lay the page out, even one to where it is.
+  useLayoutEffect(() => void (offset.current && scrollTo(0)), [search, scrollTo]);
 
   // The same row stays at the top when the rows change height, and when a hidden tab comes back.
   const keptHeight = useRef(rowHeight);
@@ -92,8 +93,6 @@ export function DocumentTable({
     onOpen,
     onClose,
   });
-  const { toggle } = selection;
-  const toggleAll = useCallback(() => toggle(documents), [toggle, documents]);
 
   const first = Math.max(0, Math.min(topRow, documents.length - rowsInView) - SPARE);
   const slots = rowsInView + 2 * SPARE;
@@ -122,7 +121,7 @@ export function DocumentTable({
           checked={selection.coversList}
           gutter={Math.max(0, frame.width - content.width)}
           onSort={onSort}
-          onToggleAll={toggleAll}
+          onToggleAll={cursor.toggleAll}
         />
         <ScrollView
           ref={scroller}

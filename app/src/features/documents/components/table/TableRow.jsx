@@ -15,9 +15,12 @@ import {
 } from '../../../standing';
 import { lineText } from '../../labels';
 import { Checkbox } from '../Checkbox';
+import { DeletionChip } from '../DeletionChip';
 import { SyncMark } from '../SyncMark';
 
-const Line = props => <Text numberOfLines={1} {...props} style={[styles.text, props.style]} />;
+const Line = memo(function Line(props) {
+  return <Text numberOfLines={1} {...props} style={[styles.text, props.style]} />;
+});
 const Under = props => <Text variant="caption" numberOfLines={1} {...props} />;
 
 /** One line of chips. The worst come first, so any that do not fit are the least. */
@@ -27,6 +30,7 @@ function Standing({ document, branch }) {
     <View style={styles.clipped}>
       <View style={styles.chips}>
         <StandingChips document={document} />
+        {document.deletedAt && <DeletionChip document={document} />}
         {hasFlag(document, 'no_xml') && <Chip label={labelOf('no_xml')} tone="waiting" />}
         <DeclarationChip document={document} />
         {branch ? <Under>{branch}</Under> : null}

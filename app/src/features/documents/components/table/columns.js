@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { sizes } from '../../../../theme';
 
 /** In the order they are shown. A column with a `needs` shows only where there is that much room. */
@@ -32,10 +33,13 @@ export function tableLayout({ width, textScale, hasBranches, hasLines }) {
       : roomInFull >= needs && (hasBranches || name !== 'branch');
   const columns = COLUMNS.filter(isShown).map(({ name, width: own, least = 0 }) => ({
     name,
-    style: {
-      ...(own ? { width: own * textScale } : { flex: 1, minWidth: least * textScale }),
-      paddingRight: name === 'total' ? 0 : 8,
-    },
+    // Compiled once, where a plain object would be for every cell of every row.
+    ...StyleSheet.create({
+      style: {
+        ...(own ? { width: own * textScale } : { flex: 1, minWidth: least * textScale }),
+        paddingRight: name === 'total' ? 0 : 8,
+      },
+    }),
   }));
   const height = compact ? 60 + (hasLines ? LINE : 0) : sizes.touch;
   return {

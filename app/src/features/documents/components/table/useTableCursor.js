@@ -42,6 +42,11 @@ export function useTableCursor(table) {
     [rest],
   );
 
+  const toggleAll = useCallback(
+    () => latest.current.selection.toggle(latest.current.documents),
+    [],
+  );
+
   function onKeyDown(event) {
     const { documents, idOf, selection, rowsInView, hasOpen, reveal, onOpen, onClose } = table;
     const at = documents.findIndex(each => idOf(each) === cursorId);
@@ -69,5 +74,5 @@ export function useTableCursor(table) {
     event.preventDefault();
   }
 
-  return { cursorId, open, toggle, onKeyDown };
+  return { cursorId, open, toggle, toggleAll, onKeyDown };
 }
