@@ -1,8 +1,9 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
+import { memo } from 'react';
 import { useTheme } from '../theme';
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ tone = 'text', color, size = 16, ...props }) {
+export const Icon = memo(function Icon({ tone = 'text', color, size = 16, ...props }) {
   const colors = useTheme();
   return (
     <FontAwesome
@@ -13,4 +14,4 @@ export function Icon({ tone = 'text', color, size = 16, ...props }) {
       {...props}
     />
   );
-}
+});

@@ -100,10 +100,12 @@ export function standingOf(document, now) {
   return [...voided, ...flags].map(({ code, weight, quiet = false }) => ({ code, weight, quiet }));
 }
 
+const UNSUMMED_FLAGS = [...RED_FLAGS, 'not_a_purchase'];
+
 /** Why a sum leaves the document out (cancelled, denied, a red flag or not_a_purchase), or null. */
 export function leftOutOfSums(document) {
   if (isVoid(document.verdict)) return document.verdict;
-  return [...RED_FLAGS, 'not_a_purchase'].find(flag => hasFlag(document, flag)) ?? null;
+  return UNSUMMED_FLAGS.find(flag => hasFlag(document, flag)) ?? null;
 }
 
 /** Cancelled, denied or red-flagged: goods that should not be taken without a second look. */
