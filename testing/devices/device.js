@@ -172,7 +172,8 @@ export function createDevice(server, { disk = createDisk(), clock = server.servi
     exchange: () => unlessKilled(life.sync.run()),
     until: selector => life.sync.until(selector),
     /** Holds a request for changes, as the app does while it is idle. */
-    listen: (signal = new AbortController().signal) => life.sync.listen(signal),
+    listen: () =>
+      life.sync.listen({ wait: app.WAIT_SECONDS, signal: new AbortController().signal }),
     /** What a tab does when another announces a change. */
     reload: () => life.sync.reload(),
     async sync() {

@@ -7,6 +7,7 @@ import { selectFollowedCompanies } from '../store/slices/documents';
 import { selectOnline, selectOperations, selectServerFault } from '../store/slices/outbox';
 import { nextRestEnd } from './engine/order';
 import { otherTabWrote } from './keptList';
+import { SHORT_WAIT_SECONDS, WAIT_SECONDS } from './pace';
 
 /** Between pulls, when a request cannot be held: offline, or with no connection to spare. */
 const POLL_MS = 2000;
@@ -40,8 +41,14 @@ const isAsleep = state =>
 
 /** Pulls, and then holds a request for changes for as long as that works, until the signal aborts. */
 async function keepPulling({ getState }, sync, signal) {
+  let wait = WAIT_SECONDS;
   async function keepListening(mayGoOn = () => true) {
-    while (!signal.aborted && mayGoOn() && (await sync.listen(signal))) {
+    while (!signal.aborted && mayGoOn()) {
+      const since = Date.now();
+      if (!(await sync.listen({ wait, signal }))) {
+        if (Date.now() - since > SHORT_WAIT_SECONDS * 1000) wait = SHORT_WAIT_SECONDS;
+        return;
+      }
       sync.send();
       await pause(GATHER_MS, signal);
     }

@@ -100,8 +100,9 @@ export function createSync(device) {
     /** Brings the followed companies up to date. */
     pull,
     pullCompany: companyId => safely(each => each.pullCompany(companyId)),
-    /** Waits for the next change, and takes it. */
-    listen: signal => safely(each => each.listen(signal).catch(unlessStopped(signal))),
+    /** Waits for the next change, for up to `wait` seconds, and takes it. */
+    listen: ({ wait, signal }) =>
+      safely(each => each.listen({ wait, signal }).catch(unlessStopped(signal))),
     /** Sends what is due. Gives true if there was anything. */
     send,
     /** One pull and one round of sending. Gives true when another should follow. */

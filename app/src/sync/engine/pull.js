@@ -71,14 +71,14 @@ export async function pullAll(context, companyId) {
 }
 
 /** Waits, on one connection, until any of the companies changes. Gives those that have more to pull. */
-export async function awaitChanges(context, [companyId, ...otherIds], signal) {
+export async function awaitChanges(context, [companyId, ...otherIds], holding) {
   const [file, ...otherFiles] = await Promise.all(
     [companyId, ...otherIds].map(context.documentsOf),
   );
   const others = otherIds.map((id, index) => [id, otherFiles[index].head().cursor]);
   const asked = file.head();
   const before = context.outbox.operations();
-  const page = await context.requests.awaitChanges(companyId, asked, others, signal);
+  const page = await context.requests.awaitChanges(companyId, asked, others, holding);
   // Another pull may have moved our cursor meanwhile, and this page must not move it back.
   const more = await file.pulling(
     () => file.head() !== asked || takePage(context, companyId, file, page, before),

@@ -1,9 +1,8 @@
 import { Refusal } from '@taxdocs/core';
 import { kindOf } from '../../store/kinds';
 import { idempotencyKeyOf } from '../../store/operations';
-import { WAIT_SECONDS } from '../pace';
 
-const WAIT_MS = (WAIT_SECONDS + 15) * 1000;
+const REPLY_SECONDS = 15;
 /** A scan of 200 pages is read for minutes after its upload ends. */
 const UPLOAD_MS = 30 * 60_000;
 
@@ -43,14 +42,15 @@ export function scopedRequests({ api, scope, now }) {
       call({ url: `/companies/${companyId}/changes`, params: { cursor, epoch } }, 'items'),
 
     /** Held until this company changes, or one of `others`: `[companyId, cursor]` pairs. */
-    awaitChanges(companyId, { cursor, epoch }, others, signal) {
+    awaitChanges(companyId, { cursor, epoch }, others, { wait, signal }) {
       const also = others.map(pair => pair.join(':')).join(',') || undefined;
-      const params = { cursor, epoch, wait: WAIT_SECONDS, also };
+      const params = { cursor, epoch, wait, also };
       // Or a browser makes one tab's request wait for another's to the same address.
       const headers = { 'Cache-Control': 'no-cache' };
       const url = `/companies/${companyId}/changes`;
+      const timeout = (wait + REPLY_SECONDS) * 1000;
       // A server that does not hold requests says nothing of the other companies.
-      return call({ url, params, headers, signal, timeout: WAIT_MS }, 'changedToo');
+      return call({ url, params, headers, signal, timeout }, 'changedToo');
     },
 
     send(operation, { documentId, epoch, file, signal, onProgress }) {

@@ -138,8 +138,8 @@ export function openWorkspace(options) {
       connection.keepOnly(followed);
       return pullEach(followed);
     },
-    listen: async signal =>
-      pullEach(await awaitChanges(context, selectFollowedCompanies(getState()), signal)),
+    listen: async holding =>
+      pullEach(await awaitChanges(context, selectFollowedCompanies(getState()), holding)),
     /** Takes in other tabs' work. They write a document before they remove its operation. */
     async reload() {
       await ready;

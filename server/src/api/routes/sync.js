@@ -4,7 +4,7 @@ import { authorize } from '../http/access.js';
 import { cancelKey, servedReply } from '../http/idempotency.js';
 
 const PAGE = 1000;
-const LONGEST_WAIT_SECONDS = 120;
+const LONGEST_WAIT_SECONDS = 300;
 
 const cursors = z
   .string()
