@@ -19,9 +19,11 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(async () => {}), play: jest.fn() })),
 }));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({ getSharedPayloads: () => [] }));
 jest.mock('react-native-blob-util/utils/nativeModule', () => {
   const native = {
     getConstants: () => ({}),
+    excludeFromBackupKey: jest.fn(async () => {}),
     fetchBlob: jest.fn(),
     fetchBlobForm: jest.fn(),
     copyToMediaStore: jest.fn(async () => 'content://'),

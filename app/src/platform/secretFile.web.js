@@ -4,5 +4,6 @@ export async function pickSecretFile() {
   const { assets } = await getDocumentAsync({ type: ['.pfx', '.p12'], base64: false });
   if (!assets) return null;
   const [{ name, uri, file }] = assets;
-  return { name, part: file, discard: () => URL.revokeObjectURL(uri) };
+  URL.revokeObjectURL(uri);
+  return { name, lend: send => send(file) };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, MenuRow, Notice, notify, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
@@ -10,8 +10,6 @@ export function CertificateForm({ save, saving, error, clearError }) {
   const [file, setFile] = useState(null);
   const [password, setPassword] = useState('');
   const isWrongPassword = error?.code === 'certificate_wrong_password';
-
-  useEffect(() => file?.discard, [file]);
 
   async function pick() {
     const picked = await pickSecretFile().catch(notify.error);

@@ -1,50 +1,44 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { api } from '../../../api/client';
 import '../strings';
 import { CertificateForm } from './CertificateForm';
 
-const URI = 'file:///cache/DocumentPicker/a1.pfx';
-const mockDeleted = [];
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({
-    canceled: false,
-    assets: [{ name: 'a1.pfx', uri: 'file:///cache/DocumentPicker/a1.pfx' }],
-  }),
-}));
-jest.mock('expo-file-system', () => ({
-  File: function File(uri) {
-    return { exists: true, delete: () => mockDeleted.push(uri) };
-  },
-}));
+const copy = new File(Paths.cache, 'DocumentPicker', 'a1.pfx');
 
-const save = (_name, request) => request('company').then(() => true);
+const save = (_name, request) =>
+  request('company').then(
+    () => true,
+    () => false,
+  );
 
-async function choose() {
-  mockDeleted.length = 0;
+test('the certificate is on the disk only while it is being uploaded, at each try', async () => {
+  copy.create({ intermediates: true });
+  copy.write('private key');
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'a1.pfx', uri: copy.uri }] });
+  const append = jest.spyOn(FormData.prototype, 'append');
+  const sent = [];
+  jest.spyOn(api, 'post').mockImplementation(async url => {
+    const { password, file } = Object.fromEntries(append.mock.calls);
+    sent.push([url, password, await new File(file.uri).text()]);
+    if (password !== 'segredo') throw new Error('wrong password');
+  });
+
   render(<CertificateForm save={save} />);
   fireEvent.press(screen.getByText('Choose the certificate file'));
   await screen.findByText('a1.pfx');
-}
+  expect(copy.exists).toBe(false);
 
-test("the picker's copy is uploaded with its password, and then erased from the phone", async () => {
-  const post = jest.spyOn(api, 'post').mockResolvedValue({});
-  const append = jest.spyOn(FormData.prototype, 'append');
-  await choose();
-  fireEvent.changeText(screen.getByLabelText('Certificate password'), 'segredo');
-  expect(mockDeleted).toEqual([]);
-  fireEvent.press(screen.getByRole('button', { name: 'Upload certificate' }));
-  await waitFor(() => expect(mockDeleted).toEqual([URI]));
-  expect(post.mock.calls[0][0]).toBe('/companies/company/certificate');
-  expect(Object.fromEntries(append.mock.calls)).toMatchObject({
-    password: 'segredo',
-    file: { uri: URI },
-  });
+  for (const password of ['errada', 'segredo']) {
+    fireEvent.changeText(screen.getByLabelText('Certificate password'), password);
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: 'Upload certificate' })),
+    );
+    expect(sent.at(-1)).toEqual(['/companies/company/certificate', password, 'private key']);
+    expect(copy.exists).toBe(false);
+  }
   expect(screen.getByLabelText('Certificate password').props.value).toBe('');
-});
-
-test('leaving without uploading erases the copy too', async () => {
-  await choose();
-  screen.unmount();
-  expect(mockDeleted).toEqual([URI]);
 });
