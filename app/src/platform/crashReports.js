@@ -31,6 +31,14 @@ export function startCrashReports() {
     if (__DEV__) console.error(error);
     return sendToCrashlytics(withoutContent(error), fatal);
   });
+
+  // Crashlytics watches only the Promise polyfill, which Hermes does not use. In development
+  // React Native has this tracker, and shows the error.
+  if (!__DEV__)
+    global.HermesInternal?.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, error) => record(error),
+    });
 }
 
 /** For a fault of ours that the app survived. */

@@ -74,6 +74,18 @@ test.each([
   expect(everythingSent()).not.toMatch(new RegExp(`${KEY}|Metal|Flores`));
 });
 
+test('a rejection that nothing handles in a release build is reported without content', async () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  Object.assign(global, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker } });
+  start(true);
+  Object.assign(global, { __DEV__: true, HermesInternal: undefined });
+  const [[{ allRejections, onUnhandled }]] = enablePromiseRejectionTracker.mock.calls;
+  onUnhandled(1, new RangeError(CONTENT));
+  await settle();
+  expect([allRejections, mockSent]).toMatchObject([true, [[{ message: 'RangeError' }]]]);
+  expect(everythingSent()).not.toMatch(new RegExp(`${KEY}|Metal|Flores`));
+});
+
 test('a build without the Firebase files never starts Crashlytics', async () => {
   start(false).reportCrash(new Error(CONTENT));
   await settle();

@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import * as storage from '../../platform/storage';
 
 const ZOOM_SETTING = 'scanner/zoom';
 
-/** At 20 cm, where every phone can focus, this about fills the guide with a DANFE's barcode. */
-const FIRST_ZOOM = 2;
+/**
+ * At 20 cm, where every phone can focus, 2× about fills the guide with a DANFE's barcode. On Android
+ * it is a share of the camera's range, and a long range makes it far more.
+ */
+const FIRST_ZOOM = Platform.OS === 'android' ? 1 : 2;
 
 /** The camera's controls, and whether it should be running at all. */
 export function useCamera() {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { KEY_LENGTH } from '@taxdocs/core';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Card, IconButton, Text } from '../../../components';
@@ -38,6 +38,15 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
       return () => clearTimeout(timer);
     }, [ref]),
   );
+
+  // An open keyboard keeps its keys until its field is focused anew.
+  const hadLetters = useRef(letters);
+  useEffect(() => {
+    if (hadLetters.current === letters) return;
+    hadLetters.current = letters;
+    ref.current.blur();
+    ref.current.focus();
+  }, [letters, ref]);
 
   function clear() {
     onChange({ text: '', caret: 0 });

@@ -81,11 +81,6 @@ export function ManualKeyScreen() {
     else notify.info(t('capture.manual.nothingToPaste'));
   }
 
-  function switchKeyboard() {
-    setLetters(!letters);
-    field.current.focus();
-  }
-
   return (
     <Screen title={t('capture.manual.name')} scroll={false}>
       {/* Save follows the form, and stays above the keyboard when the form does not fit. */}
@@ -119,7 +114,11 @@ export function ManualKeyScreen() {
           <Cautions cautions={scan.cautions} />
           <ButtonRow>
             <Button kind="second" icon="paste" label={t('capture.manual.paste')} onPress={paste} />
-            <Button kind="second" label={letters ? '123' : 'ABC'} onPress={switchKeyboard} />
+            <Button
+              kind="second"
+              label={letters ? '123' : 'ABC'}
+              onPress={() => setLetters(!letters)}
+            />
           </ButtonRow>
           {scan.lookalike || list ? null : (
             <Card title={t('capture.manual.facts')}>
