@@ -8,11 +8,50 @@ const appId = process.env.APP_ID ?? 'br.taxdocs.app';
 const crashlyticsPlugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+const crashlyticsLinking = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
+
+// Messengers send an XML or a ZIP under any of these, and often as plain bytes.
+const FILE_TYPES = [
+  'application/pdf',
+  'application/xml',
+  'text/xml',
+  'application/zip',
+  'application/x-zip-compressed',
+  'message/rfc822',
+  'application/octet-stream',
+  'image/*',
+];
+const FILE_UTIS = [
+  'com.adobe.pdf',
+  'public.xml',
+  'public.zip-archive',
+  'com.apple.mail.email',
+  'public.email-message',
+  'public.image',
+];
+const MOST_SHARED = 200;
+
+const sharingIn = {
+  ios: {
+    enabled: true,
+    appGroupId: `group.${appId}`,
+    activationRule: {
+      supportsText: true,
+      supportsWebUrlWithMaxCount: 1,
+      supportsImageWithMaxCount: MOST_SHARED,
+      supportsFileWithMaxCount: MOST_SHARED,
+    },
+  },
+  android: {
+    enabled: true,
+    singleShareMimeTypes: [...FILE_TYPES, 'text/plain'],
+    multipleShareMimeTypes: FILE_TYPES,
+  },
+};
 
 module.exports = {
   name: 'Tax Document Manager',
@@ -30,6 +69,16 @@ module.exports = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSLocalNetworkUsageDescription: texts.NSLocalNetworkUsageDescription,
+      // "Open with" hands over a copy, which the app may erase.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Tax document',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: FILE_UTIS,
+        },
+      ],
     },
   },
   android: {
@@ -44,6 +93,13 @@ module.exports = {
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
     ].map(name => `android.permission.${name}`),
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: FILE_TYPES.map(mimeType => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -76,6 +132,14 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NAVY }],
     'expo-localization',
+    ['expo-sharing', sharingIn],
+    'expo-background-task',
+    // A build with the current Xcode ends at launch without the scene life cycle.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(firebase && crashlyticsLinking) } },
+    ],
+    './plugins/withScannerConfigChanges',
     './plugins/withStorageSize',
     ...(firebase ? crashlyticsPlugins : []),
   ],

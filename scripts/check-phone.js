@@ -2,6 +2,7 @@
 import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { expo } from './expo.js';
+import { checkNativeProjects } from './native-projects.js';
 
 // Inside the checkout, so that the copy finds the installed packages.
 mkdirSync('.cache', { recursive: true });
@@ -11,7 +12,8 @@ try {
   const isBuilt = file => /^app.(dist|android|ios|\.expo)$/.test(file);
   cpSync('app', copy, { recursive: true, filter: file => !isBuilt(file) });
   expo(['prebuild', '--no-install'], copy);
-  console.log('The Android and iOS projects were generated.');
+  checkNativeProjects(copy);
+  console.log('The Android and iOS projects were generated, with the entries that the app needs.');
 
   // Hermes ships no compiler for Linux on Arm.
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
