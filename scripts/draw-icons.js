@@ -1,4 +1,5 @@
-// Draws the app's icon, splash mark and favicon into app/assets. Run it after changing the drawing.
+// Draws the app's icon, splash mark and favicon into app/assets, and the web app's icons into
+// app/public. Run it after changing the drawing.
 import sharp from 'sharp';
 
 const NAVY = '#0f172a';
@@ -38,3 +39,8 @@ await draw({ size: 1024, scale: 1.1 }).flatten({ background: NAVY }).toFile('app
 await draw({ size: 1024, scale: 0.72 }).toFile('app/assets/mark.png');
 const tile = `<rect width="100" height="100" rx="20" fill="${NAVY}"/>`;
 await draw({ size: 96, scale: 1.35, ground: tile }).toFile('app/assets/favicon.png');
+for (const size of [192, 512]) {
+  // Within the circle of 80% that a launcher may cut a web app's icon down to.
+  const icon = draw({ size, scale: 0.95 }).flatten({ background: NAVY });
+  await icon.toFile(`app/public/icon-${size}.png`);
+}

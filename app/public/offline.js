@@ -1,7 +1,11 @@
 // The panel's service worker. It keeps a copy of the panel's own files, so that the page opens with no
-// connection, and leaves the API alone. The build writes the list of files and its version.
+// connection, takes in shares, and leaves the API alone. The build writes the list of files and its
+// version.
 /* global PANEL_FILES, PANEL_VERSION */
 importScripts('/panel-files.js');
+
+/** The page takes them from here: see src/platform/incoming.web.js. */
+const SHARES = 'shares';
 
 self.addEventListener('install', event => {
   const copying = caches.open(PANEL_VERSION).then(cache => cache.addAll(PANEL_FILES));
@@ -9,7 +13,7 @@ self.addEventListener('install', event => {
 });
 
 async function dropOlderCopies() {
-  const older = (await caches.keys()).filter(name => name !== PANEL_VERSION);
+  const older = (await caches.keys()).filter(name => name !== PANEL_VERSION && name !== SHARES);
   await Promise.all(older.map(name => caches.delete(name)));
 }
 
@@ -52,10 +56,19 @@ async function fromCopyOrServer(request, path) {
   return response;
 }
 
+/** The manifest's share target. Nothing goes to the server until the user has chosen a company. */
+async function keepShare(request) {
+  const [cache, form] = await Promise.all([caches.open(SHARES), request.formData()]);
+  await cache.put(`/panel/share/${crypto.randomUUID()}`, new Response(form));
+  return Response.redirect('/', 303);
+}
+
 self.addEventListener('fetch', event => {
   const { pathname } = new URL(event.request.url);
   const path = /^\/(panel(\/|$)|$)/.test(pathname) ? '/index.html' : decodeURI(pathname);
-  if (event.request.method === 'GET' && PANEL_FILES.includes(path)) {
+  if (event.request.method === 'POST' && pathname === '/panel/share') {
+    event.respondWith(keepShare(event.request));
+  } else if (event.request.method === 'GET' && PANEL_FILES.includes(path)) {
     event.respondWith(fromServerOrCopy(event.request, path));
   } else if (path.startsWith('/vendor/digits/')) {
     event.respondWith(fromCopyOrServer(event.request, path));

@@ -11,3 +11,7 @@ export const LIMITS = {
   zipBytes: 250 * MB,
   batch: 50,
 };
+
+/** Folders, and the files that macOS and Windows slip into an archive. An import passes them over. */
+export const isClutter = path =>
+  /\/$|(^|\/)(__MACOSX\/|\.[^./]|Thumbs\.db$|desktop\.ini$)/i.test(path);

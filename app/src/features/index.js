@@ -5,6 +5,7 @@ import * as detail from './detail';
 import * as dock from './dock';
 import * as documents from './documents';
 import * as events from './events';
+import * as incoming from './incoming';
 import * as outbox from './outbox';
 import * as sandbox from './sandbox';
 import * as sharing from './sharing';
@@ -15,6 +16,7 @@ const features = [
   documents,
   detail,
   dock,
+  incoming,
   capture,
   sharing,
   events,

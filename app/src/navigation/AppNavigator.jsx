@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ToastHost } from '../components/ToastHost';
+import { IncomingSheet } from '../features/incoming';
 import { placeOf } from '../store/slices/session';
 import { useTheme } from '../theme';
 import { AuthorityBanner } from './AuthorityBanner';
@@ -68,6 +69,7 @@ export function AppNavigator() {
             )}
           </Stack.Navigator>
         </NavigationContainer>
+        <IncomingSheet />
         <ToastHost />
       </BelowBanner>
     </>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { filesPasted } from './paste.web';
 
 /** A pause this long ends a code that never got its Enter. */
 const PAUSE_MS = 1500;
@@ -32,7 +33,8 @@ export function HandheldScanner({ onText }) {
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };
     window.addEventListener('keydown', onKeyDown, options);
-    const onPaste = event => report(event.clipboardData.getData('text'), { pasted: true });
+    const onPaste = event =>
+      filesPasted(event).length || report(event.clipboardData.getData('text'), { pasted: true });
     window.addEventListener('paste', onPaste, options);
     return () => listening.abort();
   }, []);

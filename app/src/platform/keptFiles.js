@@ -16,8 +16,9 @@ export async function keepFile(path, { uri }) {
 /** The file in the form that FormData and the picture readers take. */
 export async function openKeptFile(path, { name, type }) {
   if (!fileAt(path).exists) throw new Refusal('file_unreadable');
+  const { uri, size } = fileAt(path);
   // Android refuses to upload a part that has no type.
-  return { uri: fileAt(path).uri, name, type: type || 'application/octet-stream' };
+  return { uri, name, size, type: type || 'application/octet-stream' };
 }
 
 /** Its bytes, or null if it is not there. */

@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { filesPasted } from './paste.web';
 
 /** A browser's one chooser offers the photos too. */
 export const pickPhotos = null;
 
 export async function pickFiles() {
-  const type = ['image/*', 'application/pdf', '.pdf', '.xml', '.zip'];
+  const type = ['image/*', 'application/pdf', '.pdf', '.xml', '.zip', '.eml'];
   const { assets } = await getDocumentAsync({ type, multiple: true });
   return (assets ?? []).map(({ uri, file }) => {
     URL.revokeObjectURL(uri);
@@ -36,7 +37,7 @@ async function filesIn({ items }) {
   return (await Promise.all(groups)).flat();
 }
 
-/** Takes files and folders dropped anywhere on the page. Gives true while some hover over it. */
+/** Takes files and folders dropped or pasted anywhere on the page. Gives true while some hover over it. */
 export function useDroppedFiles(onFiles) {
   const [depth, setDepth] = useState(0);
   const take = useEffectEvent(files => onFiles(files));
@@ -59,6 +60,13 @@ export function useDroppedFiles(onFiles) {
       setDepth(0);
       filesIn(event.dataTransfer).then(files => take(files));
     });
+    function onPaste(event) {
+      const files = filesPasted(event);
+      if (!files.length) return;
+      event.preventDefault();
+      take(files);
+    }
+    window.addEventListener('paste', onPaste, { signal: listening.signal });
     return () => listening.abort();
   }, []);
 

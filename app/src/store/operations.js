@@ -28,7 +28,7 @@ export const isUnderWay = stateIn('queued', 'discarding', 'waiting');
 export const isStuck = stateIn('failed', 'rejected', 'refused', 'too_late');
 
 export const isFaultless = ({ state, outcome }) =>
-  state === 'done' && !outcome.failed && !outcome.flagged;
+  state === 'done' && !outcome.failed && !outcome.flagged && !outcome.missingParts;
 
 /** The documents that it is about. */
 export const keysOf = ({ accessKey, accessKeys }) => accessKeys ?? (accessKey ? [accessKey] : []);

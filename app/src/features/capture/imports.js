@@ -1,13 +1,37 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { errorMessage, leavesKeyUnknown } from '@taxdocs/core';
+import { errorMessage, leavesKeyUnknown, Refusal } from '@taxdocs/core';
+import { i18n } from '../../i18n';
+import { intoRequests } from '../../platform/parts';
 import { isImport } from '../../store/kinds/files';
-import { selectOperations } from '../../store/slices/outbox';
+import { filesKept, progressed, selectOperations } from '../../store/slices/outbox';
+import { importFiles } from '../../sync/actions';
 import { readPicture, withPrintedDigits } from './readPicture';
 import { captureOf } from './tray';
+import { asWholes } from './wholes';
+
+/** The id under which the store has the progress of splitting. */
+export const SPLITTING = 'splitting';
+
+/** Imports files, in parts where one request cannot take them. Gives their operations. */
+export const importPicked = (files, companyId) => async (dispatch, getState) => {
+  const { user, companyId: open } = getState().session;
+  const isSameUser = () => getState().session.user?.id === user.id;
+  const onProgress = share => dispatch(progressed({ id: SPLITTING, share }));
+  const nameCrowd = count => i18n.t('capture.file.crowd', { count });
+  dispatch(filesKept(1));
+  try {
+    const requests = await intoRequests(files, { nameCrowd, onProgress });
+    onProgress(null);
+    if (!isSameUser()) throw new Refusal('unauthenticated');
+    return await dispatch(importFiles(requests, companyId ?? open));
+  } finally {
+    if (isSameUser()) dispatch(filesKept(-1));
+  }
+};
 
 /** The outbox's files and pictures, in all of the user's companies. */
 export const selectAllImports = createSelector([selectOperations], operations =>
-  operations.filter(isImport),
+  asWholes(operations.filter(isImport)),
 );
 
 export const selectImports = createSelector(

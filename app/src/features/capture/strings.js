@@ -89,6 +89,11 @@ addStrings('capture', {
     review: ['Open the tray', 'Ver as leituras'],
   },
   counts: {
+    missingParts_one: ['1 part of the file not imported', '1 parte do arquivo não importada'],
+    missingParts_other: [
+      '{{count}} parts of the file not imported',
+      '{{count}} partes do arquivo não importadas',
+    ],
     saved_one: ['1 document saved', '1 documento salvo'],
     saved_other: ['{{count}} documents saved', '{{count}} documentos salvos'],
     imported_one: ['1 document imported', '1 documento importado'],
@@ -152,10 +157,7 @@ addStrings('capture', {
     photos: ['Choose photos', 'Escolher fotos'],
     photosHint: ['Read on this device, offline too', 'Lidas neste aparelho, mesmo sem conexão'],
     files: ['Choose files', 'Escolher arquivos'],
-    kinds: [
-      'Image, PDF, XML or ZIP, up to 25 MB each',
-      'Imagem, PDF, XML ou ZIP, de até 25 MB cada',
-    ],
+    kinds: ['Image, PDF, XML, ZIP or email (.eml)', 'Imagem, PDF, XML, ZIP ou e-mail (.eml)'],
     drop: ['Drop to import', 'Solte para importar'],
     queued: ['Waiting its turn', 'Na fila'],
     reading: ['Reading', 'Lendo'],
@@ -169,6 +171,12 @@ addStrings('capture', {
     ],
     sending: ['Sending', 'Enviando'],
     keeping: ['Copying to this device', 'Copiando para este aparelho'],
+    splitting: ['Dividing into parts to send', 'Dividindo em partes para enviar'],
+    crowd: ['{{count}} XML files', '{{count}} arquivos XML'],
+    parts: [
+      'Importing: {{done}} of {{count}} parts done',
+      'Importando: {{done}} de {{count}} partes concluídas',
+    ],
     discard: ['Discard {{name}}', 'Descartar {{name}}'],
     imported_one: ['Imported {{name}}', 'Importado: {{name}}'],
     imported_other: ['{{count}} files imported', '{{count}} arquivos importados'],

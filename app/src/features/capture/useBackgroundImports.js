@@ -7,6 +7,7 @@ import { notify } from '../../components';
 import { isFaultless } from '../../store/operations';
 import { dismissOperations } from '../../sync/actions';
 import { selectAllImports } from './imports';
+import { operationIdsOf } from './wholes';
 
 function onAppStateChange(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -33,6 +34,6 @@ export function useBackgroundImports() {
     );
     if (isHidden || !done.length) return;
     notify.success(t('capture.file.imported', { count: done.length, name: done[0].file.name }));
-    dispatch(dismissOperations(done.map(({ id }) => id))).catch(notify.error);
+    dispatch(dismissOperations(operationIdsOf(done))).catch(notify.error);
   }, [imports, companyId, isHidden, isWatched, dispatch, t]);
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { notify } from '../../components';
 import { pickFiles, pickPhotos } from '../../platform/pickers';
-import { importFiles as queueFiles } from '../../sync/actions';
+import { importPicked } from './imports';
 
 /** Gives a function that imports some files and shows how each of them fares. */
 export function useImportFiles() {
@@ -10,7 +10,7 @@ export function useImportFiles() {
   const navigation = useNavigation();
   return files => {
     if (!files.length) return;
-    dispatch(queueFiles(files)).catch(notify.error);
+    dispatch(importPicked(files)).catch(notify.error);
     navigation.navigate('FileImport', undefined, { pop: true });
   };
 }

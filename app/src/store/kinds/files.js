@@ -17,7 +17,7 @@ const isNoteworthy = result =>
  * The counts `added`, `held`, `failed` and `flagged`, the first `keys`, and whatever else the reply
  * said. `results` has each entry whole: all that are refused or noteworthy, and the first of the rest.
  */
-export function fileOutcome({ results, ...said }) {
+export function fileOutcome({ results, ...said }, keysKept = PLAIN_RESULTS_KEPT) {
   const saved = results.filter(result => result.ok);
   const keys = [...new Set(saved.map(result => result.accessKey))];
   const added = new Set(saved.filter(each => each.created).map(each => each.accessKey)).size;
@@ -29,16 +29,18 @@ export function fileOutcome({ results, ...said }) {
     failed: results.length - saved.length,
     flagged: new Set(saved.filter(each => warningsOf(each).length).map(each => each.accessKey))
       .size,
-    keys: keys.slice(0, PLAIN_RESULTS_KEPT),
+    keys: keys.slice(0, keysKept),
     results: results.filter(result => isNoteworthy(result) || room-- > 0),
   };
 }
 
 /** A file that gave nothing but one refusal is itself refused. */
-function ending(reply) {
+function ending(reply, operation) {
   const [{ ok, code, message, ...details }, another] = reply.results;
   if (!ok && !another) return { ...refusedAs({ code, message, details }), settled: true };
-  return { state: 'done', settled: true, outcome: fileOutcome(reply) };
+  // A document may be in several parts of a split file, and must be counted once.
+  const keysKept = operation?.file.whole && Infinity;
+  return { state: 'done', settled: true, outcome: fileOutcome(reply, keysKept) };
 }
 
 const shown = {

@@ -112,9 +112,9 @@ export function openWorkspace(options) {
 
   /** Copies a picked file to the device's own storage, and gives the fields of its operation. */
   async function keep(companyId, picked) {
-    const { name, type, size } = picked;
+    const { name, type, size, whole } = picked;
     // iOS looks for a PNG when a picture's path has no extension.
-    const file = { name, type, size, path: `${scope}/${companyId}/${newId()}.file` };
+    const file = { name, type, size, whole, path: `${scope}/${companyId}/${newId()}.file` };
     const refused = code => ({ file, ...refusedAs(new Refusal(code)), settled: true });
     if (size > LIMITS.fileBytes) return refused('file_too_large');
     return files.keep(file.path, picked).then(

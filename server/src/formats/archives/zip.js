@@ -1,10 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { crc32, inflateRawSync } from 'node:zlib';
 import yauzl from 'yauzl';
-import { LIMITS, Refusal } from '#core';
-
-/** Folders, and the files that macOS and Windows slip into an archive. */
-const CLUTTER = /\/$|(^|\/)(__MACOSX\/|\.[^./]|Thumbs\.db$|desktop\.ini$)/i;
+import { isClutter, LIMITS, Refusal } from '#core';
 
 const asBrokenZip = error => {
   throw error instanceof Refusal ? error : new Refusal('zip_broken');
@@ -43,7 +40,7 @@ async function list(bytes, totals) {
   totals.entries += entries.length;
   totals.bytes += unpackedSize;
   return entries
-    .filter(entry => !CLUTTER.test(entry.fileName))
+    .filter(entry => !isClutter(entry.fileName))
     .map(entry => ({
       name: entry.fileName,
       read: () => unpack(bytes, zip, entry).catch(asBrokenZip),

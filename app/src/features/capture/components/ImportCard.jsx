@@ -28,14 +28,16 @@ function standingOf(job, share, online, t) {
   if (state === 'done') {
     // A PDF or an XML for a document that is already held is still kept with it.
     const held = job.kind === 'picture' ? 'held' : 'completed';
-    const text = describeCounts(
-      { imported: outcome.added, [held]: outcome.held, failed: outcome.failed },
-      t,
-    );
+    const { added: imported, failed, missingParts } = outcome;
+    const text = describeCounts({ imported, [held]: outcome.held, failed, missingParts }, t);
     if (outcome.flagged) return ['exclamation-triangle', 'bad', text];
     return isFaultless(job)
       ? ['check-circle', 'good', text]
       : ['exclamation-triangle', 'waiting', text];
+  }
+  if (share !== undefined && job.parts) {
+    const parts = { done: job.parts.done.length, count: job.file.parts };
+    return [null, 'muted', t('capture.file.parts', parts)];
   }
   if (share !== undefined) {
     const isSending = job.kind === 'file' && share < 1;
@@ -47,13 +49,21 @@ function standingOf(job, share, online, t) {
     : ['clock-o', 'muted', t('capture.file.queued')];
 }
 
+/** A part is half done when it has been uploaded, and the server has yet to read it. */
+function selectShare(state, { id, file, parts }) {
+  if (!parts) return selectProgress(state, id);
+  const shares = parts.queued.flatMap(part => selectProgress(state, part.id) ?? []);
+  if (!shares.length) return undefined;
+  return shares.reduce((sum, share) => sum + share / 2, parts.done.length) / file.parts;
+}
+
 /** One file: how it stands, and what can be done about it. */
 export const ImportCard = memo(function ImportCard({ job }) {
   const colors = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const online = useSelector(selectOnline);
-  const share = useSelector(state => selectProgress(state, job.id));
+  const share = useSelector(state => selectShare(state, job));
   const discard = useDiscard();
   const reading = useReadingProgress(job, job.kind === 'file' && share === 1);
   const [icon, tone, standing] = standingOf(job, share, online, t);
@@ -64,7 +74,8 @@ export const ImportCard = memo(function ImportCard({ job }) {
       })
     : standing;
   const done = reading ? reading.pagesRead / reading.pageCount : share;
-  const retry = () => dispatch(retryOperations([job.id])).catch(notify.error);
+  const unsent = job.parts?.queued ?? [job];
+  const retry = () => dispatch(retryOperations(unsent.map(({ id }) => id))).catch(notify.error);
   const { state, file } = job;
 
   return (
@@ -89,7 +100,7 @@ export const ImportCard = memo(function ImportCard({ job }) {
           <IconButton
             icon="trash-o"
             label={t('capture.file.discard', { name: file.name })}
-            onPress={() => discard(job).catch(notify.error)}
+            onPress={() => Promise.all(unsent.map(discard)).catch(notify.error)}
           />
         )}
       </View>

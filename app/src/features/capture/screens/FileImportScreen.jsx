@@ -8,14 +8,16 @@ import { MenuRow, notify, ProgressBar, Screen, Text } from '../../../components'
 import { describeError } from '../../../i18n/describeError';
 import { pickPhotos } from '../../../platform/pickers';
 import { isFaultless } from '../../../store/operations';
+import { selectProgress } from '../../../store/slices/outbox';
 import { dismissOperations } from '../../../sync/actions';
 import { sizes } from '../../../theme';
 import { isOver } from '../../outbox';
 import { useOpenDocument } from '../../standing';
 import { ImportCard } from '../components/ImportCard';
 import { describeSkipped } from '../describePages';
-import { isFinished, selectImports } from '../imports';
+import { isFinished, selectImports, SPLITTING } from '../imports';
 import { hasTwoPickers, usePickFile } from '../usePickFile';
+import { operationIdsOf } from '../wholes';
 
 const renderJob = ({ item }) => <ImportCard job={item} />;
 
@@ -38,7 +40,7 @@ function useOpenLoneDocument(jobs) {
 
   useEffect(() => {
     if (!lone) return;
-    dispatch(dismissOperations([lone.id])).catch(notify.error);
+    dispatch(dismissOperations(operationIdsOf([lone]))).catch(notify.error);
     const { name } = lone.file;
     const withSkipped = words =>
       [words, ...describeSkipped(lone.outcome.results, name, t).slice(0, 3)].join('. ');
@@ -50,9 +52,23 @@ function useOpenLoneDocument(jobs) {
   }, [lone, dispatch, openDocument, t]);
 }
 
+function Keeping() {
+  const { t } = useTranslation();
+  const share = useSelector(state => selectProgress(state, SPLITTING));
+  const text = t(share ? 'capture.file.splitting' : 'capture.file.keeping');
+  return (
+    <>
+      <Text role="status">{text}</Text>
+      {share > 0 && <ProgressBar value={share} label={text} />}
+    </>
+  );
+}
+
 function Tally({ jobs }) {
   const { t } = useTranslation();
-  const succeeded = jobs.filter(job => job.outcome?.failed === 0).length;
+  const succeeded = jobs.filter(
+    job => job.outcome?.failed === 0 && !job.outcome.missingParts,
+  ).length;
   const finished = jobs.filter(isFinished).length;
   const summary = t('common.outcome', { succeeded, failed: finished - succeeded });
   return (
@@ -82,7 +98,7 @@ export function FileImportScreen() {
     () =>
       navigation.addListener('beforeRemove', () => {
         const seen = selectImports(store.getState()).filter(isOver);
-        store.dispatch(dismissOperations(seen.map(({ id }) => id))).catch(notify.error);
+        store.dispatch(dismissOperations(operationIdsOf(seen))).catch(notify.error);
       }),
     [navigation, store],
   );
@@ -103,7 +119,7 @@ export function FileImportScreen() {
         hint={t('capture.file.kinds')}
         onPress={fromFiles}
       />
-      {keeping && <Text role="status">{t('capture.file.keeping')}</Text>}
+      {keeping && <Keeping />}
       {jobs.length > 1 && jobs.some(isFinished) && <Tally jobs={jobs} />}
     </View>
   );
