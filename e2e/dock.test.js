@@ -120,6 +120,12 @@ describe('a load of 12', () => {
     await page.getByRole('radio', { name: /Confirm operation/ }).click();
     await page.getByRole('dialog').getByRole('button').last().click();
     await shown(page, '9 succeeded, 0 failed');
+
+    await button(page, 'Share PDF').click();
+    await button(page, /One PDF/).click();
+    await button(page.getByRole('dialog'), 'Share').click();
+    // One page each, with the missing note in the place of the one that was moved.
+    expect((await readPdf((await sharedFile(page)).bytes)).pages).toHaveLength(12);
   });
 
   test('says the same offline, across a reload, and a second device then agrees', async () => {
@@ -227,4 +233,18 @@ test('goods are checked offline by camera, scanner and hand, merge, and become a
   expect(text).toContain(`Falta de 2 UN Registrado por ${colleague.email}`);
   const saved = await succeeded(colleague.api.get(`/documents/${id}`));
   expect(checkedItems(checkOf(saved)).size).toBe(6);
+
+  // An older database is put back, and the device sends the check and its photo again.
+  await page.goto('/health');
+  const { db } = panel.server.services;
+  await db.deleteFrom('photos').where('documentId', '=', id).execute();
+  await db.updateTable('documents').set({ dock: null, seq: 1 }).where('id', '=', id).execute();
+  await db
+    .updateTable('companies')
+    .set({ changeSeq: 1 })
+    .where('id', '=', account.company.id)
+    .execute();
+  await Promise.all([page.waitForResponse(/\/photos$/), page.goto('/')]);
+  const [photoId] = checkOf(saved).remarks[0].photos;
+  expect((await account.api.get(`/documents/${id}/photos/${photoId}`)).status).toBe(200);
 });

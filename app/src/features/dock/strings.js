@@ -97,7 +97,7 @@ addStrings('dock', {
     scanMore: ['Scan more documents', 'Ler mais documentos'],
     consulting: ['Consulting', 'Consultando'],
     consult: ['Consult at authority', 'Consultar na Sefaz'],
-    share: ['Share PDF', 'Compartilhar PDF'],
+    share: ['Share PDF', 'Compartilhar'],
     manifest: ['Manifest {{count}}', 'Manifestar {{count}}'],
   },
   freight: {
