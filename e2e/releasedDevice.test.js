@@ -24,6 +24,9 @@ afterAll(() => Promise.all([browser?.close(), server?.close()]).finally(scratch.
 test('what release 1.0.0 stored on a device opens offline, and is all sent', async () => {
   const { page, faults: pageFaults } = await openDevice(browser, server.url, { path: '/health' });
   await page.evaluate(storeInBrowser, releasedDevice());
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToPersist = true);
+  });
   const API = url => /^\/(companies|documents|health|account|auth)/.test(url.pathname);
   await page.route(API, route => route.abort());
   await page.goto('/');
@@ -62,5 +65,6 @@ test('what release 1.0.0 stored on a device opens offline, and is all sent', asy
   });
   // The old copy lacks this release's fields, so it was fetched again from the start.
   expect(faults.requests.some(({ url }) => /changes\?cursor=0&epoch=/.test(url))).toBe(true);
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
   expect(pageFaults).toEqual([]);
 });

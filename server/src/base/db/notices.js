@@ -79,7 +79,7 @@ export function createNotices() {
     else if (topic) topics.emit(topic);
   }
 
-  /** `next(ms)` resolves when any of the topics has had a notice since it last did, or after `ms`. */
+  /** `next(ms)` gives true when a topic has had a notice since it last did, or false after `ms`. */
   function watch(names) {
     let heard = false;
     let resume;
@@ -96,7 +96,9 @@ export function createNotices() {
         if (!heard && !closed)
           await new Promise(resolve => (timer = setTimeout((resume = resolve), ms)));
         clearTimeout(timer);
+        const wasHeard = heard;
         heard = false;
+        return wasHeard;
       },
       stop() {
         watches.delete(wake);

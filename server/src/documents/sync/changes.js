@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { companyForMember } from '../../accounts/companies/records.js';
 import { presentDocuments } from '../records/present.js';
 
 /** Changes with the company's name, settings and certificate, and with the user's role in it. */
@@ -54,7 +55,7 @@ async function movedOn({ db, user }, cursors) {
  * the server stops. `recheck` gives the user and company afresh, or throws. Waiting uses no connection.
  */
 export async function awaitChanges(call, recheck) {
-  const { notices, user, company, query, response } = call;
+  const { db, notices, user, company, query, response } = call;
   const { wait, also = [] } = query;
   const deadline = performance.now() + wait * 1000;
   const version = versionOf(company);
@@ -65,13 +66,15 @@ export async function awaitChanges(call, recheck) {
     for (let current = call; ; current = { ...call, ...(await recheck()) }) {
       const page = await changesSince(current);
       const changedToo = await movedOn(current, also);
-      const left = Math.floor(deadline - performance.now());
+      const reply = { ...page, changedToo };
       const hasNews =
         page.reset || page.items.length + changedToo.length > 0 || page.companyVersion !== version;
-      // A timer may fire a moment early, which is no reason for another round.
-      if (hasNews || left < 20 || notices.isClosed()) return { ...page, changedToo };
-      await watch.next(left);
+      const left = Math.ceil(deadline - performance.now());
+      if (hasNews || left <= 0 || notices.isClosed()) return reply;
+      const heard = await watch.next(left);
       if (response.closed) return undefined;
+      // The usual end of an idle device's request, so it reads as little as it can.
+      if (!heard) return await companyForMember(db, user.id, company.id).then(() => reply);
     }
   } finally {
     watch.stop();
