@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ButtonRow, EmptyState, ListSkeleton, notify, Screen } from '../../../components';
 import { isImport } from '../../../store/kinds/files';
@@ -46,11 +45,12 @@ function Queue({ onDiscard }) {
 
   return (
     <View style={styles.column}>
-      <FlashList
+      {/* In a browser, FlashList throws when rows leave while it is measuring them. */}
+      <FlatList
         data={operations}
         keyExtractor={operation => operation.id}
         contentContainerStyle={styles.content}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         ListHeaderComponent={
           <>
             <ConnectionBanner style={styles.above} />
@@ -91,7 +91,7 @@ export function PendingScreen() {
 
   return (
     <Screen title={t('outbox.title')} back={false} scroll={false}>
-      {/* In a browser, a hidden FlashList mounts every one of its rows. */}
+      {/* A hidden list would be drawn again at each step of every operation. */}
       {focused && <Queue onDiscard={setChosen} />}
       {discarding && <DiscardSheet operation={discarding} onClose={() => setChosen(null)} />}
     </Screen>
