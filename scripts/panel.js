@@ -14,6 +14,7 @@ const VENDORED = {
   'pdfjs/pdf.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs/fonts': 'pdfjs-dist/standard_fonts',
+  'zip/zip.js': '@zip.js/zip.js/dist/zip-core-external.min.js',
   'digits/tesseract.js': 'tesseract.js/dist/tesseract.esm.min.js',
   'digits/worker.js': 'tesseract.js/dist/worker.min.js',
   'digits/engine.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',

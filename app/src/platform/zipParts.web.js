@@ -1,6 +1,5 @@
 import { isClutter, LIMITS } from '@taxdocs/core';
 import { createZipWriter, packFile } from '@taxdocs/core/bundles/zipWriter.js';
-import { BlobReader, ZipReader } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { inflateSync } from 'fflate';
 
 // An entry is `{ path, size, packedSize, read() }`, and reads as the ZIP writer takes it. A ZIP's
@@ -8,6 +7,8 @@ import { inflateSync } from 'fflate';
 
 /** Well within a request's limits, since an email among the entries adds its attachments. */
 const PART = { count: 1000, packedSize: LIMITS.fileBytes * 0.8, size: LIMITS.zipBytes * 0.4 };
+/** Not bundled, since Metro would put most of it in the chunk that every page loads. */
+const ZIP_READER = '/vendor/zip/zip.js';
 const WINDOW_BYTES = 2 ** 20;
 const [STORED, DEFLATED] = [0, 8];
 
@@ -36,6 +37,7 @@ async function packedBytes(range, { offset, compressedSize }) {
 }
 
 async function entriesOf(blob, folder = '') {
+  const { BlobReader, ZipReader } = await import(/* @metro-ignore */ ZIP_READER);
   const range = rangesOf(blob);
   const listed = await new ZipReader(new BlobReader(blob)).getEntries();
   const canBeCopied = each =>
