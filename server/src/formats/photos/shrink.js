@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { LIMITS, Refusal } from '#core';
 import { kindOfFile } from '../extraction/fileKind.js';
 
@@ -9,6 +8,7 @@ const unreadable = () => {
 /** An upright JPEG of at most `side` pixels each way, without the place where it was taken. */
 export async function shrinkPhoto(bytes, side) {
   if (kindOfFile(bytes) !== 'image') unreadable();
+  const { default: sharp } = await import('sharp');
   const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const { width, height } = await image.metadata().catch(unreadable);
   if (width * height > LIMITS.imagePixels) throw new Refusal('image_too_large');

@@ -8,7 +8,6 @@ import { danfe } from './forms/danfe.js';
 import { danfeNfce } from './forms/danfeNfce.js';
 import { sampleCodesSheet } from './forms/sampleCodes.js';
 import { summarySheet } from './forms/summary.js';
-import { markedPages } from './imported/markedPages.js';
 import { forPaper } from './forPaper.js';
 
 /*
@@ -45,8 +44,11 @@ export async function printSummary(document, marks = {}) {
 }
 
 /** The given zero-based pages of an imported PDF, with the marks stamped on. */
-export const printImported = (pdfBytes, pages, marks = {}) =>
-  markedPages(pdfBytes, pages, marks, correctionLetter(marks));
+export async function printImported(pdfBytes, pages, marks = {}) {
+  // pdf-lib takes half a second to load, in each thread, and our own forms do without it.
+  const { markedPages } = await import('./imported/markedPages.js');
+  return markedPages(pdfBytes, pages, marks, correctionLetter(marks));
+}
 
 /** Large codes to try the scanner on, from `[{ title, note, barcode, qr }]`. */
 export async function printSampleCodes(samples) {

@@ -1,5 +1,4 @@
 import { deflateSync } from 'node:zlib';
-import { JpegEmbedder } from '@cantoo/pdf-lib';
 import { FONTS } from './text.js';
 
 // Our own pages need only these few objects (ISO 32000-1, section 7.5). pdf-lib, which reads and
@@ -28,6 +27,7 @@ const stream = (entries, bytes) => [
 const hexText = text => `<FEFF${Buffer.from(text, 'utf16le').swap16().toString('hex')}>`;
 
 async function picture(jpeg) {
+  const { JpegEmbedder } = await import('@cantoo/pdf-lib');
   // A copy, since the library reads a JPEG from the start of its buffer.
   const { width, height, bitsPerComponent, colorSpace } = await JpegEmbedder.for(
     new Uint8Array(jpeg),

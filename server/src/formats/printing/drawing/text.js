@@ -1,25 +1,25 @@
-import { StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
+import { Encodings, Font, FontNames } from '@cantoo/pdf-lib/standard-fonts';
 
-const REGULAR = StandardFontEmbedder.for(StandardFonts.TimesRoman);
-const BOLD = StandardFontEmbedder.for(StandardFonts.TimesRomanBold);
+const REGULAR = Font.load(FontNames.TimesRoman);
+const BOLD = Font.load(FontNames.TimesRomanBold);
 
-const fontOf = ({ fontName }) => ({
+const fontOf = ({ FontName }) => ({
   Type: 'Font',
   Subtype: 'Type1',
-  BaseFont: fontName,
+  BaseFont: FontName,
   Encoding: 'WinAnsiEncoding',
 });
 
 /** The fonts' dictionaries, by the names that a Canvas gives them. */
 export const FONTS = { Tax: fontOf(REGULAR), TaxBold: fontOf(BOLD) };
 
-const { encoding } = REGULAR;
+const encoding = Encodings.WinAnsi;
 
 // The library's own measuring applies kerning, which plain text operators do not.
 function widthTable(font) {
   const widths = new Uint16Array(Math.max(...encoding.supportedCodePoints) + 1);
   for (const code of encoding.supportedCodePoints) {
-    widths[code] = font.widthOfGlyph(encoding.encodeUnicodeCodePoint(code).name);
+    widths[code] = font.getWidthOfGlyph(encoding.encodeUnicodeCodePoint(code).name);
   }
   return widths;
 }
