@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { checkReply } from './describedReplies.js';
+
+/** Tests hold every reply to the OpenAPI file. A benchmark would be timing that check. */
+const IS_TEST = Boolean(process.env.JEST_WORKER_ID);
 
 /** Calls the API as a user's program would. Replies are `{ status, headers, body }`. */
-export function apiClient(url, token, signal) {
+export function apiClient(url, token, { signal, asDescribed = IS_TEST } = {}) {
   async function send(method, path, body, headers = {}) {
     const json = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
@@ -16,11 +20,13 @@ export function apiClient(url, token, signal) {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('content-type')?.includes('json');
-    return {
+    const reply = {
       status: response.status,
       headers: response.headers,
       body: isJson ? JSON.parse(bytes) : bytes,
     };
+    if (asDescribed) checkReply(method, path, reply);
+    return reply;
   }
 
   return {

@@ -13,7 +13,8 @@ async function fetchAs({ server, token }, { method = 'get', url, params = {}, da
   const { 'Content-Type': _, ...headers } = options.headers;
   // On loopback, compressing costs more than all else that a small reply does.
   headers['Accept-Encoding'] = 'identity';
-  const reply = await apiClient(server.url, token, options.signal)
+  // A device also meets answers that are not the API's, such as a Wi-Fi sign-in page.
+  const reply = await apiClient(server.url, token, { signal: options.signal, asDescribed: false })
     .send(method.toUpperCase(), `${url}?${query}`, data, headers)
     .catch(error => {
       throw options.signal?.aborted ? error : new app.ApiError(0);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ERRORS } from '#core';
+import { components, MAY_BE_PENDING, replies } from './replies/index.js';
 import { routes } from './routes/index.js';
 
 const ACCESS = {
@@ -43,7 +44,50 @@ function requestBodyOf({ body, upload }) {
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
-const operationOf = route => ({
+const nameOf = ({ method, path }) => `${method.toUpperCase()} ${path}`;
+
+/** The named shapes, and each route's own under its name. They refer to the named ones. */
+function replySchemas() {
+  const all = z.registry();
+  for (const [id, schema] of components) all.add(schema, { id });
+  for (const [id, reply] of Object.entries(replies)) {
+    if (reply instanceof z.ZodType && !all.has(reply)) all.add(reply, { id });
+  }
+  const uri = id => `#/components/schemas/${id}`;
+  // As input, an object allows further fields, which a later release may add.
+  const { schemas } = z.toJSONSchema(all, { io: 'input', uri, override: dropSafeBounds });
+  const bare = ({ $schema, $id, ...schema }) => schema;
+  return {
+    named: Object.fromEntries([...components.keys()].map(id => [id, bare(schemas[id])])),
+    of(reply) {
+      const { id } = all.get(reply);
+      return components.has(id) ? { $ref: uri(id) } : bare(schemas[id]);
+    },
+  };
+}
+
+function dropSafeBounds({ jsonSchema: schema }) {
+  if (schema.maximum !== Number.MAX_SAFE_INTEGER) return;
+  delete schema.minimum;
+  delete schema.maximum;
+}
+
+function successesOf(route, schemas) {
+  const reply = replies[nameOf(route)];
+  if (reply === undefined) throw new Error(`${nameOf(route)} has no entry in api/replies.`);
+  if (!reply) return { 204: { description: 'Done' } };
+  const content = Array.isArray(reply)
+    ? Object.fromEntries(reply.map(type => [type, {}]))
+    : { 'application/json': { schema: schemas.of(reply) } };
+  return {
+    [route.status ?? 200]: { description: 'Success', content },
+    ...(MAY_BE_PENDING.includes(nameOf(route)) && {
+      202: { description: 'The authority has not answered yet', content },
+    }),
+  };
+}
+
+const operationOf = (route, schemas) => ({
   tags: [route.path.split('/')[1]],
   summary: route.summary,
   description: ACCESS[route.access],
@@ -51,7 +95,7 @@ const operationOf = route => ({
   parameters: parametersOf(route),
   requestBody: requestBodyOf(route),
   responses: {
-    [route.status ?? '2XX']: { description: 'Success' },
+    ...successesOf(route, schemas),
     default: { $ref: '#/components/responses/Refusal' },
   },
 });
@@ -65,14 +109,19 @@ const refusal = {
 /** The API as an OpenAPI 3.1 document, drawn from the route table and its schemas. */
 export function describeApi() {
   const paths = {};
+  const schemas = replySchemas();
   for (const route of routes) {
-    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = operationOf(route);
+    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = operationOf(
+      route,
+      schemas,
+    );
   }
   return {
     openapi: '3.1.0',
     info: { title: 'Electronic Tax Document Manager', version: '1' },
     paths,
     components: {
+      schemas: schemas.named,
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
       parameters: {
         IdempotencyKey: { name: 'Idempotency-Key', in: 'header', schema: TEXT },

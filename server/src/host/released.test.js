@@ -96,7 +96,8 @@ describe.each([
 
   test('answers a repeated write as it did', async () => {
     const { key, body } = served.repeat;
-    const reply = await api.post(`${base}/documents`, body, { 'idempotency-key': key });
+    const repeat = apiClient(server.url, served.account.token, { asDescribed: false });
+    const reply = await repeat.post(`${base}/documents`, body, { 'idempotency-key': key });
     expect(reply).toMatchObject({ status: 201, body: { id: numbered(13).id } });
   });
 });
