@@ -111,7 +111,7 @@ test.each([
     const { id, accessKey } = items.find(
       ({ pdfKind, model }) => pdfKind === 'full' && model === '55',
     );
-    for (const each of items)
+    for (const each of items.slice(0, 14))
       await api.send('PUT', `/documents/${each.id}/arrival`, { deliveryId: 'load' });
     const remarks = [{ id: 'r', item: 1, kind: 'short', quantity: 1 }];
     await succeeded(api.patch(`/documents/${id}/check`, { remarks }));

@@ -1,17 +1,16 @@
-import { brasiliaDay, checkDigit, composeKey } from '#core';
+import { brasiliaDay, composeKey, withCnpjDigits } from '#core';
 import { changeDocument } from '../../server/src/documents/records/records.js';
 import { signUpWithCompany, succeeded, TEST_COMPANY } from '../../testing/apiClient.js';
 import { sampleXml } from '../../testing/sampleXml.js';
 
 const DAY_MS = 86_400_000;
 const daysAgo = days => new Date(Date.now() - days * DAY_MS).toISOString();
-const cnpjOf = body => body + checkDigit(body) + checkDigit(body + checkDigit(body));
 
 const SUPPLIERS = [
   ['Cerealista Teste Ltda', 'Arroz agulhinha 5 kg'],
   ['Frigorífico Imaginário Ltda', 'Peito de frango congelado'],
   ['Metalúrgica Exemplo', 'Parafuso sextavado M8'],
-].map(([name, product], n) => ({ name, product, cnpj: cnpjOf(`2000000${n}0001`) }));
+].map(([name, product], n) => ({ name, product, cnpj: withCnpjDigits(`2000000${n}0001`) }));
 
 const AUTHORIZED = { status: 'authorized', verdict: 'authorized', arrivedAt: daysAgo(1) };
 
@@ -37,7 +36,7 @@ export const noteKey = number => {
 /** An admin with a head office and a `branch`, their notes, and the bare key 7010. */
 export async function openOffice(server) {
   const account = await signUpWithCompany(server.url, { name: 'Matriz Demo' });
-  const cnpj = cnpjOf(`${TEST_COMPANY.cnpj.slice(0, 8)}0002`);
+  const cnpj = withCnpjDigits(`${TEST_COMPANY.cnpj.slice(0, 8)}0002`);
   const branch = await succeeded(
     account.api.post('/companies', { name: 'Santos', cnpj, uf: 'SP' }),
   );

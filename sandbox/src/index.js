@@ -5,6 +5,7 @@ import { cnpjRoot } from '#core';
 import { makeServerIdentity } from './certificates.js';
 import { createFaults } from './faults.js';
 import { createHandler } from './handler.js';
+import { recount, settleHistory } from './history.js';
 import { inventDocument } from './invented/index.js';
 import { readIssuedDocument } from './loaded.js';
 import { openMemory } from './memory.js';
@@ -13,7 +14,9 @@ import { openFeed } from './services/distribution.js';
 import { eventsOf, register } from './services/events.js';
 import { accept } from './services/manifestation.js';
 
-export { makeTestCertificate } from './certificates.js';
+export { makeKeyPair, makeTestCertificate } from './certificates.js';
+export { scenarioOf } from './invented/index.js';
+export { TRADES } from './invented/trades.js';
 
 const LOOPBACK = { commonName: 'Sefaz sandbox', hosts: ['127.0.0.1'], days: 3650 };
 
@@ -71,6 +74,12 @@ export async function startSandbox({ dataDir, clock = Date, inventsTrade = false
           : register(context, event);
       }),
 
+    /** Gives invented documents a past. See `settleHistory`. */
+    settle: histories => change(context => histories.forEach(each => settleHistory(context, each))),
+
+    /** All that the authority would tell `asker` of a key, with no call and no limit. */
+    recount: (asker, key) => recount({ memory, now: clock.now() }, asker, key),
+
     eventsOf: (author, key) => eventsOf(memory, author, key),
 
     /** Every item that a CNPJ's feed has numbered, as `{ nsu, key, kind }`. */
@@ -85,8 +94,8 @@ export async function startSandbox({ dataDir, clock = Date, inventsTrade = false
     cancel: key => change(context => cancelDocument(context, key)),
 
     /** Erases what a CNPJ asked and declared, for when its company is deleted. */
-    forget(cnpj) {
-      change(() => [cnpj, cnpjRoot(cnpj)].forEach(memory.forget));
+    forget(cnpj, { hasBranches } = {}) {
+      change(() => (hasBranches ? [cnpj] : [cnpj, cnpjRoot(cnpj)]).forEach(memory.forget));
       calls.splice(0, calls.length, ...calls.filter(call => call.cnpj !== cnpj));
     },
 

@@ -16,6 +16,9 @@ export function checkDigit(body) {
   return String(remainder < 2 ? 0 : 11 - remainder);
 }
 
+/** A CNPJ from its first 12 characters. Its two check digits follow the key's rule. */
+export const withCnpjDigits = body => body + checkDigit(body) + checkDigit(body + checkDigit(body));
+
 /** The fields of a key of 44 characters, unchecked. */
 export function keyFields(key) {
   const model = key.slice(20, 22);

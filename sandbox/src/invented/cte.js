@@ -2,7 +2,7 @@ import { composeKey, keyFields } from '#core';
 import { blankSignature, drawn } from '../protocols.js';
 import { stamp } from '../time.js';
 import { cargoOfNote } from './nfe.js';
-import { address, ASKER_NAME, decimal, inventIssuer, NOTICE, town } from './parties.js';
+import { address, decimal, inventIssuer, NOTICE, town } from './parties.js';
 
 const ICMS_RATE = 12;
 const SENDER_CNPJ = '11222333000181';
@@ -36,7 +36,7 @@ function cargoOf(citedKeys) {
   return {
     infCarga: {
       vCarga: decimal(sum('cents')),
-      proPred: 'Material de escritório fictício',
+      proPred: 'Mercadorias fictícias',
       infQ: [
         { cUnid: '01', tpMed: 'PESO BRUTO', qCarga: (sum('grossGrams') / 1000).toFixed(4) },
         { cUnid: '03', tpMed: 'VOLUMES', qCarga: sum('volumes').toFixed(4) },
@@ -53,13 +53,13 @@ const PASSENGERS = {
 };
 
 /** A CT-e, or a CT-e OS, whose tomador is the asker. */
-export function inventCte({ key, issuer, issuedAt, recipient, citedKeys }) {
+export function inventCte({ key, issuer, issuedAt, recipient, recipientName, citedKeys }) {
   const { uf, issueMonth, model, series, number, emissionType } = keyFields(key);
   const carried = citedKeys ?? [composeKey({ uf, issueMonth, issuerCnpj: SENDER_CNPJ, number })];
   const shipper = inventIssuer(carried[0]);
   const isCargo = model === '57';
   const place = seed => ({ ...address(uf, seed), CEP: '99999999', UF: uf });
-  const asker = { CNPJ: recipient, xNome: ASKER_NAME };
+  const asker = { CNPJ: recipient, xNome: recipientName };
   const route = { ...townFields(uf, 'Ini'), ...townFields(uf, 'Fim') };
   const sender = { ...shipper.id, xNome: shipper.name };
   const infCte = {

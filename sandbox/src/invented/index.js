@@ -33,6 +33,7 @@ export function inventDocument(key, asker, settled) {
     invented: true,
     issuer: inventIssuer(key),
     recipient: asker,
+    recipientName: 'Sua empresa (sandbox)',
     tomador: asker,
     readers: family === 'cte' ? [asker] : [],
     total: family === 'nfe' ? nfeTotal(key) : null,

@@ -1,22 +1,10 @@
 import { keyFields } from '#core';
 import { blankSignature, drawn } from '../protocols.js';
 import { DAY, stamp } from '../time.js';
-import { address, ASKER_NAME, decimal, NOTICE, town } from './parties.js';
+import { address, decimal, NOTICE, town } from './parties.js';
+import { SUNDRIES, tradeOf } from './trades.js';
 
 const ICMS_RATE = 18;
-
-/** Name, NCM, unit, price in cents, grams, and whether it has a barcode. */
-const GOODS = [
-  ['Papel sulfite A4 75 g, resma', '48025610', 'PCT', 2790, 2340, true],
-  ['Caixa de papelão 40 x 30 x 25 cm', '48191000', 'UN', 485, 320, true],
-  ['Fita adesiva transparente 48 mm', '39191010', 'RL', 690, 110, true],
-  ['Café torrado e moído 500 g', '09012100', 'PCT', 2450, 500, true],
-  ['Luva nitrílica, caixa com 100', '40151900', 'CX', 3990, 450, true],
-  ['Filme stretch 500 mm', '39201099', 'RL', 5860, 3800, true],
-  ['Palete de madeira 1,00 x 1,20 m', '44152000', 'UN', 7400, 22_000, false],
-  ['Etiqueta térmica 100 x 150 mm', '48219000', 'RL', 3215, 760, true],
-  ['Detergente neutro 5 L', '34025000', 'GL', 2180, 5100, true],
-];
 
 /** An EAN-13 under the prefix 200, which GS1 keeps for a shop's own use and gives to no product. */
 function gtinOf(code) {
@@ -26,10 +14,14 @@ function gtinOf(code) {
 }
 
 function itemsOf(key) {
-  const first = drawn(`${key}first`, GOODS.length);
-  return Array.from({ length: 3 + drawn(`${key}count`, 5) }, (_, index) => {
-    const code = (first + index) % GOODS.length;
-    const [name, ncm, unit, price, grams, hasBarcode] = GOODS[code];
+  const trade = tradeOf(keyFields(key).issuerCnpj);
+  const { goods, firstCode = 0 } = trade?.goods.length ? trade : { goods: SUNDRIES };
+  const first = drawn(`${key}first`, goods.length);
+  const length = firstCode ? 1 + drawn(`${key}count`, 3) : 3 + drawn(`${key}count`, 5);
+  return Array.from({ length }, (_, index) => {
+    const place = (first + index) % goods.length;
+    const code = firstCode + place;
+    const [name, ncm, unit, price, grams, hasBarcode] = goods[place];
     const quantity = 2 + drawn(`${key}quantity${index}`, 40);
     const total = price * quantity;
     const tax = Math.round((total * ICMS_RATE) / 100);
@@ -66,14 +58,19 @@ function instalmentsOf(key, cents, issuedAt) {
 
 const zeros = names => Object.fromEntries(names.split(' ').map(name => [name, '0.00']));
 
-const itemFields = ({ code, gtin, name, ncm, unit, price, quantity, total, tax }, index, xPed) => ({
+const itemFields = (
+  { code, gtin, name, ncm, unit, price, quantity, total, tax },
+  index,
+  xPed,
+  isReturn,
+) => ({
   $: { nItem: index + 1 },
   prod: {
     cProd: `SBX-${101 + code}`,
     cEAN: gtin,
     xProd: `${name} (fictício)`,
     NCM: ncm,
-    CFOP: 5102,
+    CFOP: isReturn ? 5202 : 5102,
     uCom: unit,
     qCom: quantity.toFixed(4),
     vUnCom: decimal(price),
@@ -102,19 +99,28 @@ const itemFields = ({ code, gtin, name, ncm, unit, price, quantity, total, tax }
   },
 });
 
-export function inventNfe({ key, issuer, issuedAt, recipient }) {
+const NO_PAYMENT = { pag: { detPag: { tPag: 90, vPag: '0.00' } } };
+
+export function inventNfe({ key, issuer, issuedAt, recipient, recipientName, isReturn }) {
   const { uf, series, number, emissionType } = keyFields(key);
   const items = itemsOf(key);
   const { cents, volumes, netGrams, grossGrams } = cargoOfNote(key);
   const total = decimal(cents);
   const order = `PC-${10_000 + drawn(`${key}order`, 90_000)}`;
   const place = seed => ({ ...address(uf, seed), UF: uf, CEP: '99999999' });
+  const payment = {
+    cobr: {
+      fat: { nFat: number, vOrig: total, vDesc: '0.00', vLiq: total },
+      dup: instalmentsOf(key, cents, issuedAt),
+    },
+    pag: { detPag: { tPag: 15, vPag: total } },
+  };
   const infNFe = {
     $: { versao: '4.00', Id: `NFe${key}` },
     ide: {
       cUF: key.slice(0, 2),
       cNF: key.slice(35, 43),
-      natOp: 'Venda fictícia (sandbox)',
+      natOp: `${isReturn ? 'Devolução' : 'Venda'} fictícia (sandbox)`,
       mod: 55,
       serie: series,
       nNF: number,
@@ -127,7 +133,7 @@ export function inventNfe({ key, issuer, issuedAt, recipient }) {
       tpEmis: emissionType,
       cDV: key[43],
       tpAmb: 2,
-      finNFe: 1,
+      finNFe: isReturn ? 4 : 1,
       indFinal: 0,
       indPres: 9,
       procEmi: 0,
@@ -140,8 +146,8 @@ export function inventNfe({ key, issuer, issuedAt, recipient }) {
       IE: issuer.registration,
       CRT: 3,
     },
-    dest: { CNPJ: recipient, xNome: ASKER_NAME, enderDest: place(recipient), indIEDest: 9 },
-    det: items.map((item, index) => itemFields(item, index, order)),
+    dest: { CNPJ: recipient, xNome: recipientName, enderDest: place(recipient), indIEDest: 9 },
+    det: items.map((item, index) => itemFields(item, index, order, isReturn)),
     total: {
       ICMSTot: {
         vBC: total,
@@ -162,11 +168,7 @@ export function inventNfe({ key, issuer, issuedAt, recipient }) {
         pesoB: (grossGrams / 1000).toFixed(3),
       },
     },
-    cobr: {
-      fat: { nFat: number, vOrig: total, vDesc: '0.00', vLiq: total },
-      dup: instalmentsOf(key, cents, issuedAt),
-    },
-    pag: { detPag: { tPag: 15, vPag: total } },
+    ...(isReturn ? NO_PAYMENT : payment),
     infAdic: { infCpl: NOTICE },
     compra: { xPed: order },
   };

@@ -1,5 +1,6 @@
 import { cpfOfIssuer, keyFields, STATE_CODES } from '#core';
 import { drawn } from '../protocols.js';
+import { tradeOf } from './trades.js';
 
 export const NOTICE = 'DOCUMENTO FICTÍCIO GERADO PELO SANDBOX. SEM VALOR FISCAL.';
 
@@ -28,9 +29,9 @@ export function inventIssuer(key) {
   const trade = pick(['57', '67'].includes(model) ? CARRIERS : SELLERS, issuerCnpj);
   return {
     id: cpf ? { CPF: cpf } : { CNPJ: issuerCnpj },
-    name: `${trade} ${pick(TREES, `${issuerCnpj}name`)} Fictícia (sandbox)`,
+    name:
+      tradeOf(issuerCnpj)?.name ??
+      `${trade} ${pick(TREES, `${issuerCnpj}name`)} Fictícia (sandbox)`,
     registration: '999999990000',
   };
 }
-
-export const ASKER_NAME = 'Sua empresa (sandbox)';

@@ -96,7 +96,8 @@ export const enterThrough = (path, body) => async (dispatch, getState) => {
   if (before.user && !returning) dispatch(sessionChanged(SIGNED_OUT));
 
   const session = await fetchSession(reply.user);
-  const named = reply.companyId && { destination: { companyId: reply.companyId } };
+  const { companyId, allBranches } = reply;
+  const named = companyId && { destination: { companyId, allBranches } };
   dispatch(sessionChanged({ ...session, ...named }));
 };
 

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { cnpjRoot } from '#core';
 import { coalesce } from '#core';
 import { forgetCursors } from '../../authority/feed/subscription.js';
 import { isPostgres } from '../../base/db/engine.js';
@@ -30,14 +31,14 @@ const emptyLog = db =>
 /** What lies outside the tables, or belongs to a CNPJ that no other company has. */
 async function forgetCompany(services, { id, cnpj }) {
   await services.mailer.forget(id);
-  const twin = await services.db
+  const branches = await services.db
     .selectFrom('companies')
-    .select('id')
-    .where('cnpj', '=', cnpj)
+    .select('cnpj')
+    .where('cnpj', 'like', `${cnpjRoot(cnpj)}%`)
     .where('erasedAt', 'is', null)
-    .executeTakeFirst();
-  if (twin) return;
-  services.sandbox?.forget(cnpj);
+    .execute();
+  if (branches.some(branch => branch.cnpj === cnpj)) return;
+  services.sandbox?.forget(cnpj, { hasBranches: branches.length > 0 });
   await forgetCursors(services, { cnpj });
 }
 

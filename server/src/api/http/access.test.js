@@ -24,6 +24,8 @@ const RULES = {
     'POST /demo',
     'GET /demo/samples',
     'GET /demo/samples.pdf',
+    'GET /demo/load',
+    'GET /demo/load.pdf',
   ],
   user: [
     'GET /account',

@@ -73,20 +73,16 @@ export async function installCertificate({ db, clock, vault }, company, { pfx, o
   return facts;
 }
 
-/** Gives the company a self-signed certificate, which only the sandbox accepts. */
-export async function issueTestCertificate(services, company) {
-  if (services.settings.AUTHORITY !== 'sandbox') throw new Refusal('sandbox_only');
-  const { pfx, password } = await makeTestCertificate({
-    cnpj: company.cnpj,
-    name: company.name,
-    validUntil: services.clock.now() + 365 * 86_400_000,
-  });
-  return installCertificate(services, company, {
-    pfx,
-    opened: openPfx(pfx, password),
-    isTest: true,
-  });
+/** A self-signed certificate, which only the sandbox accepts, as `installCertificate` takes it. */
+export async function testCertificate({ settings, clock }, { cnpj, name }, keyPair) {
+  if (settings.AUTHORITY !== 'sandbox') throw new Refusal('sandbox_only');
+  const validUntil = clock.now() + 365 * 86_400_000;
+  const { pfx, password } = await makeTestCertificate({ cnpj, name, validUntil, keyPair });
+  return { pfx, opened: openPfx(pfx, password), isTest: true };
 }
+
+export const issueTestCertificate = async (services, company) =>
+  installCertificate(services, company, await testCertificate(services, company));
 
 /** Erases the certificates whose columns match, with their files. */
 export async function removeCertificates(db, match = {}) {

@@ -16,13 +16,11 @@ function prevailing(known, told) {
   return known === 'authorized' && told === 'not_found' ? known : told;
 }
 
-/** `more` are other fields that the same answer gives. */
-export async function recordVerdict(step, document, told, answer, more) {
-  const { db, clock } = step;
+/** What an answer that `told` a verdict writes on the document. */
+export function verdictFields(clock, document, told, answer) {
   const verdict = prevailing(document.verdict, told);
   const { protocol, authorizedAt, cancelledAt, digest, message = null } = answer;
-  const changed = await changeDocument(db, document, {
-    ...more,
+  return {
     status: verdict,
     verdict,
     authorityCode: verdict === 'not_found' ? 'unknown_to_authority' : null,
@@ -31,8 +29,15 @@ export async function recordVerdict(step, document, told, answer, more) {
     authorizedAt: authorizedAt ?? document.authorizedAt,
     cancelledAt: document.cancelledAt ?? cancelledAt ?? null,
     authorityDigest: digest ?? document.authorityDigest,
-  });
-  const isNews = verdict !== document.verdict && !document.deletedAt;
+  };
+}
+
+/** `more` are other fields that the same answer gives. */
+export async function recordVerdict(step, document, told, answer, more) {
+  const { db, clock } = step;
+  const fields = verdictFields(clock, document, told, answer);
+  const changed = await changeDocument(db, document, { ...more, ...fields });
+  const isNews = fields.verdict !== document.verdict && !document.deletedAt;
   if (isNews && hasFlag(changed, 'cancelled_after_arrival'))
     mailAfterStep(step, 'cancellation', changed);
   const mustCompare =

@@ -438,7 +438,7 @@ test('the sample codes can all be scanned', async () => {
     ...keys.map(barcode => ({ title: 'NF-e', barcode })),
     { title: 'NFC-e', note: 'Cupom', qr },
   ];
-  const { barcodes, qrCodes, pages } = await scanPdf(await printSampleCodes(samples));
+  const { barcodes, qrCodes, pages } = await scanPdf(await printSampleCodes(samples, 'Exemplos'));
   expect(barcodes.sort()).toEqual(keys);
   expect(qrCodes).toEqual([qr]);
   expect(pages).toHaveLength(1);

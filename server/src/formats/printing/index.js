@@ -51,7 +51,5 @@ export async function printImported(pdfBytes, pages, marks = {}) {
 }
 
 /** Large codes to try the scanner on, from `[{ title, note, barcode, qr }]`. */
-export async function printSampleCodes(samples) {
-  const { title, pages } = sampleCodesSheet(samples);
-  return writePdf(title, pages);
-}
+export const printSampleCodes = async (samples, title) =>
+  writePdf(title, sampleCodesSheet(samples, title));

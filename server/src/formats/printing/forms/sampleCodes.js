@@ -4,7 +4,6 @@ import { centred, code, cutLine, gap, stack, unbroken } from '../layout/blocks.j
 import { A4, paginate } from '../layout/pages.js';
 
 const WIDTH = A4.inner;
-const TITLE = 'Códigos de exemplo / Sample codes';
 
 // Each code has a band of the page to itself, so that a camera sees one at a time.
 const sample = ({ title, note, barcode, qr }) =>
@@ -20,10 +19,10 @@ const sample = ({ title, note, barcode, qr }) =>
     ]),
   );
 
-export function sampleCodesSheet(samples) {
+export function sampleCodesSheet(samples, heading) {
   const header = stack([
-    centred(TITLE, WIDTH, 16, true),
+    centred(heading, WIDTH, 16, true),
     centred('Documentos fictícios, sem valor fiscal / Made-up documents', WIDTH, 9),
   ]);
-  return { title: TITLE, pages: paginate({ paper: A4, header, body: stack(samples.map(sample)) }) };
+  return paginate({ paper: A4, header, body: stack(samples.map(sample)) });
 }
