@@ -129,7 +129,7 @@ test.each([
     await page.locator('[role=document] canvas').waitFor();
     await check(page, 'viewer');
 
-    await page.goto(`/panel/documents?accessKey=${accessKey}`);
+    await page.goto(`/panel/documents${width >= 1000 ? `?accessKey=${accessKey}` : ''}`);
     await longPress(cards(page).first());
     await context.setOffline(true);
     await check(page, 'selection-offline');

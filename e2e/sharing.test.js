@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { composeKey } from '#core';
 import { signUpWithCompany, succeeded } from '../testing/apiClient.js';
 import { giveCertificate } from '../testing/authority.js';
 import { readPdf } from '../testing/readPdf.js';
 import { readIndex, readZip } from '../testing/readZip.js';
 import { sampleXmlBytes } from '../testing/sampleXml.js';
-import { button, DESKTOP, sharedFile, shown, tab } from './support/browser.js';
+import { button, downloaded, DESKTOP, sharedFile, shown, tab } from './support/browser.js';
 import { cachedFiles, waitForCache, waitForOfflineCode } from './support/cache.js';
 import { card, longPress } from './support/list.js';
 import { setUpPanel } from './support/panel.js';
@@ -33,11 +32,6 @@ async function openWith(numbers, { items = 2, ...options } = {}) {
   const documents = [];
   for (const number of numbers) documents.push(await add(number));
   return { ...(await panel.open({ account, ...options })), account, documents, add };
-}
-
-async function downloaded(page, act) {
-  const [download] = await Promise.all([page.waitForEvent('download'), act()]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
 /** Waits until the viewer has drawn a page with ink on it. */

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
 
@@ -103,4 +104,10 @@ export async function sharedFile(page, index = 0) {
     };
   }, index);
   return { ...file, bytes: Buffer.from(bytes) };
+}
+
+/** The file that `act` has the browser download: `{ name, bytes }`. */
+export async function downloaded(page, act) {
+  const [download] = await Promise.all([page.waitForEvent('download'), act()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

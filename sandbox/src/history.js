@@ -21,6 +21,6 @@ export function recount(context, asker, key) {
   return {
     ...document,
     events: eventsOf(context.memory, asker, key),
-    xmlOf: kind => Buffer.from(distributedItem(document, kind).xml),
+    xmlOf: kind => distributedItem(document, kind).xml,
   };
 }

@@ -37,11 +37,11 @@ export const protocolColumns = ({ ownProtocol = null }) => ({
 });
 
 /** Most XMLs bring a new document, whose row is then written once: its indexes make that the cost. */
-async function addWithFile(call, capture, link, atHand, known) {
+async function addWithFile(call, capture, link, atHand) {
   const { db } = call;
   const draft = { ...capturedDocument(capture), companyId: capture.companyId };
   const { fields, content } = await planContent(db, draft, [link], atHand);
-  const document = await addDocument(call, capture, { ...known, ...fields });
+  const document = await addDocument(call, capture, fields);
   await linkFile(db, document, link);
   await saveContent(db, document, content, false);
   return { document, created: true };
@@ -57,10 +57,8 @@ async function documentFor(call, held, capture, origin) {
 /**
  * Keeps one part of an XML, a document or its events, capturing its key if need be. It never sets a
  * status: a file may be forged, or cancelled since. `origin` is imported, authority or sandbox.
- * `known` are other fields to write with it.
  */
-export async function attachPart(call, part, owner) {
-  const { companyId, userId, origin, source = 'xml', name, known } = owner;
+export async function attachPart(call, part, { companyId, userId, origin, source = 'xml', name }) {
   const { db, clock, company } = call;
   const capture = { companyId, userId, accessKey: part.accessKey, source };
   const held = await lockDocument(db, capture);
@@ -77,12 +75,12 @@ export async function attachPart(call, part, owner) {
     read: new Map(isDocument ? [[fileId, part]] : []),
     cnpj: company?.id === companyId ? company.cnpj : undefined,
   };
-  if (!held && !part.events.length) return addWithFile(call, capture, link, atHand, known);
+  if (!held && !part.events.length) return addWithFile(call, capture, link, atHand);
 
   const { document, created } = await documentFor(call, held, capture, origin);
   await linkFile(db, document, link);
   await addToTimeline(db, document, part.events, { origin, now: isoTime(clock) });
-  const fields = { ...known, ...(part.events.length && (await timelineFacts(db, document))) };
+  const fields = part.events.length ? await timelineFacts(db, document) : {};
   return { document: await refreshContent(db, document, { ...atHand, fields }), created };
 }
 

@@ -1,17 +1,21 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+export const fileRow = (companyId, bytes) => ({
+  id: randomUUID(),
+  companyId,
+  sha256: createHash('sha256').update(bytes).digest('hex'),
+  bytes: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+});
+
 /** Keeps the bytes, once for each company, and gives the file's id. Nothing is ever overwritten. */
 export async function storeFile(db, companyId, bytes) {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const row = fileRow(companyId, bytes);
   const { id } = await db
     .insertInto('files')
-    .values({
-      id: randomUUID(),
-      companyId,
-      sha256,
-      bytes: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-    })
-    .onConflict(conflict => conflict.columns(['companyId', 'sha256']).doUpdateSet({ sha256 }))
+    .values(row)
+    .onConflict(conflict =>
+      conflict.columns(['companyId', 'sha256']).doUpdateSet({ sha256: row.sha256 }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;

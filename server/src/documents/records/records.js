@@ -8,10 +8,10 @@ import { isoTime } from '../../base/clock.js';
  * Takes the company's next change number. The row stays locked until the commit, so numbers become
  * visible in order and no cursor can pass one that is still to come.
  */
-async function nextSeq(db, companyId) {
+async function nextSeq(db, companyId, count = 1) {
   const { changeSeq } = await db
     .updateTable('companies')
-    .set(eb => ({ changeSeq: eb('changeSeq', '+', 1) }))
+    .set(eb => ({ changeSeq: eb('changeSeq', '+', count) }))
     .where('id', '=', companyId)
     .returning('changeSeq')
     .executeTakeFirstOrThrow();
@@ -90,6 +90,13 @@ export async function addDocument({ db, clock }, capture, fields = {}) {
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Adds whole rows, all with the same columns, to a company that cannot have their keys yet. */
+export async function insertDocuments(db, companyId, rows) {
+  const first = (await nextSeq(db, companyId, rows.length)) - rows.length + 1;
+  const values = rows.map((row, index) => ({ ...toColumns(row), companyId, seq: first + index }));
+  await db.insertInto('documents').values(values).execute();
 }
 
 /** Captures again a key that `lockDocument` found, which brings it back if it was deleted. */
