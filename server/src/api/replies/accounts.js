@@ -25,7 +25,21 @@ const User = named('User', {
 });
 
 const tokens = { token: text, refreshToken: text };
-const Session = named('Session', { ...tokens, user: User, ...orAbsent({ companyId: text }) });
+const Session = named('Session', {
+  ...tokens,
+  user: User,
+  ...orAbsent({ companyId: text, allBranches: yesOrNo }),
+});
+
+const SampleCodes = itemsOf(
+  object({
+    name: text,
+    title: text,
+    accessKey: text,
+    picture: text,
+    ...orAbsent({ note: text, barcode: text, qr: text }),
+  }),
+);
 
 export const Certificate = named('Certificate', { subjectCnpj: text, validUntil: day });
 
@@ -128,14 +142,8 @@ export const accountReplies = {
   'POST /invitations/accept': Session,
 
   'POST /demo': Session,
-  'GET /demo/samples': itemsOf(
-    object({
-      name: text,
-      title: text,
-      accessKey: text,
-      picture: text,
-      ...orAbsent({ barcode: text, qr: text }),
-    }),
-  ),
+  'GET /demo/samples': SampleCodes,
+  'GET /demo/load': SampleCodes,
+  'GET /demo/load.pdf': PDF,
   'GET /demo/samples.pdf': PDF,
 };
