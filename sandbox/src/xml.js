@@ -15,18 +15,19 @@ const escapeText = value => String(value).replace(/[&<>"]/g, character => ESCAPE
  * `_` holds ready-made markup, and null leaves the element out.
  */
 export function toXml(fields) {
-  return Object.entries(fields)
-    .flatMap(([name, value]) => [value].flat().map(each => element(name, each)))
-    .join('');
+  let xml = '';
+  for (const name in fields) if (name !== '$') xml += element(name, fields[name]);
+  return xml;
 }
 
 function element(name, value) {
   if (value == null) return '';
+  if (Array.isArray(value)) return value.map(each => element(name, each)).join('');
   if (name === '_') return value;
   if (typeof value !== 'object') return `<${name}>${escapeText(value)}</${name}>`;
-  const { $ = {}, ...inner } = value;
-  const attributes = Object.entries($).map(([key, text]) => ` ${key}="${escapeText(text)}"`);
-  return `<${name}${attributes.join('')}>${toXml(inner)}</${name}>`;
+  let attributes = '';
+  for (const key in value.$) attributes += ` ${key}="${escapeText(value.$[key])}"`;
+  return `<${name}${attributes}>${toXml(value)}</${name}>`;
 }
 
 /** The root element, or null when the text is not well-formed XML. */
