@@ -13,7 +13,7 @@ import {
   STATUSES,
 } from '#core';
 import { isPostgres } from '../../base/db/engine.js';
-import { FLAG_CONDITIONS } from '../../base/db/flagConditions.js';
+import { FLAG_CONDITIONS } from '../../base/db/migrations/secondRelease/flagConditions.js';
 import { catchUp } from './indexing.js';
 import { dueTerm, entriesHolding, monthTerm, weighed } from './textIndex.js';
 

@@ -1,11 +1,4 @@
-import { sql } from 'kysely';
-
-const COLUMNS = {
-  users: ['verifiedAt', 'verifyHash', 'verifyExpiresAt', 'language', 'erasedAt', 'erasedEmail'],
-  companies: ['erasedAt'],
-  invitations: ['proofHash'],
-  sessions: ['endDetails'],
-};
+import { addColumns, addIndex } from '../steps.js';
 
 /** Without these, following a link or erasing one account would read a whole table. */
 const LOOKED_UP = [
@@ -20,15 +13,18 @@ const LOOKED_UP = [
 
 /** Verified addresses, the reason that a session ended, and erasures that are under way. */
 export async function addAccountStates(db) {
-  for (const [table, columns] of Object.entries(COLUMNS)) {
-    for (const name of columns) await db.schema.alterTable(table).addColumn(name, 'text').execute();
-  }
+  await addColumns(db, 'users', {
+    verifiedAt: 'text',
+    verifyHash: 'text',
+    verifyExpiresAt: 'text',
+    language: 'text',
+    erasedAt: 'text',
+    erasedEmail: 'text',
+  });
+  await addColumns(db, 'companies', { erasedAt: 'text' });
+  await addColumns(db, 'invitations', { proofHash: 'text' });
+  await addColumns(db, 'sessions', { endDetails: 'text' });
   for (const [table, column] of LOOKED_UP) {
-    await db.schema
-      .createIndex(`${table}With_${column}`)
-      .on(table)
-      .column(column)
-      .where(sql.ref(column), 'is not', null)
-      .execute();
+    await addIndex(db, `${table}With_${column}`, table, [column], `"${column}" is not null`);
   }
 }

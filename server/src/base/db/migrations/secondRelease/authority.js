@@ -1,23 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { bytesType, ownedBy, primary, required, sortedText, startsAt } from '../columns.js';
+import { addColumns, addIndex } from '../steps.js';
 
-async function addColumns(db) {
-  const add = (table, ...column) =>
-    db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute();
-  await add('documents', 'concludedElsewhere', 'integer', startsAt(0));
-  await add('documents', 'notServed', 'text');
-  await add('documents', 'summarizedAt', 'text');
-  await add('events', 'inDoubt', 'integer', startsAt(0));
-  await add('jobs', 'refusals', 'integer', startsAt(0));
-  await add('certificates', 'warnedDays', 'integer');
-  await add('companies', 'awareAutomatically', 'integer', startsAt(0));
-  await add('companies', 'awarenessOrderedBy', 'text');
-  for (const notice of ['mailCancellations', 'mailFeedDown', 'mailCertificateExpiry']) {
-    await add('companies', notice, 'integer', startsAt(1));
-  }
+const startsOff = ['integer', startsAt(0)];
+const startsOn = ['integer', startsAt(1)];
+
+async function addFactColumns(db) {
+  await addColumns(db, 'documents', {
+    concludedElsewhere: startsOff,
+    notServed: 'text',
+    summarizedAt: 'text',
+  });
+  await addColumns(db, 'events', { inDoubt: startsOff });
+  await addColumns(db, 'jobs', { refusals: ['integer', startsAt(0)] });
+  await addColumns(db, 'certificates', { warnedDays: 'integer' });
+  await addColumns(db, 'companies', {
+    awareAutomatically: startsOff,
+    awarenessOrderedBy: 'text',
+    mailCancellations: startsOn,
+    mailFeedDown: startsOn,
+    mailCertificateExpiry: startsOn,
+  });
 }
 
 async function createFeedTables(db) {
@@ -54,8 +57,8 @@ async function createFeedTables(db) {
     .addColumn('receivedAt', sortedText(db), required)
     .addColumn('unreadable', 'integer', startsAt(0))
     .execute();
-  await db.schema.createIndex('companyGaps').on('feedGaps').column('companyId').execute();
-  await db.schema.createIndex('companyFeedItems').on('feedItems').column('companyId').execute();
+  await addIndex(db, 'companyGaps', 'feedGaps', ['companyId']);
+  await addIndex(db, 'companyFeedItems', 'feedItems', ['companyId']);
 }
 
 /** What release 1.0.0 knew, in the new columns. */
@@ -112,14 +115,10 @@ async function carryGapsOver(db) {
 }
 
 export async function addAuthorityFacts(db) {
-  await addColumns(db);
+  await addFactColumns(db);
   await createFeedTables(db);
   await db.schema.dropIndex('bucketMarks').execute();
-  await db.schema
-    .createIndex('bucketMarks')
-    .on('pacingMarks')
-    .columns(['bucket', 'until'])
-    .execute();
+  await addIndex(db, 'bucketMarks', 'pacingMarks', ['bucket', 'until']);
   await carryFactsOver(db);
   await carryGapsOver(db);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { ownedBy, required } from '../columns.js';
+import { addColumns, addIndex } from '../steps.js';
 
 /** The first release recorded no arrivals, but a code that a camera read was paper in hand. */
 async function countScansAsArrivals(db) {
@@ -14,7 +15,7 @@ async function countScansAsArrivals(db) {
 }
 
 export async function addDock(db) {
-  await db.schema.alterTable('documents').addColumn('dock', 'text').execute();
+  await addColumns(db, 'documents', { dock: 'text' });
   await db.schema
     .createTable('photos')
     .addColumn('documentId', 'text', ownedBy('documents'))
@@ -22,13 +23,8 @@ export async function addDock(db) {
     .addColumn('fileId', 'text', ownedBy('files'))
     .addPrimaryKeyConstraint('photoKey', ['documentId', 'id'])
     .execute();
-  await db.schema.createIndex('filePhotos').on('photos').column('fileId').execute();
+  await addIndex(db, 'filePhotos', 'photos', ['fileId']);
   // An erasure reads through these alone, for the names that they hold.
-  await db.schema
-    .createIndex('documentsWith_dock')
-    .on('documents')
-    .column('id')
-    .where(sql.ref('dock'), 'is not', null)
-    .execute();
+  await addIndex(db, 'documentsWith_dock', 'documents', ['id'], '"dock" is not null');
   await countScansAsArrivals(db);
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../../engine.js';
-import { FLAG_CONDITIONS } from '../../flagConditions.js';
 import { ownedBy, primary, required, sortedText, startsAt } from '../columns.js';
+import { addIndex } from '../steps.js';
+import { FLAG_CONDITIONS } from './flagConditions.js';
 
 const FILTERS = ['model', 'status', 'manifestation', 'bookmarked', 'issueMonth'];
 const IN_ORDER = ['createdAt', 'id'];
@@ -22,12 +23,13 @@ async function replaceListIndexes(db) {
   await db.schema.alterTable('documents').dropColumn('searchText').execute();
 
   const create = (name, columns, condition = LISTED) =>
-    db.schema
-      .createIndex(`documentsBy_${name}`)
-      .on('documents')
-      .columns([...new Set(['companyId', ...columns])])
-      .where(sql.raw(condition))
-      .execute();
+    addIndex(
+      db,
+      `documentsBy_${name}`,
+      'documents',
+      [...new Set(['companyId', ...columns])],
+      condition,
+    );
   await create('capture', IN_ORDER);
   await create('deleted', IN_ORDER, '"deletedAt" is not null');
   for (const filter of FILTERS) {
@@ -88,11 +90,7 @@ async function createSearchTables(db) {
     .addColumn('tag', 'text', required)
     .addColumn('words', 'text', required)
     .execute();
-  await db.schema
-    .createIndex('searchEntriesInOrder')
-    .on('searchEntries')
-    .columns(['tag', 'capturedAt', 'documentId'])
-    .execute();
+  await addIndex(db, 'searchEntriesInOrder', 'searchEntries', ['tag', 'capturedAt', 'documentId']);
   for (const step of isPostgres(db) ? POSTGRES_INDEX : SQLITE_INDEX) await step.execute(db);
 }
 

@@ -1,26 +1,19 @@
 import { ownedBy, required, startsAt } from '../columns.js';
-
-const COLUMNS = [
-  ['documents', 'ownProtocol', 'text'],
-  ['documents', 'instalments', 'text'],
-  ['documents', 'importedFiles', 'integer', startsAt(0)],
-  ['documentFiles', 'name', 'text'],
-  ['documentFiles', 'protocol', 'text'],
-  ['documentFiles', 'isSigned', 'integer', startsAt(0)],
-  // The issuer, date and total that a PDF prints.
-  ['documentFiles', 'shown', 'text'],
-];
-
-const index = (db, name, table, columns) =>
-  db.schema.createIndex(name).on(table).columns(columns).execute();
+import { addColumns, addIndex } from '../steps.js';
 
 export async function addRecords(db) {
-  for (const [table, ...column] of COLUMNS) {
-    await db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute();
-  }
+  await addColumns(db, 'documents', {
+    ownProtocol: 'text',
+    instalments: 'text',
+    importedFiles: ['integer', startsAt(0)],
+  });
+  await addColumns(db, 'documentFiles', {
+    name: 'text',
+    protocol: 'text',
+    isSigned: ['integer', startsAt(0)],
+    // The issuer, date and total that a PDF prints.
+    shown: 'text',
+  });
 
   await db.schema
     .createTable('citations')
@@ -29,7 +22,7 @@ export async function addRecords(db) {
     .addColumn('citedKey', 'text', required)
     .addPrimaryKeyConstraint('citationKey', ['documentId', 'citedKey'])
     .execute();
-  await index(db, 'citationsOfKey', 'citations', ['companyId', 'citedKey']);
+  await addIndex(db, 'citationsOfKey', 'citations', ['companyId', 'citedKey']);
 
   // Documents whose files are still to be read again, which is too slow to do here.
   await db.schema
@@ -47,5 +40,5 @@ export async function addRecords(db) {
         .where('id', 'in', db.selectFrom('documentFiles').select('documentId')),
     )
     .execute();
-  await index(db, 'companyRereads', 'rereads', ['companyId']);
+  await addIndex(db, 'companyRereads', 'rereads', ['companyId']);
 }

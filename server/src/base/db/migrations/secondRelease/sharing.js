@@ -1,7 +1,5 @@
 import { ownedBy, primary, required, startsAt } from '../columns.js';
-
-const index = (db, name, table, columns) =>
-  db.schema.createIndex(name).on(table).columns(columns).execute();
+import { addColumns, addIndex } from '../steps.js';
 
 async function createLinks(db) {
   await db.schema
@@ -22,9 +20,9 @@ async function createLinks(db) {
       constraint => constraint.onDelete('cascade'),
     )
     .execute();
-  await index(db, 'linksByDocument', 'documentLinks', ['documentId']);
-  await index(db, 'linksByMaker', 'documentLinks', ['userId', 'companyId']);
-  await index(db, 'companyLinks', 'documentLinks', ['companyId']);
+  await addIndex(db, 'linksByDocument', 'documentLinks', ['documentId']);
+  await addIndex(db, 'linksByMaker', 'documentLinks', ['userId', 'companyId']);
+  await addIndex(db, 'companyLinks', 'documentLinks', ['companyId']);
 }
 
 async function createExports(db) {
@@ -45,8 +43,8 @@ async function createExports(db) {
     // Orders exports that finish within one tick of the clock.
     .addColumn('position', 'integer')
     .execute();
-  await index(db, 'companyExports', 'exports', ['companyId', 'state']);
-  await index(db, 'exportsByUser', 'exports', ['userId']);
+  await addIndex(db, 'companyExports', 'exports', ['companyId', 'state']);
+  await addIndex(db, 'exportsByUser', 'exports', ['userId']);
 
   await db.schema
     .createTable('exportedDocuments')
@@ -55,14 +53,12 @@ async function createExports(db) {
     .addColumn('fingerprint', 'text', required)
     .addPrimaryKeyConstraint('exportedDocumentKey', ['documentId', 'exportId'])
     .execute();
-  await index(db, 'documentsOfExport', 'exportedDocuments', ['exportId']);
+  await addIndex(db, 'documentsOfExport', 'exportedDocuments', ['exportId']);
 }
 
 export async function addSharing(db) {
   // The chosen file of each kind, once it has turned out not to print.
-  for (const column of ['undrawableXmlId', 'undrawablePdfId']) {
-    await db.schema.alterTable('documents').addColumn(column, 'text').execute();
-  }
+  await addColumns(db, 'documents', { undrawableXmlId: 'text', undrawablePdfId: 'text' });
   await createLinks(db);
   await createExports(db);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../../engine.js';
+import { addColumns } from '../steps.js';
 
 const notifier = (name, column) => `
   create function ${name}() returns trigger language plpgsql as
@@ -19,6 +20,6 @@ const NOTICES = [
 
 export async function addSync(db) {
   // Null in the replies that the first release kept, which replay whatever the body.
-  await db.schema.alterTable('idempotentReplies').addColumn('fingerprint', 'text').execute();
+  await addColumns(db, 'idempotentReplies', { fingerprint: 'text' });
   if (isPostgres(db)) for (const statement of NOTICES) await sql.raw(statement).execute(db);
 }

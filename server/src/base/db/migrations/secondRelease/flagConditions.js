@@ -1,6 +1,7 @@
 // Core's flags as conditions on a row of `documents`; a property test holds the two together.
 // Each has a partial index, which serves only a query that repeats its condition to the letter.
-// So a change here needs a migration that makes that index again.
+// So these are frozen with this migration: a later one that changes a flag brings its own
+// conditions and makes those indexes again, and the list's filters then import that one's.
 
 const NOT_VOID = `coalesce("verdict", '') not in ('cancelled', 'denied')`;
 const NOT_PURCHASES = `('adjustment', 'return', 'credit', 'debit', 'entry')`;
