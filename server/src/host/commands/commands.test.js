@@ -9,9 +9,12 @@ import { sampleXmlBytes } from '../../../../testing/sampleXml.js';
 import { scratchInstallation } from '../../../../testing/server.js';
 import { runTaxdocs, spawnServer } from '../../../../testing/serverProcess.js';
 import { PLANS } from '../../accounts/plans/index.js';
+import { readSettings } from '../../base/settings.js';
+import { withDatabase } from './database.js';
 
 let scratch, env, server, account, company;
 const get = address => succeeded(apiClient(server.url, account.token).get(address));
+const listed = async query => (await get(`${company}/documents?${query}`)).items;
 
 beforeEach(async () => {
   scratch = await scratchInstallation();
@@ -28,16 +31,32 @@ afterEach(async () => {
 
 test('go-live keeps keys and imported files as pending, and drops what the sandbox said', async () => {
   const xml = sampleXmlBytes(composeKey({ number: 1 }));
-  const [imported] = (await succeeded(account.api.upload(`${company}/files`, xml))).results;
+  const [imported] = (
+    await succeeded(account.api.upload(`${company}/files`, xml, { name: 'nota.xml' }))
+  ).results;
   const scanned = await account.capture(composeKey({ number: 2 }));
   for (const { id } of [imported, scanned]) {
     await succeeded(account.api.post(`/documents/${id}/consult`));
   }
   await succeeded(account.api.post(`/documents/${scanned.id}/events`, { code: '210210' }));
   while (!(await get(`/documents/${scanned.id}`)).hasXml) await delay(50);
+  const { issuerName } = await get(`/documents/${scanned.id}`);
+  const { url } = await succeeded(account.api.post(`/documents/${imported.id}/links`));
+  await succeeded(account.api.patch(`${company}/receiving`, { receiveAutomatically: true }));
+  let brought;
+  while (!(brought = (await listed('type=CT-e'))[0])) await delay(50);
+  await succeeded(account.api.send('PUT', `/documents/${brought.id}/arrival`, {}));
   const trial = await get('/health');
   expect((await runTaxdocs(env, 'go-live')).output).toMatch(/in use/);
   await server.stop();
+  // As when homologation sends the very file that was imported.
+  await withDatabase(readSettings(env), db =>
+    db
+      .updateTable('documentFiles')
+      .set({ origin: 'authority' })
+      .where('documentId', '=', imported.id)
+      .execute(),
+  );
   expect(await runTaxdocs(env, 'go-live')).toMatchObject({ status: 0 });
   expect((await runTaxdocs(env)).output).toMatch(/in production mode/);
 
@@ -56,6 +75,14 @@ test('go-live keeps keys and imported files as pending, and drops what the sandb
   expect(await get(`/documents/${imported.id}`)).toMatchObject({ ...pending, totalCents: 12345 });
   expect((await get(`/documents/${imported.id}/xml`)).equals(xml)).toBe(true);
   expect(JSON.stringify(await get('/companies'))).toContain('"certificate":null');
+  expect(await listed('')).toMatchObject([
+    { id: brought.id, source: 'manual', arrivedBy: account.email, hasXml: false, details: null },
+    { id: scanned.id },
+    { id: imported.id },
+  ]);
+  const found = await listed(new URLSearchParams({ q: issuerName }));
+  expect(found.map(each => each.id)).not.toContain(scanned.id);
+  expect((await apiClient(server.url).get(new URL(url).pathname)).body.code).toBe('link_ended');
   expect((await get('/health')).databaseId).not.toBe(trial.databaseId);
 });
 

@@ -40,8 +40,26 @@ const UNREAD = {
 };
 
 /** The authority never describes a consumer coupon: its date and total came from its QR code. */
-const mayHoldInvention = ({ model, verdict, xmlFileId }) =>
-  !['65', '59'].includes(model) && Boolean(verdict || xmlFileId);
+const mayHoldInvention = ({ model, verdict, summarizedAt, xmlFileId }) =>
+  !['65', '59'].includes(model) && Boolean(verdict || summarizedAt || xmlFileId);
+
+/** An imported file that the authority later sent too counts as the authority's, but has a name. */
+const reclaimImportedFiles = db =>
+  db
+    .updateTable('documentFiles')
+    .set({ origin: 'imported' })
+    .where('name', 'is not', null)
+    .execute();
+
+/** The keys that a trial's feed brought are fictitious too. One stays only for its users' work. */
+const dropFeedDocuments = db =>
+  db
+    .deleteFrom('documents')
+    .where('source', '=', 'feed')
+    .where('arrivedAt', 'is', null)
+    .where('dock', 'is', null)
+    .where('id', 'not in', db.selectFrom('documentFiles').select('documentId'))
+    .execute();
 
 async function dropTrialRows(db) {
   const filesOf = comparison =>
@@ -82,11 +100,15 @@ async function dropTrialRows(db) {
 }
 
 async function carryOver(db) {
+  await reclaimImportedFiles(db);
   await dropTrialChecks(db);
   await dropTrialRows(db);
+  await dropFeedDocuments(db);
   const documents = await db.selectFrom('documents').selectAll().execute();
   for (const document of documents) {
     const fields = { ...UNJUDGED, ...(mayHoldInvention(document) && UNREAD) };
+    // That word would say that the real authority sent it.
+    if (document.source === 'feed') fields.source = 'manual';
     await rereadDocument(db, await changeDocument(db, document, fields));
   }
   // A new identity keeps devices from replaying their trial work in production.
@@ -97,7 +119,7 @@ async function carryOver(db) {
   return documents.length;
 }
 
-/** Accounts, keys and imported files stay, as pending. All that the trial's authority said goes. */
+/** Accounts, captured keys and imported files stay, as pending. All that the trial's authority said goes. */
 export async function goLive(settings) {
   await assertStopped(settings);
   const count = await withExistingDatabase(settings, async db => {
