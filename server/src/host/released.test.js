@@ -15,6 +15,8 @@ import { startServer } from '../server.js';
 
 /** The two whose consultation and event were still queued. */
 const WAITING = [13, 14];
+/** A file says that this one is cancelled, so the upgrade asks the authority. */
+const DOUBTED = 5;
 const KEPT = `id accessKey model issuerCnpj number series issueDate totalCents status protocol
   manifestation disputed bookmarked source createdAt createdBy deletedAt hasXml`.split(/\s+/);
 
@@ -37,6 +39,7 @@ describe.each([
     served = await install(scratch.env);
     const settings = readSettings({ ...scratch.env, ENCRYPTION_KEY: served.encryptionKey });
     server = await startServer(settings, { clock: handClock(served.now) });
+    await server.services.rereading.finished;
     await passTime(server, 10_000);
     api = apiClient(server.url, served.account.token);
     base = `/companies/${served.company.id}`;
@@ -61,6 +64,8 @@ describe.each([
       const events = before.events.map(({ id, code, state, justification, protocol }) =>
         expect.objectContaining({ id, code, state, justification, protocol }),
       );
+      if (before.number === DOUBTED)
+        Object.assign(kept, { status: 'authorized', protocol: expect.any(String) });
       expect(numbered(before.number)).toMatchObject({ ...kept, events });
     }
   });
@@ -73,6 +78,24 @@ describe.each([
       expect(numbered(number).arrivedBy).toMatch(/@/);
       expect(numbered(number).seq).toBeGreaterThan(seq);
     }
+  });
+
+  test('gives its documents their flags, once their files have been read again', () => {
+    const having = flag =>
+      documents.filter(each => each.flags.includes(flag)).map(each => each.number);
+    expect(having('cancelled_by_file')).toEqual([DOUBTED]);
+    expect(having('corrected')).toEqual([6]);
+    expect(having('other_recipient')).toEqual([7]);
+    expect(having('not_a_purchase')).toEqual([8]);
+    expect(numbered(8).purpose).toBe('return');
+    for (const number of [1, 2]) expect(numbered(number).arrivedAt).toEqual(expect.any(String));
+  });
+
+  test('mends the accents that it misread, and finds the document by them', async () => {
+    expect(numbered(9).issuerName).toBe('Confecções São João Fictícia Ltda');
+    const query = new URLSearchParams({ q: 'confecções joao' });
+    const { items } = await succeeded(api.get(`${base}/documents?${query}`));
+    expect(items).toMatchObject([{ number: 9, issuerName: numbered(9).issuerName }]);
   });
 
   test('serves every XML byte for byte, and every PDF', async () => {

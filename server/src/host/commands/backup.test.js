@@ -7,13 +7,14 @@ import { scratchInstallation } from '../../../../testing/server.js';
 import { runTaxdocs, spawnServer } from '../../../../testing/serverProcess.js';
 
 const xml = sampleXmlBytes(composeKey({ number: 1 }));
+const BY_AMOUNT = '?q=123,45';
 let scratch, elsewhere, server, account, file, saved, health, imported;
 
 const healthOf = async () => (await apiClient(server.url).get('/health')).body;
 
-async function heldNumbers() {
+async function heldNumbers(query = '') {
   const api = apiClient(server.url, account.token);
-  const { items } = await succeeded(api.get(`/companies/${account.company.id}/documents`));
+  const { items } = await succeeded(api.get(`/companies/${account.company.id}/documents${query}`));
   return items.map(item => item.number).sort((a, b) => a - b);
 }
 
@@ -25,6 +26,8 @@ beforeAll(async () => {
   const upload = account.api.upload(`/companies/${account.company.id}/files`, xml);
   [imported] = (await succeeded(upload)).results;
   health = await healthOf();
+  // The backup is to hold a filled search index.
+  await heldNumbers(BY_AMOUNT);
 
   let isSaving = true;
   const saving = runTaxdocs(scratch.env, 'backup', file).finally(() => (isSaving = false));
@@ -67,6 +70,7 @@ test('a restore brings back that moment under a new epoch, even after a crash', 
   expect(await runTaxdocs(scratch.env, 'restore', file, '--replace')).toMatchObject({ status: 0 });
   server = await spawnServer(scratch.env);
   expect(await heldNumbers()).toEqual([1]);
+  expect(await heldNumbers(BY_AMOUNT)).toEqual([1]);
   const after = await healthOf();
   expect(after.databaseId).toBe(health.databaseId);
   expect(after.epoch).not.toBe(health.epoch);
