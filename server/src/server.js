@@ -5,7 +5,7 @@ import { createMailer } from './accounts/mail/mailer.js';
 import { createApp } from './api/app.js';
 import { startEraser } from './api/erasure/eraser.js';
 import { keepPruningReplies } from './api/http/idempotency.js';
-import { consultIfDoubted } from './api/consultIfDoubted.js';
+import { consultIfDoubted } from './api/unaskedConsults.js';
 import { listen } from './api/listen.js';
 import { startAuthority } from './authority/start.js';
 import { systemClock } from './base/clock.js';

@@ -1,7 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { cnpjRoot } from '#core';
-import { coalesce } from '#core';
+import { cnpjRoot, coalesce } from '#core';
 import { forgetCursors } from '../../authority/feed/subscription.js';
 import { isPostgres } from '../../base/db/engine.js';
 import { inTransaction } from '../../base/db/transaction.js';

@@ -33,13 +33,13 @@ async function* pagesOf({ read }, query, key) {
 
 const matching = (row, key) => eb => eb.and(Object.fromEntries(key.map(name => [name, row[name]])));
 
-/** Replies kept for routes with no company in their path, such as batches, do not cascade from it. */
+/** Some replies do not cascade from it: a batch's has no company, and a move's has the one it left. */
 async function dropRepliesAbout(pace, companyId) {
   const key = ['userId', 'key'];
   const replies = pace.db
     .selectFrom('idempotentReplies')
     .select('body')
-    .where('companyId', 'is', null);
+    .where(eb => eb('companyId', 'is', null).or('request', 'like', '%/move'));
   for await (const page of pagesOf(pace, replies, key)) {
     await pace.writeEach(page, async (db, reply) => {
       const ids = [...new Set(reply.body.match(UUIDS))];

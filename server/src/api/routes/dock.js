@@ -7,6 +7,7 @@ import { recordArrival, recordCheck, undoArrival } from '../../documents/dock/re
 import { goodsReportOf } from '../../documents/dock/report.js';
 import { presentDocument } from '../../documents/records/present.js';
 import { shrinkPhoto } from '../../formats/photos/shrink.js';
+import { consultMoved } from '../unaskedConsults.js';
 
 /** Enough to read a label on a box. */
 const PHOTO_SIDE = 1600;
@@ -66,7 +67,10 @@ export const dockRoutes = [
       summary: 'Move the document to another branch of the user’s, and reply with it there',
       body: z.object({ companyId: z.string() }),
     },
-    (call, document, { companyId }) => moveDocument(call, document, companyId),
+    async (call, document, { companyId }) => {
+      const moved = await moveDocument(call, document, companyId);
+      return document.deletedAt ? moved : consultMoved(call, document, moved);
+    },
   ),
   changing(
     {

@@ -4,7 +4,7 @@ import { afterCapture } from '../../authority/consultation/requests.js';
 import { readContent } from '../../documents/files/content.js';
 import { importedFile, importedFiles } from '../../documents/files/imported.js';
 import { importFile } from '../../documents/files/importFile.js';
-import { consultIfDoubted } from '../consultIfDoubted.js';
+import { consultIfDoubted } from '../unaskedConsults.js';
 
 async function onImported(call, company, document, created) {
   if (created) await afterCapture(call, company, document);

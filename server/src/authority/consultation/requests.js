@@ -35,14 +35,16 @@ export async function requestConsult(call, company, document, priority = priorit
 export const consultNext = (step, document) =>
   enqueue(step, { ...consultationOf(step, step.company, document), priority: step.job.priority });
 
-/** "Consult after capture". A capture never fails for want of a certificate. */
-export async function afterCapture(call, company, document) {
-  if (!company.consultAfterCapture) return document;
-  return requestConsult(call, company, document, 0).catch(error => {
+/** For a consultation that nobody asked for, which fails nothing for want of a certificate. */
+export const consultIfPossible = (call, company, document) =>
+  requestConsult(call, company, document, 0).catch(error => {
     if (error instanceof Refusal) return document;
     throw error;
   });
-}
+
+/** "Consult after capture". */
+export const afterCapture = async (call, company, document) =>
+  company.consultAfterCapture ? consultIfPossible(call, company, document) : document;
 
 /** Whether a manifestation has, or may have, made the authority release the XML (NT 2014.002). */
 const isXmlReleased = ({ manifestation, concludedElsewhere }) =>

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { checkOf, composeKey, EVENT_CODES, moveOf, tickersOf } from '#core';
 import { succeeded } from '../../../../testing/apiClient.js';
-import { useAuthority } from '../../../../testing/authority.js';
+import { giveCertificate, useAuthority } from '../../../../testing/authority.js';
 import { addBranch, importSample } from '../../../../testing/dock.js';
 import { joinCompany } from '../../../../testing/members.js';
 import { readPdf } from '../../../../testing/readPdf.js';
@@ -165,6 +165,52 @@ describe('a move', () => {
     const third = await addBranch(account, 'Filial Itu', '0094');
     const unasked = await importNote({ ...account, company: third }, 1410);
     expect((await move(account, unasked, branch)).body).toMatchObject({ verdict: 'cancelled' });
+  });
+
+  test('ends its links for good, and the branch finds it by its items and its freight bill', async () => {
+    const account = await world.open({ certificate: false });
+    const { api } = account;
+    const branch = await addBranch(account);
+    const source = await importNote(account, 14, { items: 2 });
+    const bill = await importSample(
+      { api, company: branch },
+      { model: '57', number: 15 },
+      { citedKeys: [source.accessKey] },
+    );
+    const { items } = await succeeded(api.get(`/documents/${source.id}/content`));
+    await succeeded(api.post(`/documents/${source.id}/links`));
+
+    const moved = await succeeded(move(account, source, branch));
+    const query = new URLSearchParams({ q: items[1].description });
+    const found = await succeeded(api.get(`/companies/${branch.id}/documents?${query}`));
+    expect(found.items).toMatchObject([{ id: moved.id }]);
+    const content = await succeeded(api.get(`/documents/${moved.id}/content`));
+    expect(content.citedBy).toEqual([bill.accessKey]);
+
+    expect((await move(account, moved, account.company)).body.id).toBe(source.id);
+    expect((await succeeded(api.get(`/documents/${source.id}/links`))).items).toEqual([]);
+  });
+
+  test('is consulted by a branch that consults every new key', async () => {
+    const account = await world.open({ certificate: false });
+    const branch = await addBranch(account);
+    await giveCertificate({ ...account, company: branch });
+    const settings = { consultAfterCapture: true };
+    await succeeded(account.api.patch(`/companies/${branch.id}/receiving`, settings));
+    const moved = await succeeded(move(account, await account.capture(noteKey(16)), branch));
+    expect(moved.consulting).toBe(true);
+  });
+
+  test('leaves no kept reply behind once the branch is erased', async () => {
+    const account = await world.open({ certificate: false });
+    const { api } = account;
+    const branch = await addBranch(account);
+    const { id } = await account.capture(noteKey(17));
+    const headers = { 'idempotency-key': 'the-move' };
+    await succeeded(api.post(`/documents/${id}/move`, { companyId: branch.id }, headers));
+    expect((await api.get('/operations/the-move')).body.served).toBe(true);
+    await succeeded(api.delete(`/companies/${branch.id}`));
+    expect((await api.get('/operations/the-move')).body).toEqual({ served: false });
   });
 
   test('needs membership of both, and a branch', async () => {

@@ -12,6 +12,7 @@ import { companyForMember } from '../../accounts/companies/records.js';
 import { lockCompany } from '../../accounts/members/memberships.js';
 import { isoTime } from '../../base/clock.js';
 import { readFile } from '../files/store.js';
+import { dropLinks } from '../records/marks.js';
 import { captureDocument, changeDocument, findDocument } from '../records/records.js';
 import { carryFiles } from './carryFiles.js';
 import { linkPhoto, photoFilesOf } from './photos.js';
@@ -92,5 +93,6 @@ export async function moveDocument(call, row, companyId) {
   const filled = await carryFiles(db, source, judged);
   const move = { at: isoTime(clock), companyId: branch.id, cnpj: branch.cnpj };
   await writeDock(db, source, withMove(source, move));
+  await dropLinks(db, source);
   return carryDockWork(db, source, filled);
 }

@@ -6,11 +6,14 @@ import { changeDocument, lockDocument } from './records.js';
 export const setBookmarked = ({ db }, document, bookmarked) =>
   changeDocument(db, document, { bookmarked });
 
+/** A document's links end when it leaves the list, and its return does not hand the PDF out again. */
+export const dropLinks = (db, document) =>
+  db.deleteFrom('documentLinks').where('documentId', '=', document.id).execute();
+
 /** Only hides the document: its XML may be the company's one legal copy. */
 export async function deleteDocument({ db, clock }, document) {
   const current = await lockDocument(db, document);
-  // Its links end with it, and restoring it does not hand the PDF out again.
-  await db.deleteFrom('documentLinks').where('documentId', '=', document.id).execute();
+  await dropLinks(db, document);
   return current.deletedAt ? current : changeDocument(db, current, { deletedAt: isoTime(clock) });
 }
 
