@@ -1,7 +1,7 @@
 // Cuts a patch of the picture into slices that run across its bars, with each bar at the same
 // place in every slice, so that slices can be averaged to drown noise without smearing the bars.
 
-export const SLICES = 8;
+const SLICES = 8;
 
 const ROWS_PER_SLICE = 4;
 const SEGMENT = 64;

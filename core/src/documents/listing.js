@@ -11,7 +11,7 @@ export const daysAhead = (days, now) =>
   Array.from({ length: days + 1 }, (_, n) => brasiliaDay(now + n * DAY_MS));
 
 /** The instalments that fall on one of the `days`. Nothing is due on what a sum leaves out. */
-export function instalmentsDue(document, days) {
+function instalmentsDue(document, days) {
   const due = document.instalments?.filter(({ dueDate }) => days.includes(dueDate)) ?? [];
   return due.length && leftOutOfSums(document) ? [] : due;
 }

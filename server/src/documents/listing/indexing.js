@@ -1,3 +1,4 @@
+import { coalesce } from '#core';
 import { isPostgres } from '../../base/db/engine.js';
 import { loggable } from '../../base/loggable.js';
 import { entryWords, tagOf } from './textIndex.js';
@@ -102,21 +103,16 @@ export async function catchUp({ db, turns }, companyId, isWanted = () => true) {
 
 /** Indexes in the background, so that a search seldom has anything to wait for. Gives `stop`. */
 export function keepIndexing(services) {
-  let running = null;
   let isWanted = true;
-  async function indexAll() {
-    const companies = await companiesBehind(services.db).execute();
-    for (const { id } of companies) await catchUp(services, id, () => isWanted).catch(warn);
-  }
   const warn = error => services.log.warn({ error: loggable(error) }, 'indexing failed');
-  const timer = setInterval(() => {
-    running ??= indexAll()
-      .catch(warn)
-      .finally(() => (running = null));
-  }, LOOK_EVERY_MS).unref();
+  const indexAll = coalesce(async () => {
+    const companies = isWanted ? await companiesBehind(services.db).execute() : [];
+    for (const { id } of companies) await catchUp(services, id, () => isWanted).catch(warn);
+  });
+  const timer = setInterval(() => indexAll().catch(warn), LOOK_EVERY_MS).unref();
   return () => {
     isWanted = false;
     clearInterval(timer);
-    return running;
+    return indexAll();
   };
 }

@@ -18,7 +18,7 @@ function kindOf(bytes) {
   return kindOfFile(bytes) ?? (TAG.test(head) ? 'xml' : null);
 }
 
-export const asBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+const asBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
 async function mailEntries(bytes, { totals, attachmentsOf }) {
   const attachments = await attachmentsOf(bytes);

@@ -104,7 +104,7 @@ const itemOf = (item, index) => ({
 });
 
 /** What is inside a document. A CT-e has no items: its load is its volumes and its cited keys. */
-export function contentOf(document) {
+function contentOf(document) {
   const items = (document.items ?? []).map(itemOf);
   return {
     items,
