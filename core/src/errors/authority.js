@@ -45,7 +45,7 @@ export const authorityErrors = {
     'The certificate expired before this could be sent',
     'O certificado venceu antes do envio',
   ],
-  sandbox_only: [404, 'Available only in the sandbox', 'Disponível apenas no ambiente de testes'],
+  sandbox_only: [404, 'Available only in the sandbox', 'Disponível apenas na simulação'],
   consult_unavailable: [
     422,
     'Sefaz offers buyers no lookup for a CF-e, so it stays pending',
@@ -174,7 +174,7 @@ export const authorityErrors = {
   feed_off: [
     409,
     'Turn on “Receive documents automatically” first',
-    'Ligue antes a “Busca automática na Sefaz”',
+    'Ative antes a “Busca automática na Sefaz”',
   ],
   connection_tested_too_often: [
     429,

@@ -1,6 +1,6 @@
 export const requestErrors = {
   invalid_request: [422, 'Invalid request: {{reason}}', 'Requisição inválida: {{reason}}'],
-  unauthenticated: [401, 'Sign in again to continue', 'Entre novamente para continuar'],
+  unauthenticated: [401, 'Sign in again to continue', 'Entre de novo para continuar'],
   admin_only: [403, 'Only an administrator can do this', 'Só um administrador pode fazer isso'],
   not_found: [404, 'This item no longer exists', 'Este item não existe mais'],
   already_imported: [409, 'Already imported', 'Já importado'],
@@ -27,7 +27,7 @@ export const requestErrors = {
   database_full: [
     503,
     'The server has no space left to save. Tell whoever hosts it',
-    'O servidor está sem espaço para gravar. Avise quem o administra',
+    'O servidor está sem espaço para gravar. Avise quem o mantém',
   ],
   internal: [500, 'Something went wrong. Try again', 'Algo deu errado. Tente de novo'],
   unreachable: [
@@ -59,7 +59,7 @@ export const requestErrors = {
   answer_lost: [
     410,
     'The server has no answer to this request. Look at the document before asking again',
-    'O servidor não tem resposta para este pedido. Confira o documento antes de pedir de novo',
+    'O servidor não tem resposta para esta solicitação. Confira o documento antes de repeti-la',
   ],
   captured_elsewhere: [
     409,

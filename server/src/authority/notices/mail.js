@@ -54,9 +54,9 @@ const NOTICES = {
       'Once that is settled, turn it on again in Settings.',
     ],
     pt: ({ name, problem }) => [
-      `A busca automática de ${name} foi desligada`,
+      `A busca automática de ${name} foi desativada`,
       sentence(problem, 'pt'),
-      'Resolvido isso, ligue-a de novo em Configurações.',
+      'Resolvido isso, ative-a de novo em Configurações.',
     ],
   },
   expiry: {
@@ -75,7 +75,7 @@ const NOTICES = {
 
 const FOOTERS = {
   en: 'An administrator can turn this notice off in Settings.',
-  pt: 'Um administrador pode desligar este aviso em Configurações.',
+  pt: 'Um administrador pode desativar este aviso em Configurações.',
 };
 
 /** Mails the company's admins, unless they have turned this notice off. */
