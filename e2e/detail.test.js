@@ -30,7 +30,7 @@ test('the detail leads with the standing, worst first, and asking the authority 
   expect(await page.locator('body').innerText()).toMatch(
     /Cancelled, says a file\n.*For another CNPJ\n.*11\.444\.777\/0001-61.*NF-e Nº 7410.*Share PDF.*leia-se 12.*Return\n/s,
   );
-  await button(page, 'Ask the authority').click();
+  await button(page, 'Consult at authority').click();
   await shown(page, /The issuer cancelled it/);
   expect(await page.getByText('Cancelled, says a file').count()).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, useTheme } from '../theme';
-import { Text } from './Text';
+import { Heading } from './Heading';
 
 export function useCardStyle() {
   const colors = useTheme();
@@ -10,11 +10,7 @@ export function useCardStyle() {
 export function Card({ title, style, children, ...props }) {
   return (
     <View style={[useCardStyle(), style]} {...props}>
-      {title ? (
-        <Text variant="section" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      ) : null}
+      {title ? <Heading>{title}</Heading> : null}
       {children}
     </View>
   );

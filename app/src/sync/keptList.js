@@ -117,6 +117,11 @@ export function createKeptList(name) {
         () => storage.remove(names),
       );
     },
+    /** The user's items in all the companies that they belong to. */
+    selectCountEverywhere: state =>
+      state.session.companies.flatMap(({ id }) =>
+        Object.keys(state[name][`${selectScope(state)}/${id}`] ?? NOTHING),
+      ).length,
     selectOne: (state, id) => selectById(state)[id],
     /** The current place's items, oldest first. */
     selectAll: createSelector([selectById], byId =>

@@ -57,7 +57,7 @@ addStrings('account', {
   },
   newHere: ['New here?', 'Primeira vez?'],
   createAccount: ['Create an account', 'Crie uma conta'],
-  backToSignIn: ['Back to sign-in', 'Voltar para a entrada'],
+  backToSignIn: ['Back to sign-in', 'Voltar ao login'],
   server: {
     label: ['Server address', 'Endereço do servidor'],
     hint: [
@@ -135,7 +135,7 @@ addStrings('account', {
       title: ['Receiving', 'Busca automática na Sefaz'],
       hint: [
         'Consult after capture, receive automatically',
-        'Consultar após capturar, buscar novos documentos',
+        'Consultar após a captura, buscar novos documentos',
       ],
     },
     Members: {
@@ -165,7 +165,7 @@ addStrings('account', {
     documentsPerMonth: ['Documents this month', 'Documentos neste mês'],
     members: ['Members and invitations', 'Usuários e convites'],
     companies: ['Companies', 'Empresas'],
-    used: ['{{used}} of {{limit}}', '{{used}} de {{limit}}'],
+    used: ['{{used, number}} of {{limit, number}}', '{{used, number}} de {{limit, number}}'],
     over: [
       'This month’s documents are over the allowance. Nothing is lost or locked. Ask whoever runs this server for a larger plan.',
       'Os documentos deste mês passaram da franquia. Nada é perdido nem bloqueado. Peça um plano maior a quem mantém este servidor.',
@@ -174,14 +174,22 @@ addStrings('account', {
   },
   signOut: {
     action: ['Sign out', 'Sair'],
-    title: ['Sign out with unsent work?', 'Sair com envios pendentes?'],
+    title: ['Sign out with unsent work?', 'Sair com trabalho não enviado?'],
     unsent_one: [
       '1 operation has not reached the server. It stays on this device and is sent when you sign in here again.',
-      '1 operação ainda não chegou ao servidor. Ela fica neste aparelho e é enviada quando você entrar aqui de novo.',
+      '1 item da fila de envio ainda não chegou ao servidor. Ele fica neste aparelho e é enviado quando você entrar aqui de novo.',
     ],
     unsent_other: [
       '{{count}} operations have not reached the server. They stay on this device and are sent when you sign in here again.',
-      '{{count}} operações ainda não chegaram ao servidor. Elas ficam neste aparelho e são enviadas quando você entrar aqui de novo.',
+      '{{count}} itens da fila de envio ainda não chegaram ao servidor. Eles ficam neste aparelho e são enviados quando você entrar aqui de novo.',
+    ],
+    unsaved_one: [
+      '1 scanned document is not saved. It waits in its company’s Batch scan, on this device, until you save it.',
+      '1 documento lido não foi salvo. Ele fica na Leitura em lote da sua empresa, neste aparelho, até você salvar.',
+    ],
+    unsaved_other: [
+      '{{count}} scanned documents are not saved. Each waits in its company’s Batch scan, on this device, until you save it.',
+      '{{count}} documentos lidos não foram salvos. Cada um fica na Leitura em lote da sua empresa, neste aparelho, até você salvar.',
     ],
     demoTitle: ['End the demo?', 'Encerrar a demonstração?'],
     demo: [
@@ -245,7 +253,7 @@ addStrings('account', {
     title: ['Something went wrong', 'Algo deu errado'],
     hint: [
       'Your saved documents and unsent work are safe.',
-      'Seus documentos salvos e envios pendentes estão seguros.',
+      'Seus documentos salvos e a fila de envio estão seguros.',
     ],
     reopen: ['Reopen the app', 'Reabrir o aplicativo'],
   },

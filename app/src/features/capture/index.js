@@ -9,7 +9,7 @@ export { TrayReminder } from './components/TrayReminder';
 export { importPicked, readCaptures } from './imports';
 export { draftKeyText } from './keyDrafts';
 export { screens } from './routes';
-export { selectUnsavedCount } from './tray';
+export { selectUnsavedEverywhere } from './tray';
 export { useCamera } from './useCamera';
 export { usePickFile } from './usePickFile';
 export { useSignal } from './useSignal';

@@ -40,16 +40,10 @@ addStrings('reading', {
     save: ['Save ({{count}})', 'Salvar ({{count}})'],
   },
   pages: {
-    named_one: ['Page {{pages}}', 'Página {{pages}}'],
-    named_other: ['Pages {{pages}}', 'Páginas {{pages}}'],
     progress: ['Reading page {{page}} of {{count}}', 'Lendo a página {{page}} de {{count}}'],
     blank: ['blank, left out', 'em branco, ficou de fora'],
     slip: ['a bank slip, left out', 'boleto, ficou de fora'],
     other: ['not a document’s form, left out', 'não é a folha de um documento, ficou de fora'],
   },
-  toConfirm: [
-    'No code could be read. Check the printed key',
-    'Nenhum código foi lido. Confira a chave impressa',
-  ],
   more: ['Show {{count}} more', 'Mostrar mais {{count}}'],
 });

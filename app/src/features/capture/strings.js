@@ -21,12 +21,12 @@ addStrings('capture', {
     notAKey: ['This code holds no access key', 'Este código não tem chave de acesso'],
   },
   problems: {
-    settings: ['Settings', 'Ajustes'],
+    settings: ['Settings', 'Abrir configurações'],
     denied: {
       title: ['Camera access is off', 'O acesso à câmera está desativado'],
       advice: [
         'The camera is needed to read barcodes and QR codes. Allow it in Settings, or type the key.',
-        'A câmera é necessária para ler códigos de barras e QR codes. Permita o acesso nos Ajustes ou digite a chave.',
+        'A câmera é necessária para ler códigos de barras e QR codes. Permita o acesso nas configurações do aparelho ou digite a chave.',
       ],
       browserAdvice: [
         'The camera is needed to read barcodes and QR codes. Allow it in this site’s settings, beside the browser’s address bar, or type the key.',
@@ -80,7 +80,7 @@ addStrings('capture', {
     empty: ['Empty the tray', 'Remover todas as leituras'],
     expand: ['Show the whole tray', 'Mostrar todas as leituras'],
     collapse: ['Show the camera', 'Mostrar a câmera'],
-    saveAll: ['Save all ({{count}})', 'Salvar todos ({{count}})'],
+    saveAll: ['Save all ({{count}})', 'Salvar tudo ({{count}})'],
     unsaved_one: ['1 scanned document is not saved yet', '1 documento lido ainda não foi salvo'],
     unsaved_other: [
       '{{count}} scanned documents are not saved yet',

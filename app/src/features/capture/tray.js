@@ -17,6 +17,8 @@ export const selectTray = createSelector([tray.selectAll], reads => [...reads].r
 /** A held document counts too: its arrival is not recorded until it is saved. */
 export const selectUnsavedCount = state => tray.selectAll(state).length;
 
+export const selectUnsavedEverywhere = tray.selectCountEverywhere;
+
 export const selectProblemCount = state =>
   tray.selectAll(state).filter(read => selectSighting(state, read.id).objection).length;
 

@@ -6,6 +6,10 @@ addStrings('detail', {
   device: ['SAT', 'SAT'],
   copyKey: ['Copy access key', 'Copiar chave de acesso'],
   copied: ['Access key copied', 'Chave de acesso copiada'],
+  provisional: [
+    'Issuer, date and total are provisional until the XML or the authority gives them.',
+    'Emitente, data e valor são provisórios até virem do XML ou da Sefaz.',
+  ],
   view: ['View PDF', 'Ver PDF'],
   print: ['Print', 'Imprimir'],
   download: ['Download', 'Baixar'],
@@ -18,14 +22,14 @@ addStrings('detail', {
   issuerCpf: ['Issuer CPF', 'CPF do emitente'],
   state: ['State', 'UF'],
   issued: ['Issued', 'Emissão'],
-  nature: ['Operation', 'Natureza'],
+  nature: ['Operation', 'Natureza da operação'],
   items: ['Items', 'Itens'],
   protocol: ['Protocol', 'Protocolo'],
   ownProtocol: ['Protocol in the file', 'Protocolo no arquivo'],
   authorizedAt: ['Authorized on', 'Autorização'],
   deniedAt: ['Denied on', 'Denegação'],
   consultedAt: ['Last consulted', 'Última consulta'],
-  total: ['Total', 'Total'],
+  total: ['Total', 'Valor total'],
   standing: {
     cancelled: [
       'The issuer cancelled it. Do not take the goods or book it.',
@@ -89,7 +93,7 @@ addStrings('detail', {
     ],
   },
   settle: {
-    consult: ['Ask the authority', 'Confirmar na Sefaz'],
+    consult: ['Consult at authority', 'Consultar na Sefaz'],
     original: ['Import the original XML', 'Importar o XML original'],
     remove: ['Remove from this company', 'Excluir desta empresa'],
     manifest: ['Manifest now', 'Manifestar agora'],
@@ -138,7 +142,6 @@ addStrings('detail', {
       'O conteúdo difere do registro da Sefaz.',
     ],
     importXml: ['Import the XML', 'Importar o XML'],
-    extract: ['extract', 'extrato'],
   },
   roles: {
     issuer: ['Issuer', 'Emitente'],

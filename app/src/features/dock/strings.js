@@ -51,7 +51,7 @@ addStrings('dock', {
     none: ['No deliveries yet', 'Nenhuma entrega ainda'],
     noneHint: [
       'Scan a load’s papers in Batch scan, and tap Save all.',
-      'Leia os documentos de uma carga na Leitura em lote e toque em Salvar todos.',
+      'Leia os documentos de uma carga na Leitura em lote e toque em Salvar tudo.',
     ],
     unknown: ['This delivery has no documents here', 'Esta entrega não tem documentos aqui'],
     unknownHint: [

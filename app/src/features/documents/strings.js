@@ -21,7 +21,7 @@ addStrings('documents', {
   restore: ['Restore', 'Restaurar'],
   search: ['Key, issuer, number, product or amount', 'Chave, emitente, número, produto ou valor'],
   searchShort: ['Key, issuer, product…', 'Chave, emitente, item…'],
-  clearSearch: ['Clear search', 'Limpar busca'],
+  clearSearch: ['Clear search', 'Limpar pesquisa'],
   count_one: ['{{count}} document', '{{count}} documento'],
   count_other: ['{{count, number}} documents', '{{count, number}} documentos'],
   count_zero: ['0 documents', '0 documentos'],
@@ -42,14 +42,14 @@ addStrings('documents', {
     'Parte deste endereço não foi entendida e não foi aplicada: {{names}}',
   ],
   reach: {
-    asking: ['Searching the items…', 'Buscando nos itens…'],
+    asking: ['Searching the items…', 'Pesquisando nos itens…'],
     offline: [
       'Offline, items are searched only in the documents whose items this device holds.',
-      'Sem conexão, a busca por itens só alcança os documentos cujos itens estão neste aparelho.',
+      'Sem conexão, a pesquisa por itens só alcança os documentos cujos itens estão neste aparelho.',
     ],
     failed: [
       'The server could not search the items. Only those that this device holds were searched.',
-      'O servidor não conseguiu buscar nos itens. A busca alcançou só os que estão neste aparelho.',
+      'O servidor não conseguiu pesquisar nos itens. A pesquisa alcançou só os que estão neste aparelho.',
     ],
     capped: [
       'So many documents match that older ones may be missing. Add a word.',
@@ -102,7 +102,7 @@ addStrings('documents', {
     title: ['First steps, {{done}} of {{total}}', 'Primeiros passos, {{done}} de {{total}}'],
     done: ['Done', 'Concluído'],
     hide: ['Hide this list', 'Ocultar esta lista'],
-    certificate: ['Add the certificate', 'Enviar o certificado'],
+    certificate: ['Upload the certificate', 'Enviar o certificado'],
     certificateHint: [
       'Needed to consult and to manifest',
       'Necessário para consultar e manifestar',
@@ -115,7 +115,7 @@ addStrings('documents', {
     scan: ['Make a first scan', 'Ler a primeira nota'],
     scanHint: ['The barcode of any DANFE will do', 'Serve o código de barras de qualquer DANFE'],
     invite: ['Invite a colleague', 'Convidar um colega'],
-    inviteHint: ['For the dock or for accounts', 'Do recebimento ou do fiscal'],
+    inviteHint: ['For the dock or for accounts', 'Da doca ou do setor fiscal'],
   },
   sync: {
     local: ['Not sent yet', 'Ainda não enviado'],
@@ -135,8 +135,8 @@ addStrings('documents', {
       'Check the spelling, or loosen the filters.',
       'Confira o texto ou retire alguns filtros.',
     ],
-    showAll: ['Clear search and filters', 'Limpar busca e filtros'],
-    asking: ['Searching the items…', 'Buscando nos itens…'],
+    showAll: ['Clear search and filters', 'Limpar pesquisa e filtros'],
+    asking: ['Searching the items…', 'Pesquisando nos itens…'],
     deleted: ['No deleted documents', 'Nenhum documento excluído'],
   },
   sort: {
@@ -212,11 +212,11 @@ addStrings('documents', {
     waiting: ['Waiting for the authority', 'Aguardando a Sefaz'],
     waitingHint: [
       'You can close this. The requests stay in the queue, and you will be told the result.',
-      'Pode fechar. Os pedidos continuam na fila de envio, e o resultado será avisado.',
+      'Pode fechar. As solicitações continuam na fila de envio, e o resultado será avisado.',
     ],
     offline: ['Queued until the connection returns', 'Na fila até a conexão voltar'],
     see: ['See', 'Ver'],
     registered: ['Registered', 'Evento registrado'],
-    certificate: ['Open certificate settings', 'Abrir as configurações do certificado'],
+    certificate: ['Open certificate settings', 'Abrir configurações do certificado'],
   },
 });

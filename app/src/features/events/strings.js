@@ -48,7 +48,7 @@ addStrings('events', {
   states: {
     queued: ['Queued', 'Na fila'],
     sending: ['Sending', 'Enviando'],
-    accepted: ['Accepted', 'Aceito'],
+    accepted: ['Accepted', 'Registrado'],
     rejected: ['Rejected', 'Rejeitado'],
     unknown: ['Outcome unknown', 'Resultado desconhecido'],
     unlinked: ['Not linked', 'Não vinculado'],
@@ -82,7 +82,7 @@ addStrings('events', {
     ],
     submit: ['Submit', 'Enviar à Sefaz'],
     discardText: ['Discard the justification?', 'Descartar a justificativa?'],
-    keep: ['Keep writing', 'Continuar'],
+    keep: ['Keep writing', 'Continuar escrevendo'],
     discard: ['Discard', 'Descartar'],
     queued: [
       'Queued, not registered yet. It is sent when the connection returns',
@@ -134,14 +134,17 @@ addStrings('events', {
   },
   lastVerdict: ['Last answer: {{status}}, on {{time}}', 'Última resposta: {{status}}, em {{time}}'],
   timeline: {
-    title: ['Timeline', 'Linha do tempo'],
+    title: ['Timeline', 'Histórico'],
     arrived: ['Arrived', 'Chegada'],
     captured: ['Captured', 'Capturado'],
     authorized: ['Use authorized', 'Uso autorizado'],
     denied: ['Use denied', 'Uso denegado'],
     fromAuthority: ['reported by the authority', 'informado pela Sefaz'],
     order: ['by the standing order', 'por ciência automática'],
-    orderOf: ['by the standing order of {{email}}', 'por ciência automática, ligada por {{email}}'],
+    orderOf: [
+      'by the standing order of {{email}}',
+      'por ciência automática, ativada por {{email}}',
+    ],
     protocol: ['Protocol {{protocol}}', 'Protocolo {{protocol}}'],
   },
   prompt: {
@@ -205,7 +208,7 @@ addStrings('events', {
     ],
     clash: [
       'Only one system can receive a CNPJ’s documents automatically. If your accountant’s software does, leave this off: the authority would block both, and each would miss documents.',
-      'Só um sistema pode buscar automaticamente os documentos de um CNPJ. Se o do seu contador já busca, deixe desligado: a Sefaz bloquearia os dois, e ambos perderiam documentos.',
+      'Só um sistema pode buscar automaticamente os documentos de um CNPJ. Se o do seu contador já busca, deixe desativada: a Sefaz bloquearia os dois, e ambos perderiam documentos.',
     ],
     awareAutomatically: ['Register awareness automatically', 'Ciência da Operação automática'],
     awareAutomaticallyHint: [
@@ -220,7 +223,7 @@ addStrings('events', {
       'Awareness is a legal act and cannot be undone. It commits the company to confirm, disown or declare not performed each of those notes within 90 days of its authorization.',
       'A ciência é um ato legal e não pode ser desfeita. Ela obriga a empresa a confirmar, desconhecer ou declarar não realizada cada uma dessas notas em até 90 dias da autorização.',
     ],
-    giveOrder: ['Turn on', 'Ligar'],
+    giveOrder: ['Turn on', 'Ativar'],
     mail: ['Notices by email', 'Avisos por e-mail'],
     mailHint: [
       'Each is sent once, to the administrators who have confirmed their address.',
@@ -242,7 +245,7 @@ addStrings('events', {
   feed: {
     turnedOff: [
       'Automatic receiving was turned off. {{reason}}.',
-      'A busca automática foi desligada. {{reason}}.',
+      'A busca automática foi desativada. {{reason}}.',
     ],
     partlyStopped: [
       'Part of automatic receiving has stopped, so documents since {{time}} may be missing. {{reason}}.',
@@ -262,8 +265,12 @@ addStrings('events', {
     ],
     open: ['See what happened', 'Ver o que houve'],
     resume: ['Resume', 'Retomar'],
-    leaveOff: ['Leave it off', 'Deixar desligada'],
+    leaveOff: ['Leave it off', 'Deixar desativada'],
     readAt: ['Sefaz last read {{time}}', 'Última busca na Sefaz: {{time}}'],
+    readAtSome: [
+      'Sefaz last read {{time}} ({{read}} of {{total}} branches)',
+      'Última busca na Sefaz: {{time}} ({{read}} de {{total}} filiais)',
+    ],
     family: ['Receiving {{name}}', 'Busca de {{name}}'],
     lastRead: ['Last good read', 'Última busca concluída'],
     never: ['None yet', 'Nenhuma ainda'],
@@ -290,7 +297,7 @@ addStrings('events', {
     ],
     expired: [
       'Found {{time}}. Sefaz no longer serves these. Ask whoever else reads this CNPJ for their XML.',
-      'Detectada em {{time}}. A Sefaz não fornece mais estes itens. Peça os XML a quem também busca este CNPJ.',
+      'Detectada em {{time}}. A Sefaz não fornece mais estes itens. Peça os XMLs a quem também busca este CNPJ.',
     ],
     unreadable: ['Items that could not be read', 'Itens que não puderam ser lidos'],
     unreadableHint: [

@@ -112,6 +112,10 @@ test('shared files outlast sign-in and a restart, and go to the company that is 
 
   await launch(SIGNED_IN);
   await screen.findByRole('radio', { name: /Moinho Azul/, checked: true });
+  await press('Close');
+  screen.getByText('Discard without importing?');
+  expect(keptFiles()).toHaveLength(2);
+  await press('Keep');
   await press(/Padaria Sol/, 'radio');
   await press('Import');
   await waitFor(() => expect(keptFiles()).toEqual([]));

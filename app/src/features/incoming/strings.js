@@ -6,6 +6,8 @@ addStrings('incoming', {
   import: ['Import', 'Importar'],
   continue: ['Check the keys', 'Conferir as chaves'],
   discard: ['Discard', 'Descartar'],
+  leaving: ['Discard without importing?', 'Descartar sem importar?'],
+  keep: ['Keep', 'Manter'],
   discarded: ['Nothing was imported', 'Nada foi importado'],
   later: ['Continue', 'Continuar'],
   more_one: ['and 1 more', 'e mais 1'],

@@ -23,26 +23,31 @@ addStrings('outbox', {
   notLoaded: ['The documents have not loaded', 'Os documentos não foram carregados'],
   notLoadedHint: [
     'This device has not received this company’s documents yet. You can scan meanwhile.',
-    'Este aparelho ainda não recebeu os documentos desta empresa. Enquanto isso, você pode escanear.',
+    'Este aparelho ainda não recebeu os documentos desta empresa. Enquanto isso, você pode ler documentos.',
+  ],
+  gone: ['This document is not in this company', 'Este documento não está nesta empresa'],
+  goneHint: [
+    'It may have been deleted, or belong to another company.',
+    'Ele pode ter sido excluído ou ser de outra empresa.',
   ],
   expired: [
     'Your session has expired. You can keep scanning: your work is sent once you sign in.',
-    'Sua sessão expirou. Você pode continuar escaneando: tudo é enviado quando você entrar.',
+    'Sua sessão expirou. Você pode continuar lendo documentos: tudo é enviado quando você entrar.',
   ],
-  signIn: ['Sign in again', 'Entrar novamente'],
+  signIn: ['Sign in again', 'Entrar de novo'],
   diskFull: [
     'This device is out of space, so recent changes will not be there offline. Free some space.',
-    'Este aparelho está sem espaço, e as mudanças recentes não ficarão disponíveis offline. Libere espaço.',
+    'Este aparelho está sem espaço, e as mudanças recentes não ficarão disponíveis sem conexão. Libere espaço.',
   ],
   kinds: {
     create_doc: ['Import', 'Importar'],
     file: ['Import file', 'Importar arquivo'],
     consult: ['Consult at authority', 'Consultar na Sefaz'],
     bookmark: ['Bookmark', 'Favoritar'],
-    unbookmark: ['Remove bookmark', 'Remover dos favoritos'],
+    unbookmark: ['Remove bookmark', 'Desfavoritar'],
     delete: ['Delete', 'Excluir'],
-    restore: ['Undo deletion', 'Desfazer exclusão'],
-    arrival: ['Record the arrival', 'Registrar chegada'],
+    restore: ['Restore', 'Restaurar'],
+    arrival: ['Mark as arrived', 'Registrar chegada'],
     undo_arrival: ['Undo the arrival', 'Desfazer chegada'],
     check: ['Check of the goods', 'Conferência de mercadorias'],
     photo: ['Photo of the goods', 'Foto da mercadoria'],
@@ -51,25 +56,30 @@ addStrings('outbox', {
     210210: ['Aware of operation', 'Ciência da Operação'],
     210220: ['Unknown operation', 'Desconhecimento da Operação'],
     210240: ['Operation not performed', 'Operação não Realizada'],
-    610110: ['Service in disagreement', 'Prestação de Serviço em Desacordo'],
+    610110: ['Service provided in disagreement', 'Prestação do Serviço em Desacordo'],
   },
   states: {
     queued: ['Queued', 'Na fila'],
     sending: ['Sending', 'Enviando'],
     held: ['On hold', 'Em espera'],
     waiting: ['Waiting for the authority', 'Aguardando a Sefaz'],
-    failed: ['Failed', 'Falhou'],
+    failed: ['Failed', 'Com falha'],
     rejected: ['Rejected', 'Recusado'],
     reading: ['Reading', 'Lendo'],
-    discarding: ['Cancelling', 'Cancelando'],
+    discarding: ['Cancelling', 'Descartando'],
     refused: ['Did not succeed', 'Sem sucesso'],
     too_late: ['Already sent', 'Já enviado'],
-    done: ['Needs a look', 'Confira'],
+    done: ['Needs a look', 'A revisar'],
   },
-  document: ['{{model}} Nº {{number}}', '{{model}} Nº {{number}}'],
   formerCompany: ['A company that you have left', 'Uma empresa da qual você saiu'],
   documents_one: ['1 document', '1 documento'],
   documents_other: ['{{count}} documents', '{{count}} documentos'],
+  pages_one: ['Page {{pages}}', 'Página {{pages}}'],
+  pages_other: ['Pages {{pages}}', 'Páginas {{pages}}'],
+  toConfirm: [
+    'No code could be read. Check the printed key',
+    'Nenhum código foi lido. Confira a chave impressa',
+  ],
   more: ['and {{count}} more', 'e mais {{count}}'],
   hints: {
     held: [
@@ -83,7 +93,7 @@ addStrings('outbox', {
     failed: ['Stopped after {{attempts}} attempts.', 'Parou após {{attempts}} tentativas.'],
     discarding: [
       'It will not be sent again. An earlier attempt may have reached the server, which will be asked to cancel it.',
-      'Não será mais enviado. Uma tentativa anterior pode ter chegado ao servidor, e pediremos que ele a cancele.',
+      'Não será mais enviado. Uma tentativa anterior pode ter chegado ao servidor, e pediremos que ele a descarte.',
     ],
     too_late: [
       'You discarded this, but the server had already received it, and it was not undone.',
@@ -107,7 +117,7 @@ addStrings('outbox', {
     refused: ['“{{name}}” did not succeed. {{reason}}', '“{{name}}” não deu certo. {{reason}}'],
     discarding: [
       '“{{name}}” may have reached the server, and is not cancelled yet. {{reason}}',
-      '“{{name}}” pode ter chegado ao servidor, e ainda não foi cancelado. {{reason}}',
+      '“{{name}}” pode ter chegado ao servidor, e ainda não foi descartado. {{reason}}',
     ],
     too_late: [
       '“{{name}}” was discarded too late: the server had already received it.',
@@ -116,7 +126,7 @@ addStrings('outbox', {
   },
   see: ['See in Pending', 'Ver na fila de envio'],
   showFile: ['Details', 'Detalhes'],
-  retryAll: ['Retry all', 'Repetir todos'],
+  retryAll: ['Retry all', 'Tentar todos de novo'],
   dismiss: ['Dismiss', 'Dispensar'],
   dismissAll: ['Dismiss all notices', 'Dispensar os avisos'],
   discard: ['Discard', 'Descartar'],
@@ -135,7 +145,7 @@ addStrings('outbox', {
     move: ['The document stays in this company.', 'O documento continua nesta empresa.'],
     capture: [
       'This key will not be imported, and your later work on it is discarded too. You would have to scan it again.',
-      'Esta chave não será importada, e o que você fez depois com ela também é descartado. Será preciso escaneá-la de novo.',
+      'Esta chave não será importada, e o que você fez depois com ela também é descartado. Será preciso lê-la de novo.',
     ],
     file: [
       'This file will not be imported, and its copy on this device is erased.',
@@ -152,13 +162,13 @@ addStrings('outbox', {
   },
   mayHaveArrived: [
     'The server may have it already. It will be asked to cancel it, and you will be told if it is too late.',
-    'O servidor pode já ter recebido este item. Pediremos o cancelamento, e avisaremos se for tarde demais.',
+    'O servidor pode já ter recebido este item. Pediremos que ele o descarte, e avisaremos se for tarde demais.',
   ],
   told: {
     discarded: ['Discarded', 'Descartado'],
     discarding: [
       'It will not be sent again. The server has yet to confirm that it is cancelled',
-      'Não será mais enviado. Falta o servidor confirmar o cancelamento',
+      'Não será mais enviado. Falta o servidor confirmar o descarte',
     ],
     too_late: ['Too late to discard: it was already sent', 'Tarde para descartar: já foi enviado'],
   },

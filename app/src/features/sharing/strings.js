@@ -31,7 +31,6 @@ addStrings('sharing', {
       'This PDF is the file that was imported, and its content is not verified. The XML gives the full {{form}}.',
       'Este PDF é o arquivo importado, e seu conteúdo não foi verificado. O XML gera o {{form}} completo.',
     ],
-    extract: ['extract', 'extrato'],
     undrawable: [
       'A field of the XML is too long to fit on the form.',
       'Um campo do XML é longo demais para o formulário.',
@@ -46,7 +45,7 @@ addStrings('sharing', {
     ],
   },
   step: {
-    consult: ['Ask the authority about it', 'Consultar na Sefaz'],
+    consult: ['Consult at authority', 'Consultar na Sefaz'],
     aware: ['Get the XML with “Aware of operation”', 'Obter o XML com a Ciência da Operação'],
     conclude: ['Get the XML with a manifestation', 'Obter o XML com uma manifestação'],
     receive: ['Turn on automatic receiving', 'Ativar a busca automática na Sefaz'],
@@ -166,7 +165,7 @@ addStrings('sharing', {
     contents: ['Files', 'Arquivos'],
     unsent: [
       'Work that is still under Pending is not in the export.',
-      'O que ainda está na Fila de envio não entra na exportação.',
+      'O que ainda está na fila de envio não entra na exportação.',
     ],
     start: ['Export', 'Exportar'],
     startAnyway: ['Export as it is', 'Exportar assim mesmo'],

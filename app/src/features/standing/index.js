@@ -3,7 +3,7 @@ import './strings';
 export { selectBranchCopies, useBranchCopies } from './branchCopies';
 export { DeclarationChip } from './components/DeclarationChip';
 export { StandingChips } from './components/StandingChips';
-export { issuedOn, nameOfKey, totalOf } from './labels';
+export { formName, issuedOn, nameOfKey, totalOf } from './labels';
 export { useObjectionWords } from './useObjectionWords';
 export { useOpenDocument } from './useOpenDocument';
 export { TONES, useStandingLabel } from './useStandingLabel';

@@ -6,6 +6,11 @@ export function nameOfKey(accessKey) {
   return `${MODEL_NAMES[model]} Nº ${number}`;
 }
 
+const FORM_NAMES = { 55: 'DANFE', 65: 'DANFE NFC-e', 57: 'DACTE', 67: 'DACTE OS' };
+
+/** What the document's printed form is called. */
+export const formName = (t, { model }) => FORM_NAMES[model] ?? t('standing.extract');
+
 /** A key holds only the month, which stands in until the day is known. */
 export const issuedOn = ({ issueDate, issueMonth }) => formatDay(issueDate ?? issueMonth);
 

@@ -4,6 +4,7 @@ addStrings('standing', {
   forBranch: ['For {{name}}', 'Para {{name}}'],
   since: ['{{label}} on {{day}}', '{{label}} em {{day}}'],
   unknownIssuer: ['Issuer not known yet', 'Emitente ainda não identificado'],
+  extract: ['extract', 'extrato'],
   disputed: ['Disputed', 'Em desacordo'],
   concludedElsewhere: ['Manifested elsewhere', 'Manifestada por outro sistema'],
   queued: ['Queued: {{act}}', 'Na fila: {{act}}'],
@@ -19,12 +20,7 @@ addStrings('standing', {
     none: ['None', 'Nenhuma'],
     confirmed: ['Confirmed', 'Confirmada'],
     aware: ['Aware', 'Ciência'],
-    unknown: ['Unknown', 'Desconhecida'],
+    unknown: ['Unknown', 'Desconhecimento'],
     not_performed: ['Not performed', 'Não realizada'],
   },
-  gone: ['This document is not in this company', 'Este documento não está nesta empresa'],
-  goneHint: [
-    'It may have been deleted, or belong to another company.',
-    'Ele pode ter sido excluído ou ser de outra empresa.',
-  ],
 });

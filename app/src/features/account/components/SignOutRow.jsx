@@ -5,18 +5,20 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmSheet, MenuRow, notify } from '../../../components';
 import { selectUnsentCount } from '../../../store/slices/outbox';
 import { selectUser } from '../../../store/slices/session';
-import { selectUnsavedCount } from '../../capture';
+import { selectUnsavedEverywhere } from '../../capture';
 import { signOut } from '../session';
-
-/** The outbox's work and files, and batch scans that are not saved yet. */
-const selectUnsent = state => selectUnsentCount(state) + selectUnsavedCount(state);
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
   const isDemo = isDemoUser(user);
-  const unsent = useSelector(selectUnsent);
+  const unsent = useSelector(selectUnsentCount);
+  const unsaved = useSelector(selectUnsavedEverywhere);
+  const leftBehind = Object.entries({ unsent, unsaved })
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => t(`account.signOut.${name}`, { count }))
+    .join(' ');
   const [asking, setAsking] = useState(false);
   const leave = () => {
     setAsking(false);
@@ -29,12 +31,12 @@ export function SignOutRow() {
         title={t('account.signOut.action')}
         hint={user?.email}
         trailing={null}
-        onPress={unsent || isDemo ? () => setAsking(true) : leave}
+        onPress={leftBehind || isDemo ? () => setAsking(true) : leave}
       />
       <ConfirmSheet
         visible={asking}
         title={t(isDemo ? 'account.signOut.demoTitle' : 'account.signOut.title')}
-        message={t(isDemo ? 'account.signOut.demo' : 'account.signOut.unsent', { count: unsent })}
+        message={isDemo ? t('account.signOut.demo') : leftBehind}
         confirm={{ label: t('account.signOut.anyway'), onPress: leave }}
         onClose={() => setAsking(false)}
       />

@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Notice, Screen, Text } from '../../../components';
+import { Heading, Notice, Screen, Text } from '../../../components';
 import { selectCompany } from '../../../store/slices/session';
 import { sizes } from '../../../theme';
 import { ConnectionBanner } from '../../outbox';
@@ -18,11 +18,7 @@ import { refreshSession } from '../session';
 function Section({ title, children }) {
   return (
     <View style={styles.section}>
-      {title ? (
-        <Text variant="section" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      ) : null}
+      {title ? <Heading>{title}</Heading> : null}
       {children}
     </View>
   );

@@ -8,10 +8,10 @@ import { errorOf, isFaultless, isUnsent } from '../../../store/operations';
 import { selectOnline, selectProgress } from '../../../store/slices/outbox';
 import { retryOperations } from '../../../sync/actions';
 import { sizes, useTheme } from '../../../theme';
-import { canRetry, isOver, useDiscard } from '../../outbox';
+import { canRetry, describeRefusal, isOver, useDiscard } from '../../outbox';
 import { describeCounts } from '../describeKey';
 import { useReadingProgress } from '../useReadingProgress';
-import { describeRefusal, ImportOutcome, WaysOn } from './ImportOutcome';
+import { ImportOutcome, WaysOn } from './ImportOutcome';
 
 const refusalOf = job => ({ ...job.errorDetails, code: job.errorCode });
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Chip, Icon, notify, Text } from '../../../components';
 import { useAction } from '../../../forms';
-import { describeError } from '../../../i18n/describeError';
 import { warningsOf } from '../../../store/kinds/files';
 import { selectDocument } from '../../../store/slices/documents';
 import { saveCaptures } from '../../../sync/actions';
 import { useTheme } from '../../../theme';
+import { atPlace, describeRefusal } from '../../outbox';
 import { StandingChips, useOpenDocument, useStandingLabel } from '../../standing';
-import { describePages, describeSkipped } from '../describePages';
+import { describeSkipped } from '../describeSkipped';
 import { useOpenManualKey } from '../keyDrafts';
 import { FirstFew } from './FirstFew';
 import { KeyRow } from './KeyRow';
@@ -90,21 +90,13 @@ export function WaysOn({ refusal: { code, name, suggestions, digitsUnread }, job
   );
 }
 
-/** A refusal's words. With a key to confirm, "no key" would be false. */
-export const describeRefusal = (refusal, t) =>
-  refusal.suggestions?.[0].crop ? t('reading.toConfirm') : describeError(refusal);
-
 function Refused({ result, job }) {
   const { t } = useTranslation();
   const { hairline } = useTheme();
-  const where = [
-    result.file !== job.file.name && result.file,
-    result.pages && describePages(result.pages, t),
-  ];
-  const words = [where.filter(Boolean).join(', '), describeRefusal(result, t)];
+  const words = atPlace(result, job.file.name, describeRefusal(result, t), t);
   return (
     <View style={[styles.refused, { borderColor: hairline }]}>
-      <Text tone={result.suggestions ? 'waiting' : 'bad'}>{words.filter(Boolean).join(': ')}</Text>
+      <Text tone={result.suggestions ? 'waiting' : 'bad'}>{words}</Text>
       {(result.pages || job.kind === 'picture') && <WaysOn refusal={result} job={job} />}
     </View>
   );

@@ -121,7 +121,7 @@ export function KeyField({ value, count, letters, invalid, onChange, onSubmit, r
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', justifyContent: 'space-between' },
+  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   // The card's edge shows the focus.
   input: {
     ...TYPE,

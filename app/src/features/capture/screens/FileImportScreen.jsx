@@ -14,7 +14,7 @@ import { sizes } from '../../../theme';
 import { isOver } from '../../outbox';
 import { useOpenDocument } from '../../standing';
 import { ImportCard } from '../components/ImportCard';
-import { describeSkipped } from '../describePages';
+import { describeSkipped } from '../describeSkipped';
 import { isFinished, selectImports, SPLITTING } from '../imports';
 import { hasTwoPickers, usePickFile } from '../usePickFile';
 import { operationIdsOf } from '../wholes';

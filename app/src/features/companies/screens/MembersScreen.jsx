@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Awaiting, Button, ConfirmSheet, MenuRow, Screen, Text } from '../../../components';
+import { Awaiting, Button, ConfirmSheet, Heading, MenuRow, Screen } from '../../../components';
 import { Failure, useAction } from '../../../forms';
 import { formatMoment } from '../../../i18n/formatTime';
 import { useMembersQuery, useWithdrawInvitationMutation } from '../api/members';
@@ -60,11 +60,7 @@ export function MembersScreen() {
           onPress={() => setOpen({ userId: member.userId })}
         />
       ))}
-      {invitations.length > 0 && (
-        <Text variant="section" role="heading" aria-level={2}>
-          {t('companies.invite.open')}
-        </Text>
-      )}
+      {invitations.length > 0 && <Heading>{t('companies.invite.open')}</Heading>}
       {invitations.map(invitation => (
         <MenuRow
           key={invitation.id}

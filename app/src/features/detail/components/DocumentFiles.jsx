@@ -5,9 +5,8 @@ import { useSelector } from 'react-redux';
 import { Button, Card, Text } from '../../../components';
 import { selectCompany } from '../../../store/slices/session';
 import { usePickFile } from '../../capture';
+import { formName } from '../../standing';
 import { ImportedFilesSheet } from './ImportedFilesSheet';
-
-const FORM_NAMES = { 55: 'DANFE', 65: 'DANFE NFC-e', 57: 'DACTE', 67: 'DACTE OS' };
 
 /** Which files the company holds of the document, and how far they are verified. */
 export function DocumentFiles({ document, onShareXml }) {
@@ -17,7 +16,7 @@ export function DocumentFiles({ document, onShareXml }) {
   const [listing, setListing] = useState(false);
   const text = (name, values) => t(`detail.files.${name}`, values);
   const { hasXml, pdfKind, xmlCheck, details, importedFiles } = document;
-  const form = FORM_NAMES[document.model] ?? text('extract');
+  const form = formName(t, document);
   // A false protocol has a notice of its own, and leaves the content true.
   const check = xmlCheck === 'unverified' && details?.protocolDiffers ? 'verified' : xmlCheck;
   const sentences = [

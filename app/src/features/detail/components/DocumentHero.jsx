@@ -5,6 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, notify, Text } from '../../../components';
 import { DeclarationChip, nameOfKey, StandingChips, totalOf } from '../../standing';
 
+/** Until its XML or the authority's summary comes, all that is known was read off a PDF or a code. */
+const isProvisional = ({ hasXml, summarizedAt, issuerName, issueDate, totalCents }) =>
+  !hasXml && !summarizedAt && (issuerName ?? issueDate ?? totalCents) != null;
+
 /** Who issued it, for how much, and its key. The children are its actions. */
 export function DocumentHero({ document, children }) {
   const { t } = useTranslation();
@@ -34,6 +38,7 @@ export function DocumentHero({ document, children }) {
           {document.totalCents != null && <Text variant="figure">{totalOf(document)}</Text>}
           <DeclarationChip document={document} />
         </View>
+        {isProvisional(document) && <Text variant="caption">{t('detail.provisional')}</Text>}
       </View>
       <View style={styles.key}>
         <Text variant="key" tone="muted" selectable style={styles.name}>

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Column, EmptyState, IconButton, ListSkeleton, Screen } from '../../../components';
-import {
-  selectAnyDocument,
-  selectDocumentsLoaded,
-  selectDocumentsPartial,
-} from '../../../store/slices/documents';
-import { ConnectionBanner, NotLoaded } from '../../outbox';
+import { IconButton, Screen } from '../../../components';
+import { selectAnyDocument } from '../../../store/slices/documents';
+import { ConnectionBanner, NoDocument } from '../../outbox';
 import { useDeleteAndLeave } from '../useDeleteAndLeave';
 import { BookmarkStar } from './BookmarkStar';
 import { DeletedDocument } from './DeletedDocument';
@@ -16,8 +12,6 @@ import { DocumentDetail } from './DocumentDetail';
 export function DocumentPane({ accessKey, back, onClose, onDeleted }) {
   const { t } = useTranslation();
   const { leaving, remove } = useDeleteAndLeave(accessKey, onDeleted);
-  const loaded = useSelector(selectDocumentsLoaded);
-  const partial = useSelector(selectDocumentsPartial);
   const document = useSelector(state => selectAnyDocument(state, accessKey));
 
   const isDeleted = Boolean(document?.deletedAt) && !leaving;
@@ -49,15 +43,7 @@ export function DocumentPane({ accessKey, back, onClose, onDeleted }) {
           {back && <ConnectionBanner />}
         </Detail>
       ) : (
-        <Column>
-          {partial ? (
-            <NotLoaded />
-          ) : loaded ? (
-            <EmptyState icon="file-o" title={t('standing.gone')} hint={t('standing.goneHint')} />
-          ) : (
-            <ListSkeleton />
-          )}
-        </Column>
+        <NoDocument />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, IconButton, Text, Touchable } from '../../../components';
-import { sizes, useTheme } from '../../../theme';
+import { sizes, useLayout, useTheme } from '../../../theme';
 import { amountOf, findingOf, joined } from '../words';
 
 function Mark({ number, ticked, hasRemarks, onTick, onOpen }) {
@@ -33,6 +33,7 @@ function Mark({ number, ticked, hasRemarks, onTick, onOpen }) {
 export const ItemRow = memo(function ItemRow({ item, ticked, remarks, isLast, onTick, onOpen }) {
   const colors = useTheme();
   const { t } = useTranslation();
+  const { largeText } = useLayout();
   const { position: number, lots } = item;
   const received = quantityReceived(item, remarks);
   const photos = remarks.reduce((sum, remark) => sum + remark.photos.length, 0);
@@ -51,10 +52,10 @@ export const ItemRow = memo(function ItemRow({ item, ticked, remarks, isLast, on
       <Mark {...{ number, ticked, onTick, onOpen }} hasRemarks={remarks.length > 0} />
       <Touchable
         accessibilityHint={t('dock.check.rowHint')}
-        style={styles.body}
+        style={[styles.body, !largeText && styles.across]}
         onPress={() => onOpen(number)}
       >
-        <View style={styles.copy}>
+        <View style={!largeText && styles.copy}>
           <Text>{item.description}</Text>
           {remarks.length > 0 ? (
             <View style={styles.chips}>
@@ -67,7 +68,7 @@ export const ItemRow = memo(function ItemRow({ item, ticked, remarks, isLast, on
             <Text variant="caption">{caption}</Text>
           )}
         </View>
-        <Text variant="title" style={styles.quantity}>
+        <Text variant="title" style={[styles.quantity, !largeText && styles.atEnd]}>
           {received !== null && (
             <>
               {formatQuantity(received)}
@@ -98,13 +99,13 @@ const styles = StyleSheet.create({
   body: {
     flex: 1,
     minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 8,
     paddingVertical: 9,
     paddingRight: 14,
   },
+  across: { flexDirection: 'row', alignItems: 'center' },
   copy: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
-  quantity: { maxWidth: '45%', fontWeight: '700', textAlign: 'right' },
+  quantity: { fontWeight: '700' },
+  atEnd: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -2,7 +2,7 @@ import { Children, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../../components';
-import { sizes, useTheme } from '../../../theme';
+import { sizes, useLayout, useTheme } from '../../../theme';
 
 const PAGE = 50;
 
@@ -40,12 +40,13 @@ export function Rows({ data, renderRow, first = PAGE, children }) {
 export function Row({ icon, tone, title, caption, action, onPress, children }) {
   const Frame = onPress ? Touchable : View;
   const ends = Children.toArray(children);
+  const { largeText } = useLayout();
   return (
-    <View style={styles.row}>
-      <Frame onPress={onPress} style={styles.main}>
+    <View style={!largeText && styles.row}>
+      <Frame onPress={onPress} style={[styles.main, !largeText && styles.fill]}>
         {icon ? <Icon name={icon} tone={tone} size={18} style={styles.icon} /> : null}
         <View style={styles.body}>
-          <View style={styles.copy}>
+          <View style={[styles.copy, largeText && styles.ownLine]}>
             <Text variant="strong">{title}</Text>
             {caption ? <Text variant="caption">{caption}</Text> : null}
           </View>
@@ -57,7 +58,7 @@ export function Row({ icon, tone, title, caption, action, onPress, children }) {
         <Button
           kind="link"
           aria-label={`${action.label}: ${title}`}
-          style={styles.action}
+          style={[styles.action, largeText && styles.below]}
           {...action}
         />
       ) : null}
@@ -68,8 +69,8 @@ export function Row({ icon, tone, title, caption, action, onPress, children }) {
 const styles = StyleSheet.create({
   list: { marginVertical: -6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  fill: { flex: 1 },
   main: {
-    flex: 1,
     minHeight: sizes.touch + 10,
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,6 +80,8 @@ const styles = StyleSheet.create({
   icon: { width: 18, textAlign: 'center' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   copy: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  ownLine: { flexBasis: '100%' },
   ends: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  below: { alignSelf: 'flex-end' },
   action: { minWidth: sizes.touch },
 });

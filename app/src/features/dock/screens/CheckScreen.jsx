@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { checkedItems, checkOf, hasGoods, tickersOf } from '@taxdocs/core';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import {
   EmptyState,
   IconButton,
   ListSkeleton,
+  LongList,
   notify,
   Screen,
   Text,
@@ -79,7 +79,7 @@ function Checklist({ document, contents: { items, orderNumbers }, scanning }) {
             <GoodsCamera paused={Boolean(opened)} onText={onText} />
           </View>
         )}
-        <FlashList
+        <LongList
           ref={list}
           data={items}
           extraData={marks}

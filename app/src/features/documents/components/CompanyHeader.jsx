@@ -54,7 +54,7 @@ export const CompanyHeader = memo(function CompanyHeader({ onBegin, withImport, 
             <Text variant="caption" {...ONE_LINE}>
               {hasBranches ? name : `${formatTaxId(cnpj)} · ${uf}`}
             </Text>
-            {!hasBranches && <LastFeedRead {...ONE_LINE} />}
+            <LastFeedRead {...ONE_LINE} numberOfLines={hasBranches ? 2 : 1} />
           </View>
         </View>
       </Touchable>

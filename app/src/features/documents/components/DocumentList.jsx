@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
+import { LongList } from '../../../components';
 import { useLayout } from '../../../theme';
 import { syncNow } from '../../../store/slices/documents';
 import { idOf } from '../identity';
@@ -64,7 +64,7 @@ export function DocumentList({ listing, search, openId, selection, hidden, frame
   return (
     <Animated.View entering={FadeIn.duration(180)} style={styles.fill}>
       {!hidden && (
-        <FlashList
+        <LongList
           ref={list}
           data={data}
           keyExtractor={idOf}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { formatMoney, formatTaxId, sumBySupplier } from '@taxdocs/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../components';
+import { LongList, Text, Touchable } from '../../../components';
 import { useTheme } from '../../../theme';
 import { sumNote, supplierName } from '../labels';
 
@@ -39,7 +38,7 @@ function SupplierRow({ supplier, largest, onPress }) {
 export function SupplierList({ documents, onChoose, ...list }) {
   const suppliers = useMemo(() => sumBySupplier(documents), [documents]);
   return (
-    <FlashList
+    <LongList
       data={suppliers}
       keyExtractor={supplier => supplier.issuerCnpj}
       renderItem={({ item }) => (

@@ -6,11 +6,21 @@ import { Notice, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { formatMoment } from '../../../i18n/formatTime';
 import { selectOnline } from '../../../store/slices/outbox';
-import { selectCompany } from '../../../store/slices/session';
+import { selectBranches, selectCompany } from '../../../store/slices/session';
 import { freshenCompanies } from '../useCompanySetting';
 
 // The feed is read once an hour, and its state comes with the company and not with sync.
 const REFRESH_MS = 10 * 60_000;
+
+function useFreshFeeds(hasFeed) {
+  const dispatch = useDispatch();
+  const isWatched = useSelector(selectOnline) && hasFeed;
+  useEffect(() => {
+    if (!isWatched) return undefined;
+    const timer = setInterval(() => dispatch(freshenCompanies()), REFRESH_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, isWatched]);
+}
 
 /** Why the company's feed brings nothing, in words, or null while it works or was turned off. */
 export function feedTrouble(t, { feedNotice, feed }) {
@@ -33,18 +43,9 @@ export function feedShortfall(t, { feed }) {
 /** For above the list: nothing, unless the feed has been down for a day or was stopped. */
 export function FeedNotice({ style }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { navigate } = useNavigation();
   const company = useSelector(selectCompany);
-  const online = useSelector(selectOnline);
   const trouble = company && feedTrouble(t, company);
-  const isWatched = online && Boolean(company?.receiveAutomatically || trouble);
-
-  useEffect(() => {
-    if (!isWatched) return undefined;
-    const timer = setInterval(() => dispatch(freshenCompanies()), REFRESH_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, isWatched]);
 
   if (!trouble) return null;
   const action = { label: t('events.feed.open'), onPress: () => navigate('Receiving') };
@@ -55,15 +56,22 @@ export function FeedNotice({ style }) {
   );
 }
 
-/** For the list's header: how far the feed has brought the list, if it is on. */
+/** For the list's header: how far the feed has brought the list. Of several branches, the least. */
 export function LastFeedRead(props) {
   const { t } = useTranslation();
-  const company = useSelector(selectCompany);
-  const lastReadAt = company?.receiveAutomatically && company.feed?.lastReadAt;
-  if (!lastReadAt) return null;
+  const branches = useSelector(selectBranches);
+  const reads = branches
+    .map(branch => branch.receiveAutomatically && branch.feed?.lastReadAt)
+    .filter(Boolean)
+    .sort();
+  useFreshFeeds(branches.some(branch => branch.receiveAutomatically || branch.feedNotice));
+  if (!reads.length) return null;
+  const time = formatMoment(reads[0]);
   return (
     <Text variant="caption" {...props}>
-      {t('events.feed.readAt', { time: formatMoment(lastReadAt) })}
+      {reads.length === branches.length
+        ? t('events.feed.readAt', { time })
+        : t('events.feed.readAtSome', { time, read: reads.length, total: branches.length })}
     </Text>
   );
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { Choice, ConfirmSheet, Notice, Screen, Text } from '../../../components';
+import { Choice, ConfirmSheet, Heading, Notice, Screen, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { saveReceiving, useFeedQuery } from '../api/authoritySettings';
 import { isCertificateProblem, useCertificateAction } from '../certificate';
@@ -94,9 +94,7 @@ export function ReceivingScreen() {
           }),
       })}
       <FeedState company={company} query={report} />
-      <Text variant="section" role="heading" aria-level={2}>
-        {t('events.receiving.mail')}
-      </Text>
+      <Heading>{t('events.receiving.mail')}</Heading>
       <Text variant="caption">{t('events.receiving.mailHint')}</Text>
       {Object.entries(MAIL).map(([name, icon]) => toggle(name, icon))}
       <ConfirmSheet

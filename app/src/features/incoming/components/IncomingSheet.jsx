@@ -42,6 +42,7 @@ export function IncomingSheet() {
   const companies = useSelector(state => (selectScope(state) ? state.session.companies : NONE));
   const openId = useSelector(state => state.session.companyId);
   const [picked, setPicked] = useState(null);
+  const [leaving, setLeaving] = useState(false);
   const [putOffAt, setPutOffAt] = useState(null);
 
   const isOpen = ({ id }) => id === openId;
@@ -57,6 +58,7 @@ export function IncomingSheet() {
   const discard = useAction(
     async () => {
       await dispatch(forget(kept));
+      setLeaving(false);
       setPicked(null);
       accept.clear();
       notify.info(t('incoming.discarded'));
@@ -71,10 +73,15 @@ export function IncomingSheet() {
   const visible =
     kept.length + lost.length > 0 && !accept.busy && !(mustWait && putOffAt === latest);
 
+  const isAsking = leaving && kept.length > 0;
+  const close = () => (kept.length ? setLeaving(!leaving) : discard.run());
+
   const footer = kept.length > 0 && (
     <ButtonRow>
       <Button kind="second" label={t('incoming.discard')} onPress={() => discard.run()} />
-      {mustWait ? (
+      {isAsking ? (
+        <Button label={t('incoming.keep')} onPress={() => setLeaving(false)} />
+      ) : mustWait ? (
         <Button label={t('incoming.later')} onPress={putOff} />
       ) : (
         <Button
@@ -88,9 +95,9 @@ export function IncomingSheet() {
   return (
     <Sheet
       visible={visible}
-      title={t('incoming.title')}
+      title={t(isAsking ? 'incoming.leaving' : 'incoming.title')}
       footer={footer}
-      onClose={mustWait ? putOff : () => discard.run()}
+      onClose={mustWait ? putOff : close}
     >
       {accept.failure ? <Notice tone="bad">{describeError(accept.failure)}</Notice> : null}
       {lost.map(({ id, name, errorCode }) => (
@@ -102,7 +109,7 @@ export function IncomingSheet() {
       {mustWait && (
         <Notice>{t(isSignedIn ? 'incoming.afterCompany' : 'incoming.afterSignIn')}</Notice>
       )}
-      {kept.length > 0 && !mustWait && (
+      {kept.length > 0 && !mustWait && !isAsking && (
         <CompanyChoice companies={ordered} chosenId={company?.id} onChoose={setPicked} />
       )}
     </Sheet>

@@ -1,9 +1,8 @@
-import { formatTaxId, keyFields, MODEL_NAMES } from '@taxdocs/core';
+import { formatTaxId, keyFields } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, ButtonRow, Card, Chip, Disc, ProgressBar, Text } from '../../../components';
-import { describeError } from '../../../i18n/describeError';
 import { formatClock, formatMoment } from '../../../i18n/formatTime';
 import { kindOf } from '../../../store/kinds';
 import { warningsOf } from '../../../store/kinds/files';
@@ -12,8 +11,9 @@ import { selectCollection } from '../../../store/slices/documents';
 import { selectProgress } from '../../../store/slices/outbox';
 import { MAX_ATTEMPTS } from '../../../sync/engine/order';
 import { sizes } from '../../../theme';
-import { useStandingLabel } from '../../standing';
+import { nameOfKey, useStandingLabel } from '../../standing';
 import { canRetry, errorText, isOver, operationName } from '../describeOperation';
+import { atPlace, describeRefusal } from '../describeRefusal';
 
 const FINDINGS_LISTED = 5;
 
@@ -40,15 +40,13 @@ function hintOf(t, { attempts, notBefore, lastError, outcome }, state) {
 }
 
 function DocumentName({ companyId, accessKey }) {
-  const { t } = useTranslation();
-  const { model, number, issuerCnpj } = keyFields(accessKey);
+  const { issuerCnpj } = keyFields(accessKey);
   const issuer = useSelector(
     state => selectCollection(state, companyId).byKey.get(accessKey)?.issuerName,
   );
   return (
     <Text>
-      {t('outbox.document', { model: MODEL_NAMES[model], number })} ·{' '}
-      {issuer ?? formatTaxId(issuerCnpj)}
+      {nameOfKey(accessKey)} · {issuer ?? formatTaxId(issuerCnpj)}
     </Text>
   );
 }
@@ -73,17 +71,16 @@ function Subject({ operation: { companyId, accessKey, accessKeys, file, createdA
 }
 
 /** What was refused, and what was imported with something against it. */
-function Findings({ outcome: { results } }) {
+function Findings({ operation: { file, outcome } }) {
   const { t } = useTranslation();
   const labelOf = useStandingLabel();
   function lineOf(result) {
-    if (!result.ok) return [result.file, describeError(result)].filter(Boolean).join(': ');
+    if (!result.ok) return atPlace(result, file?.name, describeRefusal(result, t), t);
     const [worst] = warningsOf(result);
-    const { model, number } = keyFields(result.accessKey);
-    const name = t('outbox.document', { model: MODEL_NAMES[model], number });
-    return worst ? `${name}: ${labelOf(worst, { model })}` : [];
+    const { model } = keyFields(result.accessKey);
+    return worst ? `${nameOfKey(result.accessKey)}: ${labelOf(worst, { model })}` : [];
   }
-  const lines = [...new Set(results.flatMap(lineOf))];
+  const lines = [...new Set(outcome.results.flatMap(lineOf))];
   return (
     <>
       {lines.slice(0, FINDINGS_LISTED).map(line => (
@@ -125,7 +122,7 @@ export function OperationCard({ operation, held, onRetry, onDiscard, onDismiss, 
       ) : null}
       {operation.lastError && !isWorking ? <Text tone="bad">{errorText(operation)}</Text> : null}
       {hint ? <Text variant="caption">{hint}</Text> : null}
-      {state === 'done' && <Findings outcome={operation.outcome} />}
+      {state === 'done' && <Findings operation={operation} />}
       <ButtonRow>
         {canRetry(operation) && (
           <Button label={t('common.retry')} disabled={isWorking} onPress={onRetry} />

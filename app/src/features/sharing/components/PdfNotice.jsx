@@ -2,9 +2,8 @@ import { planEntry } from '@taxdocs/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { Failure } from '../../../forms';
+import { formName } from '../../standing';
 import { useNextSteps } from '../hooks/useNextSteps';
-
-const FORM_NAMES = { 55: 'DANFE', 65: 'DANFE NFC-e', 57: 'DACTE', 67: 'DACTE OS' };
 
 /** Says that the PDF is not the full form, with the step that gets it. Nothing when it is. */
 export function PdfNotice({ document, style }) {
@@ -14,7 +13,7 @@ export function PdfNotice({ document, style }) {
   if (!kind || !why) return sheet;
 
   const [step] = steps;
-  const form = FORM_NAMES[document.model] ?? t('sharing.notice.extract');
+  const form = formName(t, document);
   const sentences = [
     t(`sharing.notice.${kind}`, { form }),
     why === 'xml_undrawable' && t('sharing.notice.undrawable'),

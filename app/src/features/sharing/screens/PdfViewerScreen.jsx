@@ -6,9 +6,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, IconButton, Screen, Text } from '../../../components';
 import { describeError } from '../../../i18n/describeError';
 import { hasZoomButtons, PdfPages } from '../../../platform/PdfPages';
-import { selectDocument, selectDocumentsLoaded } from '../../../store/slices/documents';
+import { selectDocument } from '../../../store/slices/documents';
 import { selectOnline } from '../../../store/slices/outbox';
 import { sizes, useTheme } from '../../../theme';
+import { NoDocument } from '../../outbox';
 import { nameOfKey } from '../../standing';
 import { loadFile, versionOf } from '../../../sync/cache/files';
 import { LinkSheet } from '../components/LinkSheet';
@@ -133,13 +134,11 @@ function Viewer({ document }) {
 }
 
 export function PdfViewerScreen({ route }) {
-  const { t } = useTranslation();
-  const loaded = useSelector(selectDocumentsLoaded);
   const document = useSelector(state => selectDocument(state, route.params.accessKey));
   if (document) return <Viewer key={document.accessKey} document={document} />;
   return (
     <Screen title="PDF" scroll={false}>
-      {loaded ? <EmptyState icon="file-o" title={t('standing.gone')} /> : <Waiting />}
+      <NoDocument />
     </Screen>
   );
 }
