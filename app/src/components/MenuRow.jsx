@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 export function MenuRow({ icon, title, hint, tone, hintTone, trailing, style, ...props }) {
   const { largeText } = useLayout();
   return (
-    <Touchable style={[useCardStyle(), styles.row, style]} {...props}>
+    <Touchable style={[useCardStyle(), styles.row, largeText && styles.tight, style]} {...props}>
       {icon && !largeText ? <Disc icon={icon} tone={tone} /> : null}
       <View style={styles.copy}>
         <Text variant="strong" tone={tone}>
@@ -29,5 +29,7 @@ export function MenuRow({ icon, title, hint, tone, hintTone, trailing, style, ..
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: sizes.gap, padding: 14 },
+  // Leaves a line to “Desconhecimento” on the narrowest phone.
+  tight: { gap: 4, paddingHorizontal: 10 },
   copy: { flex: 1 },
 });
