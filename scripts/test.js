@@ -19,8 +19,8 @@ const lines = [];
  */
 async function check(title, command, { niceness = 0, env } = {}) {
   const start = Date.now();
-  const child = spawn(command, { shell: true, env: { ...process.env, ...env } });
-  if (niceness) os.setPriority(child.pid, Math.min(os.getPriority() + niceness, 19));
+  const nice = niceness && process.platform !== 'win32' ? `nice -n ${niceness} ` : '';
+  const child = spawn(nice + command, { shell: true, env: { ...process.env, ...env } });
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', data => output.push(data));
   const [status] = await once(child, 'close');

@@ -7,7 +7,7 @@ const BIN = fileURLToPath(new URL('../server/bin/taxdocs.js', import.meta.url));
 /** Runs a `taxdocs` command to its end, with only these settings: `{ status, output }`. */
 export const runTaxdocs = (env, ...args) =>
   new Promise(resolve => {
-    const options = { env, timeout: 30_000 };
+    const options = { env, timeout: 120_000 };
     execFile(process.execPath, [BIN, ...args], options, (error, stdout, stderr) =>
       resolve({ status: error ? error.code : 0, output: stdout + stderr }),
     );

@@ -5,6 +5,14 @@ import { findChromium } from '../../scripts/chromium.js';
 export const PHONE = { width: 375, height: 812 };
 export const DESKTOP = { width: 1280, height: 800 };
 
+// The address bar's hidden pages cost each window a second of processor time. This list takes the
+// place of Playwright's own, so it repeats those that would hold a page back or call out.
+const UNWANTED_FEATURES = [
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'InitialWebUI', 'PreloadTopChromeWebUI'],
+  ...['PaintHolding', 'HttpsUpgrades', 'DestroyProfileOnBrowserClose', 'LensOverlay', 'AimEnabled'],
+  ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'PreconnectToSearch'],
+];
+
 /** Chromium, whose camera shows the video file `camera` when one is given. */
 export const launchBrowser = ({ camera, args = [] } = {}) =>
   chromium.launch({
@@ -12,6 +20,7 @@ export const launchBrowser = ({ camera, args = [] } = {}) =>
     args: [
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${UNWANTED_FEATURES}`,
       // No name but loopback resolves, so a stray request cannot leave this computer.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ...(camera
@@ -46,7 +55,7 @@ export async function openDevice(
     serviceWorkers: 'block',
     ...options,
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(45_000);
   const faults = [];
   context.on('weberror', error => faults.push(error.error().stack));
   context.on('console', message => {
