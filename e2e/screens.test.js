@@ -1,6 +1,8 @@
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import axe from 'axe-core';
 import { apiClient, succeeded } from '../testing/apiClient.js';
+import { tokenOfLink } from '../testing/members.js';
+import { button, tab } from './support/browser.js';
 import { cameraVideo } from './support/camera.js';
 import { cards, longPress } from './support/list.js';
 import { setUpPanel } from './support/panel.js';
@@ -40,7 +42,7 @@ function textOffTheSide() {
 async function keepPictures(page, name) {
   mkdirSync(pictures, { recursive: true });
   const scrollOn = () =>
-    [...document.querySelectorAll('div')].some(box => {
+    [...(document.querySelector('[role=dialog]') ?? document).querySelectorAll('div')].some(box => {
       const before = box.scrollTop;
       if (getComputedStyle(box).overflowY === 'auto') box.scrollTop += box.clientHeight - 40;
       return box.scrollTop > before;
@@ -74,6 +76,33 @@ async function faultsOf(page, name) {
   ]
     .filter(Boolean)
     .map(fault => `${name}: ${fault}`);
+}
+
+/** The main sheets: a name, the address, and the Portuguese buttons that lead there. */
+const sheetsOf = accessKey => [
+  ['import', 'documents', 'Importar'],
+  ['export-list', 'documents', 'Mais opções', /^Exportar esta lista/],
+  ['manifest', `document/${accessKey}`, 'Manifestar'],
+  ['link', `document/${accessKey}/pdf`, 'Compartilhar um link'],
+  ['remark', `check/${accessKey}`, 'Ressalvas do item 1'],
+  ['delivery', 'delivery/load', 'Compartilhar'],
+  ['export-all', 'export', /^Tudo/],
+  ['invite', 'members', 'Convidar alguém'],
+  ['add-company', 'companies', 'Cadastrar empresa'],
+];
+
+/** Runs in the page: shares a text with the panel, as the system would. */
+async function postShare() {
+  const manifest = await fetch(document.querySelector('link[rel=manifest]').href);
+  const { share_target: target } = await manifest.json();
+  const form = Object.assign(document.createElement('form'), target);
+  form.append(
+    Object.assign(document.createElement('input'), {
+      name: target.params.text,
+      value: 'Segue a nota',
+    }),
+  );
+  document.body.appendChild(form).submit();
 }
 
 test.each([
@@ -129,12 +158,41 @@ test.each([
     await page.locator('[role=document] canvas').waitFor();
     await check(page, 'viewer');
 
+    if (textScale > 1) {
+      for (const [name, path, ...buttons] of sheetsOf(accessKey)) {
+        await page.goto(`/panel/${path}`);
+        for (const each of buttons) await button(page, each).last().click();
+        await check(page, `sheet-${name}`);
+      }
+      const { link } = await succeeded(
+        api.post(`/companies/${company.id}/invitations`, {
+          email: 'ana@example.com',
+          role: 'operator',
+        }),
+      );
+      await visit(stranger.page, `invitation/${tokenOfLink(link)}`, 'invitation');
+      for (const name of ['confirm', 'reset']) await visit(stranger.page, `${name}/used`);
+      const installed = await panel.open({ ...options, account, serviceWorkers: 'allow' });
+      await installed.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+      await installed.page.evaluate(postShare);
+      await installed.page.getByRole('dialog', { name: 'De outro aplicativo' }).waitFor();
+      await check(installed.page, 'sheet-incoming');
+    }
+
     await page.goto(`/panel/documents${width >= 1000 ? `?accessKey=${accessKey}` : ''}`);
     await longPress(cards(page).first());
     await context.setOffline(true);
     await check(page, 'selection-offline');
     await page.getByRole('button', { name: /^(Filters|Filtros)$/ }).click();
     await check(page, 'filters');
+    if (textScale > 1) {
+      await button(page, 'Fechar').click();
+      await button(page, 'Consultar').click();
+      await check(page, 'sheet-report');
+      await button(page, 'Fechar').click();
+      await tab(page, /^Fila de envio/).click();
+      await check(page, 'pending-offline');
+    }
     expect(faults).toEqual([]);
   },
   300_000,
