@@ -65,9 +65,10 @@ export async function drawPdf(services, row, now = services.clock.now()) {
   const letter = (await correctionsOf(db, [row])).get(row.id);
   const job = printJobOf(services, { row, bytes, letter, now });
   const isQuick = kind === 'summary' || (kind === 'full' && bytes.length < DRAWN_AT_ONCE_BYTES);
+  const inPlace = isQuick && workers.mayRunInPlace();
   try {
     return {
-      bytes: await (isQuick ? print(job) : workers.run(row.companyId, PRINT_JOB, job)),
+      bytes: await (inPlace ? print(job) : workers.run(row.companyId, PRINT_JOB, job)),
       row,
     };
   } catch (error) {
