@@ -15,7 +15,7 @@ const lines = [];
 
 /**
  * Prints a command's output once it has ended. A higher `niceness` yields the processor, so that the
- * browser, whose tests wait on real timers, is not starved by work that merely takes long.
+ * tests, which wait on real timers, are not starved by work that merely takes long.
  */
 async function check(title, command, { niceness = 0, env } = {}) {
   const start = Date.now();
@@ -46,22 +46,18 @@ const browser = findChromium() ?? installChromium();
 console.log('Running the checks side by side. Each prints when it ends.');
 const built = Promise.all([
   hasNativeModules() || check('Building the database module', BUILD_NATIVE),
-  check('Building the panel', 'node scripts/build-panel.js', { niceness: 5 }),
+  check('Building the panel', 'node scripts/build-panel.js'),
 ]);
-
-async function checkSources() {
-  await check('ESLint and Prettier', 'npm run -s lint', { niceness: 10 });
-  await check('App', `npm run -s test:app ${workers(0.5)}`, { niceness: 5 });
-}
 
 async function checkServer() {
   await built;
-  await check('Core, server and sandbox', `npm run -s test:node ${workers(0.5)}`, { niceness: 3 });
+  await check('Core, server and sandbox', `npm run -s test:node ${workers(0.5)}`);
 }
 
-async function checkPostgres() {
+async function checkAppThenPostgres() {
+  await check('App', `npm run -s test:app ${workers(0.5)}`);
   await built;
-  await check('Server on PostgreSQL', `npm run -s test:postgres ${workers(0.5)}`, { niceness: 3 });
+  if (all) await check('Server on PostgreSQL', `npm run -s test:postgres ${workers(0.5)}`);
 }
 
 async function checkBrowser() {
@@ -72,10 +68,10 @@ async function checkBrowser() {
 
 await Promise.all([
   built,
-  checkSources(),
+  check('ESLint and Prettier', 'npm run -s lint', { niceness: 10 }),
+  checkAppThenPostgres(),
   checkServer(),
   browser ? checkBrowser() : withoutBrowser(),
-  all && checkPostgres(),
   all && check('Phone bundles and prebuild', 'npm run -s check:phone', { niceness: 12 }),
 ]);
 if (!hasOutsideFiles) lines.push('skipped Tests on public fixtures: FIXTURES_DIR names none.');

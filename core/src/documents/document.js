@@ -37,13 +37,14 @@ export const blanksFilled = (document, shown) =>
 
 /**
  * A PDF exists once the authority has authorized the document, or while its XML carries a protocol
- * that the authority has not denied. A CF-e has no authority to ask.
+ * that the authority has not denied. A cancellation beside the XML tells of an authorization as well.
+ * A CF-e has no authority to ask.
  */
-export const isPrintable = ({ model, verdict, ownProtocol }) =>
+export const isPrintable = ({ model, verdict, ownProtocol, cancelledByFile, xmlCheck }) =>
   model === '59' ||
   verdict === 'authorized' ||
   verdict === 'cancelled' ||
-  (Boolean(ownProtocol) && verdict !== 'denied');
+  (Boolean(ownProtocol || (cancelledByFile && xmlCheck)) && verdict !== 'denied');
 
 const CORRECTION = '110110';
 

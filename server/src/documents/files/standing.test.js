@@ -54,6 +54,11 @@ describe('a file that holds a cancellation', () => {
     expect(await account.read(outcome)).toMatchObject({ status: 'cancelled', flags: [] });
   });
 
+  test('leaves a note whose only protocol says cancelled with a PDF', async () => {
+    const note = ours(newKey()).replace('<cStat>100', '<cStat>101');
+    expect(await imported(note)).toMatchObject({ flags: ['cancelled_by_file'], pdfKind: 'full' });
+  });
+
   test('flags nothing if the authority refused it', async () => {
     const key = newKey();
     expect((await imported(ours(key) + eventXml(key, { cStat: '501' }))).flags).toEqual([]);
