@@ -4,7 +4,7 @@ import { apiClient, succeeded } from '../testing/apiClient.js';
 import { createFaults } from '../testing/faults.js';
 import { releasedDevice, storeInBrowser } from '../testing/released/device.js';
 import { installRelease } from '../testing/released/server.js';
-import { handClock, scratchInstallation } from '../testing/server.js';
+import { scratchInstallation } from '../testing/server.js';
 import { button, launchBrowser, openDevice, shown, tab } from './support/browser.js';
 import { card } from './support/list.js';
 
@@ -16,7 +16,9 @@ beforeAll(async () => {
   const env = { ...scratch.env, DATABASE_URL: undefined };
   served = await installRelease(env);
   const settings = readSettings({ ...env, ENCRYPTION_KEY: served.encryptionKey });
-  const options = { clock: handClock(served.now), wrap: faults.wrap };
+  // It runs on from the release's moment, since calls to the authority are paced.
+  const offset = served.now - Date.now();
+  const options = { clock: { now: () => Date.now() + offset }, wrap: faults.wrap };
   [server, browser] = await Promise.all([startServer(settings, options), launchBrowser()]);
 });
 afterAll(() => Promise.all([browser?.close(), server?.close()]).finally(scratch.remove));

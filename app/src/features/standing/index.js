@@ -7,3 +7,4 @@ export { formName, issuedOn, nameOfKey, totalOf } from './labels';
 export { useObjectionWords } from './useObjectionWords';
 export { useOpenDocument } from './useOpenDocument';
 export { TONES, useStandingLabel } from './useStandingLabel';
+export { useToday } from './useToday';

@@ -15,6 +15,17 @@ const SMALL = { documents: 1000, waitMs: 10_000 };
 
 class Stopped extends Error {}
 
+/** Rewriting a file of this size holds the event loop for about a tenth of a second. */
+const REWRITTEN_BYTES = 8 * 1024 * 1024;
+
+/** SQLite leaves pieces of the rows that it has moved in pages' unused parts, until a vacuum. */
+async function rewriteIfSmall(db) {
+  if (isPostgres(db)) return;
+  const { rows } = await sql`select page_count * page_size as bytes
+    from pragma_page_count, pragma_page_size`.execute(db);
+  if (rows[0].bytes <= REWRITTEN_BYTES) await sql`vacuum`.execute(db);
+}
+
 /** The write-ahead log still holds the pages as they were. Gives false if a backup is reading it. */
 const emptyLog = db =>
   isPostgres(db) ||
@@ -85,6 +96,7 @@ export function startEraser(services) {
       await empty(paceFor(id));
       await turns.take(id, async () => {
         await db.deleteFrom(table).where('id', '=', id).execute();
+        await rewriteIfSmall(db).catch(warn);
         logIsClean = await emptyLog(db);
       });
     }

@@ -4,7 +4,7 @@ import * as storage from '../../../platform/storage';
 import { selectScope } from '../../../store/scope';
 import { selectCompany } from '../../../store/slices/session';
 import { useMembersQuery } from '../../companies';
-import { useToday } from './useToday';
+import { useToday } from '../../standing';
 
 const NEW_FOR_MS = 60 * 86_400_000;
 

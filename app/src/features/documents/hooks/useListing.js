@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { sortDocuments } from '../sorting';
 import { useBranchDocuments } from './useBranchDocuments';
 import { useItemMatches } from './useItemMatches';
-import { useToday } from './useToday';
+import { useToday } from '../../standing';
 
 const PREPARED_AT_ONCE = 1000;
 

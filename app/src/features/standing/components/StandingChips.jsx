@@ -1,6 +1,7 @@
 import { standingOf } from '@taxdocs/core';
 import { Chip } from '../../../components';
 import { TONES, useStandingLabel } from '../useStandingLabel';
+import { useToday } from '../useToday';
 
 const STATUS_TONES = { pending: 'waiting', authorized: 'good' };
 
@@ -8,7 +9,7 @@ const STATUS_TONES = { pending: 'waiting', authorized: 'good' };
 export function StandingChips({ document, all = false }) {
   const labelOf = useStandingLabel();
   const { status } = document;
-  const marks = standingOf(document, Date.now())
+  const marks = standingOf(document, useToday())
     .filter(({ code, quiet }) => code !== status && (all || !quiet))
     .map(({ code, weight }) => ({ code, tone: TONES[weight] }));
   const red = marks.filter(({ tone }) => tone === 'bad');
