@@ -20,7 +20,7 @@ import { openVault } from './base/vault.js';
 import { createWorkers } from './base/workers.js';
 import { keepIndexing } from './documents/listing/indexing.js';
 import { startRereading } from './documents/files/reread.js';
-import { createPresentedCache } from './documents/records/presentedCache.js';
+import { createDocumentCache } from './documents/records/documentCache.js';
 import { createReader } from './formats/extraction/index.js';
 
 /** Gives the function that frees it. Only servers on PostgreSQL may share a folder. */
@@ -78,7 +78,8 @@ export async function startServer(settings, options = {}) {
     const services = { settings, clock, log, db, installation, vault, reader, workers, turns };
 
     services.notices = notices;
-    services.presentAsJson = createPresentedCache();
+    services.keptJson = createDocumentCache(8);
+    services.keptPdfs = createDocumentCache(8);
     services.databaseWatch = watchDatabase(db);
     services.mailer = createMailer(services, () => settings.PUBLIC_URL ?? listener.url);
     closers.push(services.mailer.settled);

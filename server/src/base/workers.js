@@ -6,8 +6,6 @@ import { fairQueue } from './turns.js';
 /** Two even on a small machine, so that one long task never has them all. */
 const THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 3);
 const IDLE_MS = 30_000;
-/** More would be a load of their own on the event loop. */
-const IN_PLACE_EACH_SECOND = 20;
 
 /** Threads that parse and draw off the event loop. They start when needed, and end when idle. */
 export function createWorkers() {
@@ -24,25 +22,18 @@ export function createWorkers() {
       atomics: 'disabled',
     });
 
-  /**
-   * Calls the default export of the module at the URL `task` with `input`. Both it and the result
-   * are cloned, so a Buffer arrives as a Uint8Array; a Refusal stays one.
-   */
-  async function run(companyId, task, input) {
-    const { result, refusal } = await inTurn(companyId, () =>
-      (pool ??= startPool()).run({ task: String(task), input }),
-    );
-    if (refusal) throw new Refusal(refusal.code, refusal.details);
-    return result;
-  }
-
-  let second = { until: 0, tasks: 0 };
-
-  /** Whether a task of a few milliseconds may skip the threads, which it ends sooner than they start. */
-  function mayRunInPlace() {
-    if (performance.now() > second.until) second = { until: performance.now() + 1000, tasks: 0 };
-    return ++second.tasks <= IN_PLACE_EACH_SECOND;
-  }
-
-  return { run, mayRunInPlace, close: () => pool?.destroy() };
+  return {
+    /**
+     * Calls the default export of the module at the URL `task` with `input`. Both it and the result
+     * are cloned, so a Buffer arrives as a Uint8Array; a Refusal stays one.
+     */
+    async run(companyId, task, input) {
+      const { result, refusal } = await inTurn(companyId, () =>
+        (pool ??= startPool()).run({ task: String(task), input }),
+      );
+      if (refusal) throw new Refusal(refusal.code, refusal.details);
+      return result;
+    },
+    close: () => pool?.destroy(),
+  };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { errorMessage, LINK_DAYS, Refusal } from '#core';
 import { addressLimit, countAttempt } from '../../accounts/users/attempts.js';
 import { createLink, endLinks, linkedDocument, liveLinks } from '../../documents/sharing/links.js';
-import { drawPdf } from '../../documents/sharing/pdf.js';
+import { currentPdf } from '../../documents/sharing/pdf.js';
 import { originOf } from '../listen.js';
 import { sendFile } from './sendFile.js';
 
@@ -33,7 +33,7 @@ async function openLink(call) {
   await countAttempt(call, [addressLimit(call, 'link')]);
   const row = await linkedDocument(call, token);
   await countAttempt(call, [[`link ${token}`, OPENINGS_PER_LINK]]);
-  const pdf = await drawPdf(call, row);
+  const pdf = await currentPdf(call, row);
   // A browser's own PDF viewer is an embedded object, which the panel's policy would block.
   call.response.set('Content-Security-Policy', "frame-ancestors 'none'");
   sendFile(call, 'pdf', pdf, { inline: true });

@@ -1,6 +1,7 @@
 import { listFilters } from '../../documents/listing/filters.js';
 import { findInside, listDocuments, listQuery } from '../../documents/listing/list.js';
 import { totalsOf } from '../../documents/listing/totals.js';
+import { presentAsJson } from '../../documents/records/present.js';
 
 const COMMA = Buffer.from(',');
 
@@ -9,7 +10,7 @@ const withLine = (json, matchedLine) =>
 
 async function sendPage(call) {
   const { rows, lines, nextCursor } = await listDocuments(call, call.company.id, call.query);
-  const items = (await call.presentAsJson(call, rows)).flatMap((json, index) => {
+  const items = (await presentAsJson(call, rows)).flatMap((json, index) => {
     const line = lines.get(rows[index].id);
     return json ? [COMMA, line ? withLine(json, line) : json] : [];
   });

@@ -1,6 +1,6 @@
 import { Refusal } from '#core';
 import { readFile } from '../../documents/files/store.js';
-import { drawPdf } from '../../documents/sharing/pdf.js';
+import { currentPdf } from '../../documents/sharing/pdf.js';
 import { exportRoutes } from './exports.js';
 import { linkRoutes } from './links.js';
 import { sendFile } from './sendFile.js';
@@ -11,7 +11,7 @@ export const sharingRoutes = [
     path: '/documents/:documentId/pdf',
     access: 'member',
     summary: 'The PDF, once the document has one. The header File-Version is its pdfVersion',
-    handle: async call => sendFile(call, 'pdf', await drawPdf(call, call.document)),
+    handle: async call => sendFile(call, 'pdf', await currentPdf(call, call.document)),
   },
   {
     method: 'get',

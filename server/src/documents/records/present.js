@@ -54,3 +54,21 @@ export async function presentDocuments({ db, clock }, rows) {
 }
 
 export const presentDocument = async (call, row) => (await presentDocuments(call, [row]))[0];
+
+/**
+ * For each `{ id, seq }`, the Document as a Buffer of JSON; one erased meanwhile has none. Reading
+ * and presenting rows is most of a list's cost, and a page changes little between requests.
+ */
+export async function presentAsJson(call, heads) {
+  const cache = call.keptJson(call.clock.now());
+  const found = new Map(heads.map(head => [head.id, cache.get(head)]));
+  const missing = heads.map(head => head.id).filter(id => !found.get(id));
+  if (missing.length) {
+    const rows = call.db.selectFrom('documents').selectAll().where('id', 'in', missing);
+    for (const document of await presentDocuments(call, await rows.execute())) {
+      found.set(document.id, Buffer.from(JSON.stringify(document)));
+      cache.set(document, found.get(document.id));
+    }
+  }
+  return [...found.values()];
+}

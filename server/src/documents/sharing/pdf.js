@@ -65,14 +65,24 @@ export async function drawPdf(services, row, now = services.clock.now()) {
   const letter = (await correctionsOf(db, [row])).get(row.id);
   const job = printJobOf(services, { row, bytes, letter, now });
   const isQuick = kind === 'summary' || (kind === 'full' && bytes.length < DRAWN_AT_ONCE_BYTES);
-  const inPlace = isQuick && workers.mayRunInPlace();
   try {
     return {
-      bytes: await (inPlace ? print(job) : workers.run(row.companyId, PRINT_JOB, job)),
+      bytes: await (isQuick ? print(job) : workers.run(row.companyId, PRINT_JOB, job)),
       row,
     };
   } catch (error) {
     if (kind === 'summary' || !(error instanceof Refusal)) throw error;
     return drawPdf(services, await giveUpOn(services, row, kind), now);
   }
+}
+
+/** As `drawPdf`, but kept for a while: each of a company's devices fetches the same new PDFs. */
+export async function currentPdf(services, row) {
+  const now = services.clock.now();
+  const cache = services.keptPdfs(now);
+  const bytes = cache.get(row);
+  if (bytes) return { bytes, row };
+  const drawn = await drawPdf(services, row, now);
+  if (drawn.row === row) cache.set(row, drawn.bytes);
+  return drawn;
 }
