@@ -1,10 +1,9 @@
-import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import { Refusal } from '#core';
 import { fairQueue } from './turns.js';
 
-/** Two even on a small machine, so that one long task never has them all. */
-const THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 3);
+/** One long task never has them all, and each takes some 80 MB. */
+const THREADS = 2;
 const IDLE_MS = 30_000;
 
 /** Threads that parse and draw off the event loop. They start when needed, and end when idle. */
