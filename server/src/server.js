@@ -12,6 +12,7 @@ import { systemClock } from './base/clock.js';
 import { createNotices } from './base/db/notices.js';
 import { openDatabase } from './base/db/open.js';
 import { watchDatabase } from './base/db/outage.js';
+import { sharingCommits } from './base/db/sharedCommits.js';
 import { clearScratch, lockFolder } from './base/folderLock.js';
 import { readInstallation } from './base/installation.js';
 import { SetupError } from './base/setupError.js';
@@ -78,6 +79,7 @@ export async function startServer(settings, options = {}) {
     const services = { settings, clock, log, db, installation, vault, reader, workers, turns };
 
     services.notices = notices;
+    services.transact = sharingCommits(db);
     services.keptJson = createDocumentCache(8);
     services.keptPdfs = createDocumentCache(8);
     services.databaseWatch = watchDatabase(db);

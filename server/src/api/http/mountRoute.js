@@ -62,9 +62,7 @@ export function mountRoute(app, route, services, reserveUpload) {
 
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
     let reply = await (transactional
-      ? services.db
-          .transaction()
-          .execute(db => onceOnly({ ...call, db }, () => route.handle({ ...call, db })))
+      ? services.transact(db => onceOnly({ ...call, db }, () => route.handle({ ...call, db })))
       : handleAlone(call));
     if (route.afterCommit) reply = await route.afterCommit(call, reply);
 

@@ -38,6 +38,8 @@ export function sqliteDialect(file, onNotice) {
   const database = new SQLite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // A page that changes many times between checkpoints is copied once.
+  database.pragma('wal_autocheckpoint = 4000');
   database.pragma('foreign_keys = ON');
   // A deleted company must not linger in free pages.
   database.pragma('secure_delete = ON');
