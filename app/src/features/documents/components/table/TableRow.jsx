@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Chip, Text } from '../../../../components';
-import { useTheme } from '../../../../theme';
+import { useLayout, useTheme } from '../../../../theme';
 import { BookmarkStar } from '../../../detail';
 import {
   DeclarationChip,
@@ -23,18 +23,19 @@ const Line = memo(function Line(props) {
 });
 const Under = props => <Text variant="caption" numberOfLines={1} {...props} />;
 
+const CHIP_HEIGHT = 26;
+
 /** One line of chips. The worst come first, so any that do not fit are the least. */
 function Standing({ document, branch }) {
   const labelOf = useStandingLabel();
+  const { textScale } = useLayout();
   return (
-    <View style={styles.clipped}>
-      <View style={styles.chips}>
-        <StandingChips document={document} />
-        {document.deletedAt && <DeletionChip document={document} />}
-        {hasFlag(document, 'no_xml') && <Chip label={labelOf('no_xml')} tone="waiting" />}
-        <DeclarationChip document={document} />
-        {branch ? <Under>{branch}</Under> : null}
-      </View>
+    <View style={[styles.chips, { maxHeight: CHIP_HEIGHT * textScale }]}>
+      <StandingChips document={document} />
+      {document.deletedAt && <DeletionChip document={document} />}
+      {hasFlag(document, 'no_xml') && <Chip label={labelOf('no_xml')} tone="waiting" />}
+      <DeclarationChip document={document} />
+      {branch ? <Under>{branch}</Under> : null}
     </View>
   );
 }
@@ -145,9 +146,15 @@ const styles = StyleSheet.create({
   issuer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   total: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   atTop: { paddingTop: 6 },
-  clipped: { overflow: 'hidden' },
-  // Wider than any cell, so that no chip wraps its words.
-  chips: { width: 1000, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // A chip that does not fit drops out of sight whole.
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 40,
+    overflow: 'hidden',
+  },
   openMark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3 },
   cursor: { position: 'absolute', left: 7, width: 30, height: 30, borderRadius: 8, borderWidth: 2 },
 });
