@@ -57,7 +57,7 @@ module.exports = {
   name: 'Tax Document Manager',
   slug: 'taxdocs',
   scheme: 'taxdocs',
-  version: '1.0.0',
+  version: '2.0.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
